@@ -1,0 +1,46 @@
+const ES_MODULE_PACKAGES = [
+  '@shopify/flash-list',
+  '@gorhom',
+  'd3-shape',
+  'd3-path',
+];
+
+function createProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [allowlist, ...otherIgnorePatterns] = preset.transformIgnorePatterns;
+  const [transformer, babelOptions] = preset.transform['\\.[jt]sx?$'];
+  const babel = [
+    transformer,
+    { ...babelOptions, presets: ['babel-preset-expo'] },
+  ];
+
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    roots: ['src', 'dev', 'scripts', 'tests'].map(
+      (name) => `<rootDir>/${name}`
+    ),
+    testMatch: ['**/*.test.ts?(x)'],
+    resolver: 'react-native-worklets/jest/resolver',
+    transform: { '\\.[jt]sx?$': babel, '\\.mjs$': babel },
+    transformIgnorePatterns: [
+      allowlist.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+      ...otherIgnorePatterns,
+    ],
+    moduleNameMapper: {
+      '\\.svg$': '<rootDir>/tests/support/svg-stub.tsx',
+      '^@/assets/(.*)$': '<rootDir>/assets/$1',
+      '^@/(.*)$': '<rootDir>/src/$1',
+    },
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+  };
+}
+
+// The app shows Japan time on every phone, so tests run in another time zone.
+process.env.TZ = 'America/Los_Angeles';
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  // The first test of a file compiles every route when the cache is cold.
+  testTimeout: 120_000,
+};

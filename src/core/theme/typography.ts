@@ -1,0 +1,48 @@
+export type FontWeight = 'regular' | 'semibold' | 'bold';
+
+interface TextVariantStyle {
+  readonly fontSize: number;
+  readonly lineHeight: number;
+  readonly weight: FontWeight;
+  /** Upper limit for the system text size; display sizes scale less. */
+  readonly maxScale: number;
+}
+
+export const textVariants = {
+  timer: { fontSize: 68, lineHeight: 76, weight: 'bold', maxScale: 1 },
+  station: { fontSize: 40, lineHeight: 50, weight: 'bold', maxScale: 1 },
+  title: { fontSize: 28, lineHeight: 35, weight: 'bold', maxScale: 1.3 },
+  heading: { fontSize: 22, lineHeight: 28, weight: 'bold', maxScale: 1.6 },
+  body: { fontSize: 17, lineHeight: 24, weight: 'regular', maxScale: 2 },
+  subhead: { fontSize: 15, lineHeight: 21, weight: 'regular', maxScale: 2 },
+  footnote: { fontSize: 13, lineHeight: 18, weight: 'regular', maxScale: 2 },
+  caption: { fontSize: 12, lineHeight: 16, weight: 'regular', maxScale: 2 },
+} as const satisfies Record<string, TextVariantStyle>;
+
+export type TextVariant = keyof typeof textVariants;
+
+/** One family per weight: Android ignores `fontWeight` on a loaded font. */
+export const fontFamilies = {
+  latin: {
+    regular: 'Inter-Regular',
+    semibold: 'Inter-SemiBold',
+    bold: 'Inter-Bold',
+  },
+  japanese: {
+    regular: 'NotoSansJP-Regular',
+    semibold: 'NotoSansJP-SemiBold',
+    bold: 'NotoSansJP-Bold',
+  },
+} as const satisfies Record<string, Record<FontWeight, string>>;
+
+/** CJK punctuation, kana, kanji and full-width forms. */
+const JAPANESE_PATTERN = /[\u3000-\u30ff\u4e00-\u9fff\uff00-\uffef]/;
+
+export function containsJapanese(text: string): boolean {
+  return JAPANESE_PATTERN.test(text);
+}
+
+/** React Native has no font stacks, so the family is selected per string. */
+export function selectFontFamily(text: string, weight: FontWeight): string {
+  return fontFamilies[containsJapanese(text) ? 'japanese' : 'latin'][weight];
+}

@@ -1,0 +1,37 @@
+import type { LineDefinition } from '../../line-definition';
+
+export const CHIYODA_LINE: LineDefinition = {
+  id: 'chiyoda',
+  code: 'C',
+  operator: 'tokyo-metro',
+  nameJa: '千代田線',
+  nameEn: 'Chiyoda Line',
+  shortNameEn: 'Chiyoda',
+  colorHex: '#00BB85',
+  isLoop: false,
+  freeTier: false,
+  labelStationIds: ['yoyogi-uehara', 'kita-ayase', 'otemachi'],
+  // prettier-ignore
+  stops: [
+    { code: 'C01', stationId: 'yoyogi-uehara', kmToNext: 1.0 },
+    { code: 'C02', stationId: 'yoyogi-koen', kmToNext: 1.2 },
+    { code: 'C03', stationId: 'meiji-jingumae', kmToNext: 0.9 },
+    { code: 'C04', stationId: 'omote-sando', kmToNext: 1.4 },
+    { code: 'C05', stationId: 'nogizaka', kmToNext: 1.1 },
+    { code: 'C06', stationId: 'akasaka', kmToNext: 0.8 },
+    { code: 'C07', stationId: 'kokkai-gijidomae', kmToNext: 0.8 },
+    { code: 'C08', stationId: 'kasumigaseki', kmToNext: 0.8 },
+    { code: 'C09', stationId: 'hibiya', kmToNext: 0.7 },
+    { code: 'C10', stationId: 'nijubashimae', kmToNext: 0.7 },
+    { code: 'C11', stationId: 'otemachi', kmToNext: 1.3 },
+    { code: 'C12', stationId: 'shin-ochanomizu', kmToNext: 1.2 },
+    { code: 'C13', stationId: 'yushima', kmToNext: 1.2 },
+    { code: 'C14', stationId: 'nezu', kmToNext: 1.0 },
+    { code: 'C15', stationId: 'sendagi', kmToNext: 0.9 },
+    { code: 'C16', stationId: 'nishi-nippori', kmToNext: 1.7 },
+    { code: 'C17', stationId: 'machiya', kmToNext: 2.6 },
+    { code: 'C18', stationId: 'kita-senju', kmToNext: 2.6 },
+    { code: 'C19', stationId: 'ayase', kmToNext: 2.1 },
+    { code: 'C20', stationId: 'kita-ayase' },
+  ],
+};

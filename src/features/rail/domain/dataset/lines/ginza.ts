@@ -1,0 +1,36 @@
+import type { LineDefinition } from '../../line-definition';
+
+export const GINZA_LINE: LineDefinition = {
+  id: 'ginza',
+  code: 'G',
+  operator: 'tokyo-metro',
+  nameJa: '銀座線',
+  nameEn: 'Ginza Line',
+  shortNameEn: 'Ginza',
+  colorHex: '#FF9500',
+  isLoop: false,
+  freeTier: false,
+  labelStationIds: ['shibuya', 'asakusa', 'ginza'],
+  // prettier-ignore
+  stops: [
+    { code: 'G01', stationId: 'shibuya', kmToNext: 1.2 },
+    { code: 'G02', stationId: 'omote-sando', kmToNext: 0.7 },
+    { code: 'G03', stationId: 'gaiemmae', kmToNext: 0.7 },
+    { code: 'G04', stationId: 'aoyama-itchome', kmToNext: 1.3 },
+    { code: 'G05', stationId: 'akasaka-mitsuke', kmToNext: 0.9 },
+    { code: 'G06', stationId: 'tameike-sanno', kmToNext: 0.6 },
+    { code: 'G07', stationId: 'toranomon', kmToNext: 0.8 },
+    { code: 'G08', stationId: 'shimbashi', kmToNext: 0.9 },
+    { code: 'G09', stationId: 'ginza', kmToNext: 0.7 },
+    { code: 'G10', stationId: 'kyobashi', kmToNext: 0.7 },
+    { code: 'G11', stationId: 'nihombashi', kmToNext: 0.6 },
+    { code: 'G12', stationId: 'mitsukoshimae', kmToNext: 0.7 },
+    { code: 'G13', stationId: 'kanda', kmToNext: 1.1 },
+    { code: 'G14', stationId: 'suehirocho', kmToNext: 0.6 },
+    { code: 'G15', stationId: 'ueno-hirokoji', kmToNext: 0.5 },
+    { code: 'G16', stationId: 'ueno', kmToNext: 0.7 },
+    { code: 'G17', stationId: 'inaricho', kmToNext: 0.7 },
+    { code: 'G18', stationId: 'tawaramachi', kmToNext: 0.8 },
+    { code: 'G19', stationId: 'asakusa' },
+  ],
+};

@@ -1,0 +1,36 @@
+import type { LineDefinition } from '../../line-definition';
+
+export const NAMBOKU_LINE: LineDefinition = {
+  id: 'namboku',
+  code: 'N',
+  operator: 'tokyo-metro',
+  nameJa: '南北線',
+  nameEn: 'Namboku Line',
+  shortNameEn: 'Namboku',
+  colorHex: '#00AC9B',
+  isLoop: false,
+  freeTier: false,
+  labelStationIds: ['meguro', 'akabane-iwabuchi', 'iidabashi'],
+  // prettier-ignore
+  stops: [
+    { code: 'N01', stationId: 'meguro', kmToNext: 1.3 },
+    { code: 'N02', stationId: 'shirokanedai', kmToNext: 1.0 },
+    { code: 'N03', stationId: 'shirokane-takanawa', kmToNext: 1.3 },
+    { code: 'N04', stationId: 'azabu-juban', kmToNext: 1.2 },
+    { code: 'N05', stationId: 'roppongi-itchome', kmToNext: 0.9 },
+    { code: 'N06', stationId: 'tameike-sanno', kmToNext: 0.9 },
+    { code: 'N07', stationId: 'nagatacho', kmToNext: 1.3 },
+    { code: 'N08', stationId: 'yotsuya', kmToNext: 1.0 },
+    { code: 'N09', stationId: 'ichigaya', kmToNext: 1.1 },
+    { code: 'N10', stationId: 'iidabashi', kmToNext: 1.4 },
+    { code: 'N11', stationId: 'korakuen', kmToNext: 1.3 },
+    { code: 'N12', stationId: 'todaimae', kmToNext: 0.9 },
+    { code: 'N13', stationId: 'hon-komagome', kmToNext: 1.4 },
+    { code: 'N14', stationId: 'komagome', kmToNext: 1.4 },
+    { code: 'N15', stationId: 'nishigahara', kmToNext: 1.0 },
+    { code: 'N16', stationId: 'oji', kmToNext: 1.2 },
+    { code: 'N17', stationId: 'oji-kamiya', kmToNext: 1.6 },
+    { code: 'N18', stationId: 'shimo', kmToNext: 1.1 },
+    { code: 'N19', stationId: 'akabane-iwabuchi' },
+  ],
+};
