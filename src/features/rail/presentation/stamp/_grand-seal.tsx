@@ -1,0 +1,63 @@
+import { memo, type ReactElement } from 'react';
+import { Circle, G, Path } from 'react-native-svg';
+
+import { useTheme } from '@/core/theme/use-theme';
+
+import { LINES } from '../../domain/line';
+import { CenteredText } from './_centered-text';
+import { SealRing } from './_seal-ring';
+import { StampCanvas } from './_stamp-canvas';
+import { buildArcPath } from './geometry';
+import { deriveInkColor } from './ink-color';
+import { SEAL_TEXT } from './seal-text';
+
+const GOLD_HEX = '#E3B23C';
+const TRACK_RADIUS = 92;
+const SEGMENT_DEG = 360 / LINES.length;
+
+interface GrandSealProps {
+  readonly dateLabel: string;
+  readonly size: number;
+}
+
+/** The seal for completing every line: a loop with one segment per line. */
+export const GrandSeal = memo(function GrandSeal({
+  dateLabel,
+  size,
+}: GrandSealProps): ReactElement {
+  const theme = useTheme();
+  const inkColor = deriveInkColor(GOLD_HEX, theme);
+
+  return (
+    <StampCanvas size={size}>
+      <SealRing
+        title={SEAL_TEXT.grandTitle}
+        dateLabel={dateLabel}
+        inkColor={inkColor}
+      />
+      {LINES.map((line, index) => (
+        <G key={line.id} transform={`rotate(${index * SEGMENT_DEG})`}>
+          <Path
+            d={buildArcPath(TRACK_RADIUS, -SEGMENT_DEG / 2, SEGMENT_DEG / 2)}
+            fill="none"
+            stroke={line.colorHex}
+            strokeWidth={12}
+          />
+          <Circle cy={-TRACK_RADIUS} r={3.2} fill={theme.colors.badge} />
+        </G>
+      ))}
+      <CenteredText
+        text={SEAL_TEXT.allLines}
+        centerY={-18.5}
+        fontSize={35}
+        color={inkColor}
+      />
+      <CenteredText
+        text={SEAL_TEXT.completed}
+        centerY={18.5}
+        fontSize={35}
+        color={inkColor}
+      />
+    </StampCanvas>
+  );
+});

@@ -1,0 +1,61 @@
+import { getAdvanceEm } from './glyph-metrics';
+
+const LETTER_SPACING_EM = 0.1;
+
+interface ArcConstraints {
+  /** The radius of the circle through the middle of the capitals. */
+  readonly radius: number;
+  readonly maxFontSize: number;
+  readonly maxSweepDeg: number;
+}
+
+interface ArcGlyph {
+  readonly character: string;
+  /** The angle from the middle of the text to the middle of the glyph. */
+  readonly angleDeg: number;
+}
+
+export interface ArcLayout {
+  readonly radius: number;
+  readonly fontSize: number;
+  readonly sweepDeg: number;
+  readonly glyphs: readonly ArcGlyph[];
+}
+
+function measureWidthEm(characters: readonly string[]): number {
+  return characters.reduce(
+    (sum, character) => sum + getAdvanceEm(character) + LETTER_SPACING_EM,
+    0
+  );
+}
+
+/** Sets Latin `text` in capitals at the largest size that fits the arc. */
+export function calculateArcLayout(
+  text: string,
+  { radius, maxFontSize, maxSweepDeg }: ArcConstraints
+): ArcLayout {
+  const characters = [...text.toUpperCase()];
+  const widthEm = measureWidthEm(characters);
+  const lengthPerDeg = (radius * Math.PI) / 180;
+  const fontSize = Math.min(
+    maxFontSize,
+    (maxSweepDeg * lengthPerDeg) / widthEm
+  );
+  const degPerEm = fontSize / lengthPerDeg;
+
+  const glyphs = characters.map((character, index) => {
+    const startEm = measureWidthEm(characters.slice(0, index));
+    const centerEm = startEm + measureWidthEm([character]) / 2;
+    return { character, angleDeg: (centerEm - widthEm / 2) * degPerEm };
+  });
+  return { radius, fontSize, sweepDeg: widthEm * degPerEm, glyphs };
+}
+
+/** Returns the largest size at which full-width `text` fits `maxWidth`. */
+export function fitFontSize(
+  text: string,
+  maxWidth: number,
+  maxFontSize: number
+): number {
+  return Math.min(maxFontSize, maxWidth / text.length);
+}
