@@ -8,10 +8,8 @@ import { CenteredText } from './_centered-text';
 import { SealRing } from './_seal-ring';
 import { StampCanvas } from './_stamp-canvas';
 import { buildArcPath } from './geometry';
-import { deriveInkColor } from './ink-color';
 import { SEAL_TEXT } from './seal-text';
 
-const GOLD_HEX = '#E3B23C';
 const TRACK_RADIUS = 92;
 const SEGMENT_DEG = 360 / LINES.length;
 
@@ -25,15 +23,14 @@ export const GrandSeal = memo(function GrandSeal({
   dateLabel,
   size,
 }: GrandSealProps): ReactElement {
-  const theme = useTheme();
-  const inkColor = deriveInkColor(GOLD_HEX, theme);
+  const { colors } = useTheme();
 
   return (
     <StampCanvas size={size}>
       <SealRing
         title={SEAL_TEXT.grandTitle}
         dateLabel={dateLabel}
-        inkColor={inkColor}
+        inkColor={colors.text}
       />
       {LINES.map((line, index) => (
         <G key={line.id} transform={`rotate(${index * SEGMENT_DEG})`}>
@@ -43,20 +40,20 @@ export const GrandSeal = memo(function GrandSeal({
             stroke={line.colorHex}
             strokeWidth={12}
           />
-          <Circle cy={-TRACK_RADIUS} r={3.2} fill={theme.colors.badge} />
+          <Circle cy={-TRACK_RADIUS} r={3.2} fill={colors.badge} />
         </G>
       ))}
       <CenteredText
         text={SEAL_TEXT.allLines}
         centerY={-18.5}
         fontSize={35}
-        color={inkColor}
+        color={colors.text}
       />
       <CenteredText
         text={SEAL_TEXT.completed}
         centerY={18.5}
         fontSize={35}
-        color={inkColor}
+        color={colors.text}
       />
     </StampCanvas>
   );

@@ -14,8 +14,9 @@ import { deriveInkColor, TINT_OPACITY } from './ink-color';
 import { selectStampDesign } from './stamp-design';
 import { calculateArcLayout, fitFontSize } from './text-layout';
 
-const TEXT_ARC = { radius: 75.5, maxFontSize: 16, maxSweepDeg: 172 };
-const NAME_MAX_WIDTH = 136;
+const NAME_ARC = { radius: 75.5, maxFontSize: 16, maxSweepDeg: 172 };
+const DATE_ARC = { ...NAME_ARC, maxFontSize: 14.5 };
+const NAME_MAX_WIDTH = 130;
 const NAME_MAX_FONT_SIZE = 27;
 const MOTIF_SIZE = 52;
 const MOTIF_CENTER_Y = -27;
@@ -36,8 +37,8 @@ export const StationStamp = memo(function StationStamp({
   const { line, station, code } = stop;
   const { frame, motif: MotifIcon, rotationDeg } = selectStampDesign(stop);
   const inkColor = deriveInkColor(line.colorHex, theme);
-  const nameLayout = calculateArcLayout(station.nameEn, TEXT_ARC);
-  const dateLayout = calculateArcLayout(dateLabel, TEXT_ARC);
+  const nameLayout = calculateArcLayout(station.nameEn, NAME_ARC);
+  const dateLayout = calculateArcLayout(dateLabel, DATE_ARC);
   const scale = size / CANVAS_SIZE;
   const motifSize = Math.round(MOTIF_SIZE * scale);
 

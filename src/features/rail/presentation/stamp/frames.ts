@@ -1,7 +1,7 @@
 import { buildPolygonPath, buildScallopPath } from './geometry';
 
 export interface Frame {
-  /** Stays between radius 88, which clears the text, and the canvas edge. */
+  /** Stays between radius 89, which clears the text, and the canvas edge. */
   readonly outlinePath: string;
   /** The shape behind the Japanese name, from y = 4 to y = 40. */
   readonly bannerPath: string;

@@ -68,7 +68,6 @@ import SwordsIcon from 'lucide-static/icons/swords.svg';
 import TelescopeIcon from 'lucide-static/icons/telescope.svg';
 import TicketIcon from 'lucide-static/icons/ticket.svg';
 import TrainFrontIcon from 'lucide-static/icons/train-front.svg';
-import TrainFrontTunnelIcon from 'lucide-static/icons/train-front-tunnel.svg';
 import TrainHighSpeedIcon from 'lucide-static/icons/train-high-speed.svg';
 import TrainTrackIcon from 'lucide-static/icons/train-track.svg';
 import TramFrontIcon from 'lucide-static/icons/tram-front.svg';
@@ -88,7 +87,6 @@ export const RAILWAY_MOTIFS: readonly Motif[] = [
   TrainFrontIcon,
   TrainTrackIcon,
   TicketIcon,
-  TrainFrontTunnelIcon,
   SignpostIcon,
 ];
 
@@ -185,7 +183,6 @@ export const STATION_MOTIFS: Readonly<Partial<Record<StationId, Motif>>> = {
   'naka-okachimachi': GemIcon,
   nakano: Gamepad2Icon,
   'nakano-fujimicho': MountainSnowIcon,
-  'nakano-sakaue': Building2Icon,
   'nakano-shimbashi': BridgeIcon,
   negishi: ChessKnightIcon,
   nezu: FlowerIcon,
@@ -220,6 +217,7 @@ export const STATION_MOTIFS: Readonly<Partial<Record<StationId, Motif>>> = {
   sendagi: CatIcon,
   senkawa: WavesHorizontalIcon,
   shibuya: DogIcon,
+  shimbashi: TrainFrontIcon,
   shimo: WavesHorizontalIcon,
   'shin-kiba': TreePineIcon,
   'shin-koenji': DrumIcon,
