@@ -1,7 +1,21 @@
-const { expo } = require('../app.json');
+const { readFileSync } = require('node:fs');
+
+/** Paths in `app.json` are relative to the parent of this project root. */
+function rebaseAssetPath(_key, value) {
+  const isAssetPath =
+    typeof value === 'string' && value.startsWith('./assets/');
+  return isAssetPath ? value.replace('./', '../') : value;
+}
+
+const appJson = readFileSync(require.resolve('../app.json'), 'utf8');
+const { expo } = JSON.parse(appJson, rebaseAssetPath);
 
 module.exports = {
   ...expo,
   platforms: [...expo.platforms, 'web'],
-  web: { output: 'single' },
+  web: {
+    output: 'single',
+    // Expo resolves a relative favicon path from the working directory.
+    favicon: require.resolve('../assets/identity/favicon.png'),
+  },
 };

@@ -5,10 +5,9 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns `CHROMIUM_PATH`, or else the first Chromium executable on `PATH`. */
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  if (CHROMIUM_PATH) return CHROMIUM_PATH;
+  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
 
-  const directories = PATH.split(path.delimiter);
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
   const executablePath = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name))
   ).find((candidatePath) => existsSync(candidatePath));
