@@ -1,10 +1,13 @@
 import { readFileSync } from 'node:fs';
-
-import { create } from 'fontkit';
+import { TextDecoder } from 'node:util';
 
 import { containsJapanese, fontFamilies } from '@/core/theme/typography';
 
 import { listBundledCharacters } from './bundled-characters';
+
+// fontkit decodes ASCII on load, and Expo's TextDecoder supports only UTF-8.
+globalThis.TextDecoder = TextDecoder;
+const { create } = jest.requireActual('fontkit');
 
 function listMissingCharacters(family, characters) {
   const font = create(readFileSync(`assets/fonts/${family}.ttf`));

@@ -10,3 +10,8 @@ declare module '*.ttf' {
   const assetId: number;
   export default assetId;
 }
+
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}

@@ -1,29 +1,25 @@
 import type { Result } from 'neverthrow';
 
-/** Each code has a message under `errors` in the translations. */
-export type AppErrorCode =
-  | 'save_failed'
-  | 'storage_full'
-  | 'data_unreadable'
-  | 'data_too_new'
-  | 'notes_unreadable'
-  | 'command_outdated'
-  | 'invalid_input'
-  | 'line_locked'
-  | 'store_unavailable'
-  | 'share_failed'
-  | 'file_unreadable'
-  | 'link_failed'
-  | 'maps_unavailable';
+import type { en } from '../i18n/translations/errors';
+
+export type AppErrorCode = keyof typeof en;
+
+interface AppErrorOptions {
+  readonly cause?: unknown;
+  /** Fills `{{detail}}` in the user's text. */
+  readonly detail?: string;
+}
 
 /** An expected failure. `code` selects the user's text; `message` is for logs. */
 export class AppError extends Error {
   readonly code: AppErrorCode;
+  readonly detail?: string;
 
-  constructor(code: AppErrorCode, message: string, cause?: unknown) {
-    super(message, { cause });
+  constructor(code: AppErrorCode, message: string, options?: AppErrorOptions) {
+    super(message, options);
     this.name = 'AppError';
     this.code = code;
+    this.detail = options?.detail;
   }
 }
 

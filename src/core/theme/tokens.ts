@@ -29,7 +29,12 @@ export const iconSizes = { sm: 16, md: 20, lg: 28, xl: 36 } as const;
 
 export const durationsMs = { fast: 150, standard: 280 } as const;
 
-export const opacities = { pressed: 0.55, disabled: 0.4, faint: 0.3 } as const;
+export const opacities = {
+  pressed: 0.55,
+  disabled: 0.4,
+  faint: 0.3,
+  tint: 0.14,
+} as const;
 
 export const shadows = {
   card: '0 4px 16px rgba(17, 18, 20, 0.06)',

@@ -21,6 +21,9 @@ export const textVariants = {
 
 export type TextVariant = keyof typeof textVariants;
 
+/** The text scale limit for headers, footers and dialog buttons. */
+export const FIXED_AREA_TEXT_SCALE = 1.3;
+
 /** One family per weight: Android ignores `fontWeight` on a loaded font. */
 export const fontFamilies = {
   latin: {

@@ -10,7 +10,7 @@ export async function callStore<T>(
   try {
     return await call();
   } catch (cause) {
-    throw new AppError('store_unavailable', `${callName} failed`, cause);
+    throw new AppError('store_unavailable', `${callName} failed`, { cause });
   }
 }
 

@@ -25,12 +25,10 @@ interface StopDefinition {
   readonly kmToNext?: number;
 }
 
-/** A segment whose track reaches a branch by passing other stations. */
+/** A segment whose track passes a junction to reach the far end of a branch. */
 export interface BranchSegment {
   readonly segmentIndex: number;
   readonly junctionId: StationId;
-  /** The stations passed between the segment's ends, in forward order. */
-  readonly passedStationIds: readonly StationId[];
 }
 
 /** A line as it is written in `dataset/lines/`. */

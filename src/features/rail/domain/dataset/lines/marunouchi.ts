@@ -14,7 +14,6 @@ export const MARUNOUCHI_LINE: LineDefinition = {
   branchSegment: {
     segmentIndex: 4,
     junctionId: 'nakano-sakaue',
-    passedStationIds: ['nakano-sakaue', 'nakano-shimbashi', 'nakano-fujimicho'],
   },
   // prettier-ignore
   stops: [

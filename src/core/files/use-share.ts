@@ -1,0 +1,22 @@
+import { ResultAsync } from 'neverthrow';
+
+import { AppError } from '../errors/app-error';
+import { useRequiredContext } from '../state/use-required-context';
+import { useReportResult } from '../toast/use-report-result';
+import { type FileService, FileServiceContext } from './file-service';
+
+type ShareAction = (files: FileService) => Promise<void>;
+
+/** The returned function shows a failed share and resolves to whether it ran. */
+export function useShare(): (action: ShareAction) => Promise<boolean> {
+  const files = useRequiredContext(FileServiceContext);
+  const reportResult = useReportResult();
+
+  return async (action) => {
+    const result = await ResultAsync.fromPromise(
+      action(files),
+      (cause) => new AppError('share_failed', 'sharing rejected', { cause })
+    );
+    return reportResult(result).isOk();
+  };
+}

@@ -1,0 +1,40 @@
+import { format } from 'date-fns/format';
+import { enUS } from 'date-fns/locale/en-US';
+import { ja } from 'date-fns/locale/ja';
+
+import type { Language } from '../i18n/language';
+import { type Instant, toJapanDate } from '../time/japan-time';
+
+const LOCALES = { en: enUS, ja };
+
+const DATE_PATTERNS = {
+  date: { en: 'd MMM yyyy', ja: 'yyyy年M月d日' },
+  monthDay: { en: 'd MMM', ja: 'M月d日' },
+  weekdayDate: { en: 'EEE d MMM', ja: 'M月d日（EEE）' },
+  weekday: { en: 'EEEEE', ja: 'EEEEE' },
+  month: { en: 'MMM', ja: 'M月' },
+  yearMonth: { en: 'MMMM yyyy', ja: 'yyyy年M月' },
+} as const satisfies Record<string, Record<Language, string>>;
+
+/** Formats `instant` in Japan time with a numeric date-fns `pattern`. */
+export function formatJapanTime(instant: Instant, pattern: string): string {
+  return format(toJapanDate(instant), pattern);
+}
+
+export function formatDate(
+  instant: Instant,
+  language: Language,
+  style: keyof typeof DATE_PATTERNS = 'date'
+): string {
+  return format(toJapanDate(instant), DATE_PATTERNS[style][language], {
+    locale: LOCALES[language],
+  });
+}
+
+export function formatClockTime(instant: Instant): string {
+  return formatJapanTime(instant, 'HH:mm');
+}
+
+export function formatStampDate(instant: Instant): string {
+  return formatJapanTime(instant, 'yyyy.MM.dd');
+}

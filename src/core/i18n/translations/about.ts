@@ -1,0 +1,23 @@
+export const en = {
+  version: 'Version {{version}}',
+  independence:
+    'Hitoeki is an independent app. It is not affiliated with or endorsed by JR East, Tokyo Metro or any other railway operator.',
+  dataTitle: 'Station data',
+  dataCreditJa:
+    '「国土数値情報（鉄道データ）」（国土交通省）(https://nlftp.mlit.go.jp/ksj/) を加工して作成',
+  dataCreditEn:
+    'Station positions adapted from National Land Numerical Information (Railway Data), MLIT Japan, CC BY 4.0 (https://creativecommons.org/licenses/by/4.0/).',
+  licensesTitle: 'Font and icon licences',
+};
+
+export const ja: typeof en = {
+  version: 'バージョン {{version}}',
+  independence:
+    'ひと駅は非公式のアプリです。JR東日本、東京メトロその他の鉄道事業者とは関係がなく、承認も受けていません。',
+  dataTitle: '駅のデータ',
+  dataCreditJa:
+    '「国土数値情報（鉄道データ）」（国土交通省）(https://nlftp.mlit.go.jp/ksj/) を加工して作成',
+  dataCreditEn:
+    'Station positions adapted from National Land Numerical Information (Railway Data), MLIT Japan, CC BY 4.0 (https://creativecommons.org/licenses/by/4.0/).',
+  licensesTitle: 'フォントとアイコンのライセンス',
+};

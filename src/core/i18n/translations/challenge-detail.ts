@@ -1,0 +1,58 @@
+export const en = {
+  empty: 'No legs yet. Each arrival will appear here.',
+  emptyAbandoned: 'This challenge ended before its first arrival.',
+  chartTitle: 'Minutes per leg',
+  chartLegend: 'at 5 km/h',
+  chartHint: 'Tap a bar to see its leg',
+  legAgainstEstimate: '{{time}} · {{minutes}} min at 5 km/h',
+  barLabel:
+    'Leg {{number}}, to {{station}}: {{duration}}, against {{minutes}} min at 5 km/h',
+  previousLeg: 'Previous leg',
+  nextLeg: 'Next leg',
+  kcalColumn: 'kcal est.',
+  arrivalColumn: 'Arrival',
+  rowLabel: '{{from}} to {{to}}, {{summary}}, arrived {{time}}',
+  tableHint: 'Tap a leg to correct its time or add a note.',
+  editTime: 'Edit moving time',
+  editTimeMessage:
+    '{{leg}} took {{max}} from start to arrival, breaks included.',
+  editTimeInvalid: 'Enter whole numbers for a time from 0:01 to {{max}}.',
+  hours: 'Hours',
+  minutes: 'Minutes',
+  seconds: 'Seconds',
+  removeArrival: 'Remove the last arrival',
+  removeTitle: 'Remove the arrival at {{station}}?',
+  removeMessage: 'This leg will leave your totals, with its note and stamp.',
+  removeCompletedMessage:
+    'This leg will leave your totals, with its note and stamp. The challenge reopens, paused.',
+  removeConfirm: 'Remove arrival',
+};
+
+export const ja: typeof en = {
+  empty: 'まだ区間の記録がありません。到着するとここに並びます。',
+  emptyAbandoned: '最初の駅に着く前に終了したチャレンジです。',
+  chartTitle: '区間ごとの時間（分）',
+  chartLegend: '時速5 km',
+  chartHint: '棒をタップすると区間を表示',
+  legAgainstEstimate: '{{time}}・時速5 kmなら{{minutes}}分',
+  barLabel:
+    '第{{number}}区間、{{station}}まで{{duration}}。時速5 kmなら{{minutes}}分',
+  previousLeg: '前の区間',
+  nextLeg: '次の区間',
+  kcalColumn: '推定kcal',
+  arrivalColumn: '到着',
+  rowLabel: '{{from}}から{{to}}、{{summary}}、{{time}}到着',
+  tableHint: '区間をタップすると、時間の修正やメモの追加ができます。',
+  editTime: '歩行時間を修正',
+  editTimeMessage: '{{leg}}は、出発から到着まで休憩を含めて{{max}}でした。',
+  editTimeInvalid: '0:01〜{{max}}の範囲で、整数を入力してください。',
+  hours: '時間',
+  minutes: '分',
+  seconds: '秒',
+  removeArrival: '最後の到着を取り消す',
+  removeTitle: '{{station}}への到着を取り消しますか？',
+  removeMessage: 'この区間は、メモやスタンプとともに記録から消えます。',
+  removeCompletedMessage:
+    'この区間は、メモやスタンプとともに記録から消え、チャレンジは一時停止中に戻ります。',
+  removeConfirm: '到着を取り消す',
+};

@@ -1,0 +1,35 @@
+export const en = {
+  add: 'Add a note',
+  edit: 'Edit note',
+  addFor: 'Add a note for {{station}}',
+  editFor: 'Edit the note for {{station}}',
+  field: 'Note',
+  placeholder: 'What did you see on the way?',
+  tooLong: 'A note can have up to {{max}} characters.',
+  discardTitle: 'Discard your changes?',
+  discardMessage: 'What you typed hasn’t been saved.',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+  unreadableTitle: 'Your notes couldn’t be read',
+  unreadableMessage:
+    'A new note would replace them. Try again, or erase the unreadable notes to start afresh. Your walks are not affected.',
+  eraseUnreadable: 'Erase unreadable notes',
+};
+
+export const ja: typeof en = {
+  add: 'メモを書く',
+  edit: 'メモを編集',
+  addFor: '{{station}}のメモを書く',
+  editFor: '{{station}}のメモを編集',
+  field: 'メモ',
+  placeholder: '道中で見つけたものは？',
+  tooLong: 'メモは{{max}}文字までです。',
+  discardTitle: '変更を破棄しますか？',
+  discardMessage: '入力した内容はまだ保存されていません。',
+  discard: '破棄する',
+  keepEditing: '編集を続ける',
+  unreadableTitle: 'メモを読み込めません',
+  unreadableMessage:
+    '新しいメモを書くと、これまでのメモが失われます。もう一度試すか、読めないメモを消去してください。歩いた記録には影響しません。',
+  eraseUnreadable: '読めないメモを消去',
+};

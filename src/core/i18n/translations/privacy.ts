@@ -1,0 +1,55 @@
+export const en = {
+  title: 'Privacy policy',
+  collection: {
+    title: 'No data is collected',
+    body: 'Hitoeki has no account, server, ads or analytics. It never asks for your location, and the developer receives nothing about you or your walks.',
+  },
+  storage: {
+    title: 'What stays on your phone',
+    body: 'Your challenges, legs, notes and settings are stored on this phone. If you use the phone’s own backup, such as iCloud or Google backup, they are included in it.',
+  },
+  sharing: {
+    title: 'What you share',
+    body: 'Backups, CSV files and images leave the app only through the share sheet, to the place you choose. Backups and CSV files include your notes and are not encrypted.',
+  },
+  directions: {
+    title: 'Directions',
+    body: 'Directions opens your phone’s maps app and passes it only the station’s position. That app’s own privacy policy applies there.',
+  },
+  purchases: {
+    title: 'Purchases',
+    body: 'The App Store or Google Play handles payment. Hitoeki learns only whether a purchase is active, and never sees your payment details.',
+  },
+  deletion: {
+    title: 'Deleting your data',
+    body: 'Use “Erase all records” in Settings, or delete the app. Files that you saved elsewhere stay until you delete them.',
+  },
+};
+
+export const ja: typeof en = {
+  title: 'プライバシーポリシー',
+  collection: {
+    title: 'データは収集しません',
+    body: 'ひと駅にはアカウント、サーバー、広告、アクセス解析がありません。位置情報の許可も求めず、あなたや歩いた記録についての情報が開発者に送られることはありません。',
+  },
+  storage: {
+    title: '端末に保存されるもの',
+    body: 'チャレンジ、区間の記録、メモ、設定はこの端末に保存されます。iCloudやGoogleなど端末のバックアップを使っている場合は、その対象になります。',
+  },
+  sharing: {
+    title: '共有するもの',
+    body: 'バックアップ、CSV、画像は、共有シートであなたが選んだ先にだけ渡されます。バックアップとCSVにはメモが含まれ、暗号化はされません。',
+  },
+  directions: {
+    title: '道順',
+    body: '「道順」は端末の地図アプリを開き、駅の位置だけを渡します。地図アプリでは、そのアプリのプライバシーポリシーが適用されます。',
+  },
+  purchases: {
+    title: '購入',
+    body: 'お支払いはApp StoreまたはGoogle Playが処理します。アプリが確認するのは購入が有効かどうかだけで、お支払い情報は受け取りません。',
+  },
+  deletion: {
+    title: 'データの削除',
+    body: '設定の「すべての記録を消去」を使うか、アプリを削除してください。ほかの場所に保存したファイルは、ご自身で削除するまで残ります。',
+  },
+};

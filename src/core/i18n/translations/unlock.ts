@@ -1,0 +1,81 @@
+export const en = {
+  title: 'Walk all 12 lines',
+  subtitle:
+    '{{stations}} stations and {{km}} km of Tokyo, one station at a time.',
+  loading: 'Getting prices from the store…',
+  unavailableHint:
+    'The Yamanote Line and your records work without a connection.',
+  offers: 'Ways to unlock',
+  oneTime: {
+    name: 'One-time purchase',
+    hint: 'Pay once, keep it',
+  },
+  subscription: {
+    name: 'Subscription',
+    hint: 'Renews until you cancel',
+  },
+  period: {
+    day_one: '/day',
+    day_other: '/{{count}} days',
+    week_one: '/week',
+    week_other: '/{{count}} weeks',
+    month_one: '/month',
+    month_other: '/{{count}} months',
+    year_one: '/year',
+    year_other: '/{{count}} years',
+  },
+  sameFeatures:
+    'Both unlock exactly the same features.\nNo account, no ads, no tracking.',
+  renewalTerms:
+    'The subscription renews automatically at {{price}}, charged to your store account, unless you cancel in the store’s settings at least 24 hours before it renews. The Yamanote Line is always free.',
+  buy: 'Unlock for {{price}}',
+  subscribe: 'Subscribe for {{price}}',
+  purchasing: 'Waiting for the store…',
+  pending:
+    'Your payment is pending. The lines unlock as soon as it goes through.',
+  unlocked: 'All 12 lines are unlocked',
+  unlockedMessage: 'Thank you. Pick any line and set off.',
+  restore: 'Restore purchases',
+  restored: 'Purchases restored',
+  nothingToRestore: 'No purchases to restore on this store account',
+};
+
+export const ja: typeof en = {
+  title: '12路線すべてを歩こう',
+  subtitle: '東京の{{stations}}駅・{{km}} kmを、ひと駅ずつ。',
+  loading: 'ストアから価格を取得しています…',
+  unavailableHint: '山手線とこれまでの記録は、オフラインでも使えます。',
+  offers: '購入方法',
+  oneTime: {
+    name: '買い切り',
+    hint: '一度の購入でずっと使えます',
+  },
+  subscription: {
+    name: 'サブスクリプション',
+    hint: '解約するまで自動更新',
+  },
+  period: {
+    day_one: '/{{count}}日',
+    day_other: '/{{count}}日',
+    week_one: '/{{count}}週間',
+    week_other: '/{{count}}週間',
+    month_one: '/{{count}}か月',
+    month_other: '/{{count}}か月',
+    year_one: '/{{count}}年',
+    year_other: '/{{count}}年',
+  },
+  sameFeatures:
+    'どちらを選んでも、使える機能は同じです。\nアカウント登録も広告も追跡もありません。',
+  renewalTerms:
+    'サブスクリプションは{{price}}で自動更新され、ストアのアカウントに請求されます。更新の24時間前までに、ストアの設定から解約できます。山手線はずっと無料です。',
+  buy: '{{price}}で購入',
+  subscribe: '{{price}}で登録',
+  purchasing: 'ストアの応答を待っています…',
+  pending:
+    'お支払いの完了を待っています。完了すると、自動でロックが解除されます。',
+  unlocked: '12路線すべてを歩けます',
+  unlockedMessage: 'ありがとうございます。好きな路線から歩き始めましょう。',
+  restore: '購入を復元',
+  restored: '購入を復元しました',
+  nothingToRestore: 'このストアアカウントに、復元できる購入はありません',
+};

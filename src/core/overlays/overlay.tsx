@@ -1,0 +1,61 @@
+import { Portal } from '@gorhom/portal';
+import { type ReactNode, useEffect } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+
+import { useDoubleTapGuard } from '../components/use-double-tap-guard';
+import { useAndroidBack } from '../device/use-android-back';
+import { useRequiredContext } from '../state/use-required-context';
+import { durationsMs } from '../theme/tokens';
+import { useTheme } from '../theme/use-theme';
+import { OverlayCountContext } from './overlay-host';
+
+interface OverlayProps {
+  readonly label: string;
+  /** Called for a tap outside, Android Back and the VoiceOver escape gesture. */
+  readonly onDismiss: () => void;
+  readonly children: ReactNode;
+}
+
+/** A modal layer that is open while it is mounted. */
+export function Overlay({
+  label,
+  onDismiss,
+  children,
+}: OverlayProps): ReactNode {
+  const { colors } = useTheme();
+  const setOverlayCount = useRequiredContext(OverlayCountContext);
+  const isGuarded = useDoubleTapGuard(label);
+
+  useEffect(() => {
+    setOverlayCount((count) => count + 1);
+    return () => setOverlayCount((count) => count - 1);
+  }, [setOverlayCount]);
+
+  useAndroidBack(() => {
+    onDismiss();
+    return true;
+  });
+
+  return (
+    <Portal>
+      <Animated.View
+        role="dialog"
+        aria-modal
+        aria-label={label}
+        onAccessibilityEscape={onDismiss}
+        entering={FadeIn.duration(durationsMs.fast)}
+        exiting={FadeOut.duration(durationsMs.fast)}
+        style={StyleSheet.absoluteFill}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={isGuarded ? undefined : onDismiss}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+        />
+        {children}
+      </Animated.View>
+    </Portal>
+  );
+}

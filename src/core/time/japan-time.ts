@@ -1,0 +1,30 @@
+import { UTCDateMini } from '@date-fns/utc/date/mini';
+
+import { MS_PER_DAY, MS_PER_HOUR } from './timestamp';
+
+const JAPAN_UTC_OFFSET_MS = 9 * MS_PER_HOUR;
+
+/** Epoch milliseconds or an ISO timestamp. */
+export type Instant = number | string;
+
+/** A calendar date in Japan, as the count of days since 1 January 1970. */
+export type DayNumber = number;
+
+function toJapanMs(instant: Instant): number {
+  const epochMs = typeof instant === 'string' ? Date.parse(instant) : instant;
+  return epochMs + JAPAN_UTC_OFFSET_MS;
+}
+
+/** Returns a date whose getters give Japan time in any device time zone. */
+export function toJapanDate(instant: Instant): Date {
+  return new UTCDateMini(toJapanMs(instant));
+}
+
+export function toDayNumber(instant: Instant): DayNumber {
+  return Math.floor(toJapanMs(instant) / MS_PER_DAY);
+}
+
+/** Returns the epoch milliseconds at which `day` starts in Japan. */
+export function getDayStartMs(day: DayNumber): number {
+  return day * MS_PER_DAY - JAPAN_UTC_OFFSET_MS;
+}

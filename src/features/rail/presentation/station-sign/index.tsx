@@ -1,0 +1,103 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Animated, {
+  FadeInRight,
+  LayoutAnimationConfig,
+} from 'react-native-reanimated';
+
+import { AppText } from '@/core/components/app-text';
+import { Card } from '@/core/components/card';
+import { Row } from '@/core/components/stack';
+import { durationsMs, spacing } from '@/core/theme/tokens';
+import { useScreenSize } from '@/core/theme/use-screen-size';
+
+import { countLegs, getStopAfter, type Route } from '../../domain/route';
+import { useRailNames } from '../use-rail-names';
+import { SignBand } from './_sign-band';
+import { SignName } from './_sign-name';
+
+interface StationSignProps {
+  readonly route: Route;
+  /** The sign shows the stop after this many legs; 0 is the start station. */
+  readonly legCount: number;
+}
+
+export function StationSign({ route, legCount }: StationSignProps): ReactNode {
+  const { t } = useTranslation();
+  const { getStationName } = useRailNames();
+  const { isShort } = useScreenSize();
+  const getNameAfter = (count: number): string =>
+    getStationName(getStopAfter(route, count).station.id);
+
+  const stop = getStopAfter(route, legCount);
+  const caption = t(legCount === 0 ? 'rail.goTo' : 'rail.nextStation');
+  const previousText =
+    legCount > 0 ? t('rail.from', { station: getNameAfter(legCount - 1) }) : '';
+  const nextText =
+    legCount < countLegs(route)
+      ? t('rail.then', { station: getNameAfter(legCount + 1) })
+      : t('rail.lastStop');
+  const sentences = [
+    `${caption} ${getNameAfter(legCount)}`,
+    previousText,
+    nextText,
+  ];
+  const neighborVariant = isShort ? 'footnote' : 'subhead';
+
+  return (
+    <Card
+      accessible
+      role="group"
+      aria-label={sentences.filter(Boolean).join('. ')}
+      style={[styles.sign, isShort && styles.shortSign]}
+    >
+      <AppText
+        variant="footnote"
+        weight="semibold"
+        color="textSecondary"
+        align="center"
+      >
+        {caption}
+      </AppText>
+      <LayoutAnimationConfig skipEntering>
+        <Animated.View
+          key={legCount}
+          entering={FadeInRight.duration(durationsMs.standard)}
+        >
+          <SignName stop={stop} />
+        </Animated.View>
+      </LayoutAnimationConfig>
+      <SignBand color={stop.line.colorHex} height={isShort ? 10 : 16} />
+      <Row
+        gap="md"
+        align="flex-start"
+        justify="space-between"
+        style={styles.neighbors}
+      >
+        <AppText
+          variant={neighborVariant}
+          weight="semibold"
+          style={styles.neighbor}
+        >
+          {previousText}
+        </AppText>
+        <AppText
+          variant={neighborVariant}
+          color="textSecondary"
+          align="right"
+          style={styles.neighbor}
+        >
+          {nextText}
+        </AppText>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  sign: { gap: spacing.sm, paddingHorizontal: 0 },
+  shortSign: { gap: spacing.xxs, paddingVertical: spacing.sm },
+  neighbors: { paddingHorizontal: spacing.lg },
+  neighbor: { flexShrink: 1 },
+});
