@@ -1,0 +1,22 @@
+import { MS_PER_DAY } from '@/core/time/timestamp';
+import type { Settings } from '@/features/preferences/domain/settings';
+import type { Line } from '@/features/rail/domain/line';
+
+const ENTITLEMENT_CACHE_TTL_MS = 7 * MS_PER_DAY;
+
+export function isEntitled(settings: Settings, now: number): boolean {
+  const { entitlementActive, entitlementCheckedAt } = settings;
+  if (!entitlementActive || entitlementCheckedAt === null) return false;
+
+  // The absolute value stops a clock set back from extending the cache.
+  const cacheAgeMs = Math.abs(now - Date.parse(entitlementCheckedAt));
+  return cacheAgeMs <= ENTITLEMENT_CACHE_TTL_MS;
+}
+
+export function isLineLocked(
+  line: Line,
+  settings: Settings,
+  now: number
+): boolean {
+  return !line.freeTier && !isEntitled(settings, now);
+}

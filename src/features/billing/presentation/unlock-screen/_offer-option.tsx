@@ -1,0 +1,58 @@
+import CircleIcon from 'lucide-static/icons/circle.svg';
+import CheckIcon from 'lucide-static/icons/circle-check.svg';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/core/components/app-text';
+import { Icon } from '@/core/components/icon';
+import { OptionCard } from '@/core/components/option-card';
+import { Column, Row } from '@/core/components/stack';
+
+import type { Offer } from '../../domain/billing';
+import { formatPeriod } from './_format-period';
+
+interface OfferOptionProps {
+  readonly offer: Offer;
+  readonly isSelected: boolean;
+  readonly onSelect: () => void;
+}
+
+export function OfferOption({
+  offer,
+  isSelected,
+  onSelect,
+}: OfferOptionProps): ReactNode {
+  const { t } = useTranslation();
+  const name = t(`unlock.${offer.kind}.name`);
+  const hint = t(`unlock.${offer.kind}.hint`);
+  const period = formatPeriod(offer, t);
+
+  return (
+    <OptionCard
+      label={`${name}, ${offer.price}${period}, ${hint}`}
+      isSelected={isSelected}
+      onSelect={onSelect}
+    >
+      <Row gap="md">
+        <Icon
+          source={isSelected ? CheckIcon : CircleIcon}
+          color={isSelected ? 'accent' : 'textSecondary'}
+        />
+        <Column flex={1}>
+          <AppText weight="semibold">{name}</AppText>
+          <AppText variant="footnote" color="textSecondary">
+            {hint}
+          </AppText>
+        </Column>
+        <Column align="flex-end">
+          <AppText variant="heading">{offer.price}</AppText>
+          {period !== '' && (
+            <AppText variant="caption" color="textSecondary">
+              {period}
+            </AppText>
+          )}
+        </Column>
+      </Row>
+    </OptionCard>
+  );
+}

@@ -1,0 +1,15 @@
+import { useClockValue } from '@/core/time/use-clock-value';
+import { useSettingsStore } from '@/features/preferences/presentation/settings-store';
+import type { Line } from '@/features/rail/domain/line';
+
+import { isEntitled, isLineLocked } from '../domain/entitlement-cache';
+
+export function useIsEntitled(): boolean {
+  const settings = useSettingsStore((state) => state.settings);
+  return useClockValue((now) => isEntitled(settings, now), 0);
+}
+
+export function useIsLineLocked(line: Line): boolean {
+  const settings = useSettingsStore((state) => state.settings);
+  return useClockValue((now) => isLineLocked(line, settings, now), 0);
+}

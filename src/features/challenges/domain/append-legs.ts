@@ -1,0 +1,74 @@
+import { getItem } from '@/core/collections/get-item';
+import { MS_PER_SECOND, toTimestamp } from '@/core/time/timestamp';
+import { estimateKcal } from '@/features/rail/domain/estimates';
+import { type Leg, sumLegKm } from '@/features/rail/domain/route';
+
+import { type Challenge, listRemainingLegs } from './challenge';
+import { calculateMovingMs } from './leg-timer';
+import type { SegmentRecord } from './segment-record';
+import { setLegsDone, toNextLeg } from './transitions';
+import type { Walk } from './walk';
+
+interface Arrival {
+  readonly legCount: number;
+  readonly now: number;
+  readonly createId: () => string;
+}
+
+/** Splits the range from 0 to `total` into one integer range per leg. */
+function splitByDistance(
+  total: number,
+  legs: readonly Leg[]
+): { start: number; end: number }[] {
+  const getBoundary = (legCount: number): number =>
+    Math.round(total * (sumLegKm(legs.slice(0, legCount)) / sumLegKm(legs)));
+
+  return legs.map((_, index) => ({
+    start: getBoundary(index),
+    end: getBoundary(index + 1),
+  }));
+}
+
+function createRecords(
+  challenge: Challenge,
+  { legCount, now, createId }: Arrival
+): SegmentRecord[] {
+  if (challenge.segmentStartedAt === null) {
+    throw new Error(`segmentStartedAt is null for challenge "${challenge.id}"`);
+  }
+  const startMs = Date.parse(challenge.segmentStartedAt);
+  const movingSec = calculateMovingMs(challenge, now) / MS_PER_SECOND;
+  const legs = listRemainingLegs(challenge).slice(0, legCount);
+  const clockRanges = splitByDistance(now - startMs, legs);
+  const movingRanges = splitByDistance(movingSec, legs);
+
+  return legs.map((leg, index) => {
+    const clockRange = getItem(clockRanges, index);
+    const movingRange = getItem(movingRanges, index);
+    return {
+      id: createId(),
+      challengeId: challenge.id,
+      lineId: challenge.lineId,
+      fromStationId: leg.from.station.id,
+      toStationId: leg.to.station.id,
+      startedAt: toTimestamp(startMs + clockRange.start),
+      arrivedAt: toTimestamp(startMs + clockRange.end),
+      elapsedSec: Math.max(1, movingRange.end - movingRange.start),
+      distanceKm: leg.distanceKm,
+      kcal: estimateKcal(leg.distanceKm),
+    };
+  });
+}
+
+/** Records the next `legCount` legs, sharing the timer's time by distance. */
+export function appendLegs(walk: Walk, arrival: Arrival): Walk {
+  const records = [...walk.records, ...createRecords(walk.challenge, arrival)];
+  const advanced = setLegsDone(walk.challenge, records.length);
+  return {
+    challenge: {
+      ...toNextLeg(advanced, arrival.now),
+      undoableLegCount: arrival.legCount,
+    },
+    records,
+  };
+}

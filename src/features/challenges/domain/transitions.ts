@@ -1,0 +1,85 @@
+import { toTimestamp } from '@/core/time/timestamp';
+import {
+  countLegs,
+  getStopIndexAfter,
+  type Route,
+} from '@/features/rail/domain/route';
+
+import type { Challenge } from './challenge';
+import { calculateMovingMs } from './leg-timer';
+
+const CLEARED_TIMER = {
+  segmentStartedAt: null,
+  pausedAt: null,
+  pausedMsInSegment: 0,
+  isLongLegConfirmed: false,
+} as const satisfies Partial<Challenge>;
+
+export function createChallenge(
+  id: string,
+  route: Route,
+  now: number
+): Challenge {
+  return {
+    id,
+    lineId: route.lineId,
+    direction: route.direction,
+    startIndex: route.startIndex,
+    currentIndex: route.startIndex,
+    legsTotal: countLegs(route),
+    legsDone: 0,
+    status: 'ready',
+    createdAt: toTimestamp(now),
+    ...CLEARED_TIMER,
+    completedAt: null,
+    undoableLegCount: 0,
+  };
+}
+
+export function setLegsDone(challenge: Challenge, legsDone: number): Challenge {
+  const currentIndex = getStopIndexAfter(challenge, legsDone);
+  return { ...challenge, legsDone, currentIndex };
+}
+
+/** Starts the timer of the next leg, or completes the challenge after its last. */
+export function toNextLeg(challenge: Challenge, now: number): Challenge {
+  const cleared = { ...challenge, ...CLEARED_TIMER };
+  return challenge.legsDone === challenge.legsTotal
+    ? { ...cleared, status: 'completed', completedAt: toTimestamp(now) }
+    : { ...cleared, status: 'walking', segmentStartedAt: toTimestamp(now) };
+}
+
+export function toPaused(challenge: Challenge, now: number): Challenge {
+  return { ...challenge, status: 'paused', pausedAt: toTimestamp(now) };
+}
+
+/** Pauses, and counts all of the current leg's time so far as a pause. */
+export function toPausedAtZero(challenge: Challenge, now: number): Challenge {
+  const pausedMsInSegment =
+    challenge.pausedMsInSegment + calculateMovingMs(challenge, now);
+  return { ...toPaused(challenge, now), pausedMsInSegment };
+}
+
+export function toResumed(challenge: Challenge, now: number): Challenge {
+  if (challenge.pausedAt === null) return challenge;
+  if (challenge.segmentStartedAt === null) {
+    return { ...challenge, status: 'ready', pausedAt: null };
+  }
+
+  const pauseMs = Math.max(0, now - Date.parse(challenge.pausedAt));
+  return {
+    ...challenge,
+    status: 'walking',
+    pausedAt: null,
+    pausedMsInSegment: challenge.pausedMsInSegment + pauseMs,
+  };
+}
+
+export function toAbandoned(challenge: Challenge): Challenge {
+  return {
+    ...challenge,
+    ...CLEARED_TIMER,
+    status: 'abandoned',
+    undoableLegCount: 0,
+  };
+}

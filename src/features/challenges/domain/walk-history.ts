@@ -1,0 +1,85 @@
+import { sumBy } from '@/core/collections/sum-by';
+import { compareTimestamps } from '@/core/time/timestamp';
+
+import { isChallengeOpen } from './challenge';
+import { pauseIfInProgress, type Walk } from './walk';
+
+/** Note text by `SegmentRecord.id`. */
+export type ArrivalNotes = ReadonlyMap<string, string>;
+
+/** Everything that the walker has recorded. */
+export interface WalkHistory {
+  readonly walks: readonly Walk[];
+  readonly activeChallengeId: string | null;
+  readonly notes: ArrivalNotes;
+  /** Stored notes exist but could not be read, and `notes` is empty. */
+  readonly areNotesUnreadable: boolean;
+}
+
+export function createEmptyHistory(): WalkHistory {
+  return {
+    walks: [],
+    activeChallengeId: null,
+    notes: new Map(),
+    areNotesUnreadable: false,
+  };
+}
+
+export function findWalk(
+  history: WalkHistory,
+  challengeId: string | null | undefined
+): Walk | undefined {
+  return history.walks.find((walk) => walk.challenge.id === challengeId);
+}
+
+export function findActiveWalk(history: WalkHistory): Walk | undefined {
+  return findWalk(history, history.activeChallengeId);
+}
+
+export function countRecords(history: WalkHistory): number {
+  return sumBy(history.walks, (walk) => walk.records.length);
+}
+
+export function replaceWalk(history: WalkHistory, walk: Walk): WalkHistory {
+  const walks = history.walks.map((current) =>
+    current.challenge.id === walk.challenge.id ? walk : current
+  );
+  return { ...history, walks };
+}
+
+/** Makes `challengeId` active and pauses any other challenge in progress. */
+export function activateChallenge(
+  history: WalkHistory,
+  challengeId: string,
+  now: number
+): WalkHistory {
+  const walks = history.walks.map((walk) =>
+    walk.challenge.id === challengeId ? walk : pauseIfInProgress(walk, now)
+  );
+  return { ...history, walks, activeChallengeId: challengeId };
+}
+
+/** If no open challenge is active, activates the most recently paused one. */
+export function ensureActiveChallenge(history: WalkHistory): WalkHistory {
+  const activeWalk = findActiveWalk(history);
+  if (activeWalk && isChallengeOpen(activeWalk.challenge)) return history;
+
+  const lastPaused = history.walks
+    .map((walk) => walk.challenge)
+    .filter(isChallengeOpen)
+    .sort((a, b) => compareTimestamps(a.pausedAt ?? '', b.pausedAt ?? ''))
+    .at(-1);
+  return { ...history, activeChallengeId: lastPaused?.id ?? null };
+}
+
+/** Removes the notes whose leg no longer exists. */
+export function removeOrphanNotes(history: WalkHistory): WalkHistory {
+  const notes = new Map<string, string>();
+  for (const { records } of history.walks) {
+    for (const { id } of records) {
+      const note = history.notes.get(id);
+      if (note !== undefined) notes.set(id, note);
+    }
+  }
+  return notes.size === history.notes.size ? history : { ...history, notes };
+}

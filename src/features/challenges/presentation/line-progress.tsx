@@ -1,0 +1,69 @@
+import LockIcon from 'lucide-static/icons/lock.svg';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/core/components/app-text';
+import { Icon } from '@/core/components/icon';
+import { ProgressBar } from '@/core/components/progress-bar';
+import { Column, Row } from '@/core/components/stack';
+import { getLine } from '@/features/rail/domain/line';
+import { LineBadge } from '@/features/rail/presentation/line-badge';
+import { useRailNames } from '@/features/rail/presentation/use-rail-names';
+
+import {
+  calculateCompletionPercent,
+  type LineTotals,
+} from '../domain/line-totals';
+
+interface LineProgressProps {
+  readonly totals: LineTotals;
+  readonly isLocked?: boolean;
+}
+
+export function LineProgress({
+  totals,
+  isLocked = false,
+}: LineProgressProps): ReactNode {
+  const { getLineName } = useRailNames();
+  const line = getLine(totals.lineId);
+  const percent = calculateCompletionPercent(totals);
+
+  return (
+    <Row gap="md">
+      <LineBadge line={line} />
+      <Column flex={1} gap="xs">
+        <Row justify="space-between" style={styles.summary}>
+          <Row gap="xs" style={styles.name}>
+            <AppText weight="semibold" style={styles.name}>
+              {getLineName(line)}
+            </AppText>
+            {isLocked && (
+              <Icon source={LockIcon} size="sm" color="textSecondary" />
+            )}
+          </Row>
+          <Row gap="xs">
+            <AppText variant="footnote" color="textSecondary" isTabular>
+              {`${totals.walkedStationIds.length}/${line.stationIds.length}`}
+            </AppText>
+            <AppText
+              variant="footnote"
+              weight="semibold"
+              align="right"
+              isTabular
+              style={styles.percent}
+            >
+              {`${percent}%`}
+            </AppText>
+          </Row>
+        </Row>
+        <ProgressBar fraction={percent / 100} color={line.colorHex} />
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexWrap: 'wrap' },
+  name: { flexShrink: 1 },
+  percent: { minWidth: 38 },
+});

@@ -1,0 +1,11 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import type { Walk } from '../domain/walk';
+import { findWalk } from '../domain/walk-history';
+import { useHistoryStore } from './history-store';
+
+/** Returns the walk that the route's `challengeId` parameter names. */
+export function useRouteWalk(): Walk | undefined {
+  const { challengeId } = useLocalSearchParams<{ challengeId: string }>();
+  return useHistoryStore((state) => findWalk(state.history, challengeId));
+}
