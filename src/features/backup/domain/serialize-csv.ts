@@ -1,0 +1,48 @@
+import { unparse } from 'papaparse';
+
+import { formatJapanTime } from '@/core/format/dates';
+import { compareTimestamps } from '@/core/time/timestamp';
+import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
+import type { WalkHistory } from '@/features/challenges/domain/walk-history';
+import { getLine } from '@/features/rail/domain/line';
+import { getStation } from '@/features/rail/domain/station';
+
+/** Without it, Excel reads the file in the system's legacy encoding. */
+const BYTE_ORDER_MARK = '\uFEFF';
+const DATE_TIME_PATTERN = 'yyyy-MM-dd HH:mm:ss';
+
+/** The characters that start a formula, including their full-width forms. */
+const FORMULA_PATTERN = /^[=+\-@\t\r\uFF1D\uFF0B\uFF0D\uFF20]/;
+
+function toRow(
+  record: SegmentRecord,
+  note = ''
+): Record<string, string | number> {
+  const line = getLine(record.lineId);
+  const from = getStation(record.fromStationId);
+  const to = getStation(record.toStationId);
+  return {
+    line_ja: line.nameJa,
+    line_en: line.nameEn,
+    from_ja: from.nameJa,
+    from_en: from.nameEn,
+    to_ja: to.nameJa,
+    to_en: to.nameEn,
+    started_at_jst: formatJapanTime(record.startedAt, DATE_TIME_PATTERN),
+    arrived_at_jst: formatJapanTime(record.arrivedAt, DATE_TIME_PATTERN),
+    elapsed_sec: record.elapsedSec,
+    distance_km: record.distanceKm,
+    kcal_estimate: record.kcal,
+    note,
+    challenge_id: record.challengeId,
+  };
+}
+
+/** Writes one row per leg, oldest arrival first. */
+export function serializeCsv({ walks, notes }: WalkHistory): string {
+  const rows = walks
+    .flatMap((walk) => walk.records)
+    .sort((a, b) => compareTimestamps(a.arrivedAt, b.arrivedAt))
+    .map((record) => toRow(record, notes.get(record.id)));
+  return BYTE_ORDER_MARK + unparse(rows, { escapeFormulae: FORMULA_PATTERN });
+}

@@ -1,0 +1,44 @@
+import { err, ok, ResultAsync } from 'neverthrow';
+
+import { AppError, type AppResult } from '@/core/errors/app-error';
+import {
+  type FileService,
+  FileServiceContext,
+} from '@/core/files/file-service';
+import { useRequiredContext } from '@/core/state/use-required-context';
+import { useReportResult } from '@/core/toast/use-report-result';
+
+import { type Backup, parseBackup } from '../domain/parse-backup';
+
+const MAX_BACKUP_BYTES = 20_000_000;
+
+function toResult<T>(request: Promise<T>): ResultAsync<T, AppError> {
+  return ResultAsync.fromPromise(
+    request,
+    (cause) =>
+      new AppError('file_unreadable', 'file request rejected', { cause })
+  );
+}
+
+async function pickBackup(
+  files: FileService
+): Promise<AppResult<Backup | null>> {
+  const picked = await toResult(files.pickFile());
+  if (picked.isErr()) return err(picked.error);
+  if (picked.value === null) return ok(null);
+
+  const { sizeBytes, readText } = picked.value;
+  if (sizeBytes > MAX_BACKUP_BYTES) {
+    const message = `sizeBytes ${sizeBytes} exceeds ${MAX_BACKUP_BYTES}`;
+    return err(new AppError('backup_too_large', message));
+  }
+  return toResult(readText()).andThen(parseBackup);
+}
+
+/** The returned function resolves to `null` on cancel, or after showing an error. */
+export function usePickBackup(): () => Promise<Backup | null> {
+  const files = useRequiredContext(FileServiceContext);
+  const reportResult = useReportResult();
+
+  return async () => reportResult(await pickBackup(files)).unwrapOr(null);
+}
