@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/core/components/app-text';
+import { BlurPanel } from '@/core/components/blur-panel';
+import { Screen } from '@/core/components/screen';
+import { SheetPage } from '@/core/components/sheet-page';
+import { StatRow } from '@/core/components/stat-row';
+import { spacing } from '@/core/theme/tokens';
+import { useScreenSize } from '@/core/theme/use-screen-size';
+import { getTargetStop } from '@/features/challenges/domain/challenge';
+import {
+  isLineComplete,
+  listLineTotals,
+} from '@/features/challenges/domain/line-totals';
+import { sumTotals } from '@/features/challenges/domain/totals';
+import { findActiveWalk } from '@/features/challenges/domain/walk-history';
+import { useHistoryStore } from '@/features/challenges/presentation/history-store';
+import { OpenChallengeCard } from '@/features/challenges/presentation/open-challenge-card';
+import {
+  buildCountStat,
+  buildTotalsStats,
+} from '@/features/challenges/presentation/stats';
+
+import { HomeHeader } from './_home-header';
+import { LineRow } from './_line-row';
+import { NetworkDiagram } from './_network-diagram';
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { isShort } = useScreenSize();
+  const history = useHistoryStore((state) => state.history);
+  const activeChallenge = findActiveWalk(history)?.challenge;
+  const lineTotals = listLineTotals(history.walks);
+  const completeLineCount = lineTotals.filter(isLineComplete).length;
+  const stats = [
+    ...buildTotalsStats(sumTotals(lineTotals), t),
+    buildCountStat(t('home.lines'), completeLineCount, `/${lineTotals.length}`),
+  ];
+
+  const hero = (
+    <>
+      <HomeHeader />
+      <NetworkDiagram
+        lineTotals={lineTotals}
+        markedStop={activeChallenge && getTargetStop(activeChallenge)}
+        height={isShort ? 150 : 210}
+      />
+      <View style={styles.totals}>
+        <BlurPanel>
+          <StatRow stats={stats} />
+        </BlurPanel>
+      </View>
+    </>
+  );
+
+  return (
+    <Screen>
+      <SheetPage hero={hero}>
+        {activeChallenge ? (
+          <OpenChallengeCard challenge={activeChallenge} />
+        ) : (
+          <View>
+            <AppText role="heading" variant="heading">
+              {t('home.pickTitle')}
+            </AppText>
+            {history.walks.length === 0 && (
+              <AppText variant="footnote" color="textSecondary">
+                {t('home.pickHint')}
+              </AppText>
+            )}
+          </View>
+        )}
+        {lineTotals.map((totals) => (
+          <LineRow key={totals.lineId} totals={totals} />
+        ))}
+      </SheetPage>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  totals: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

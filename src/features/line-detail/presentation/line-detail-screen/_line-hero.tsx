@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/core/components/app-text';
+import { Column } from '@/core/components/stack';
+import { joinFacts } from '@/core/format/join-facts';
+import { formatKm } from '@/core/format/numbers';
+import { spacing } from '@/core/theme/tokens';
+import { useScreenSize } from '@/core/theme/use-screen-size';
+import type { LineTotals } from '@/features/challenges/domain/line-totals';
+import { estimateMinutes } from '@/features/rail/domain/estimates';
+import { getLine } from '@/features/rail/domain/line';
+import { isWideLine } from '@/features/rail/presentation/diagram/projection';
+import { RouteDiagram } from '@/features/rail/presentation/diagram/route-diagram';
+import { LineBadge } from '@/features/rail/presentation/line-badge';
+import { useRailNames } from '@/features/rail/presentation/use-rail-names';
+
+interface LineHeroProps {
+  readonly totals: LineTotals;
+}
+
+export function LineHero({ totals }: LineHeroProps): ReactNode {
+  const { t } = useTranslation();
+  const { getLineName } = useRailNames();
+  const { isNarrow } = useScreenSize();
+  const line = getLine(totals.lineId);
+  const isStacked = isWideLine(line);
+
+  return (
+    <View style={!isStacked && styles.sideBySide}>
+      <Column gap="sm" flex={isStacked ? undefined : 1} style={styles.text}>
+        <LineBadge line={line} size="lg" />
+        <View>
+          <AppText role="heading" variant={isNarrow ? 'heading' : 'title'}>
+            {getLineName(line)}
+          </AppText>
+          <AppText variant="subhead" color="textSecondary">
+            {joinFacts([
+              t('units.stations', { count: line.stationIds.length }),
+              t('units.distance', { km: formatKm(line.totalKm) }),
+            ])}
+          </AppText>
+          <AppText variant="subhead" color="textSecondary">
+            {t('lineDetail.estimate', {
+              minutes: estimateMinutes(line.totalKm),
+            })}
+          </AppText>
+        </View>
+      </Column>
+      <RouteDiagram
+        line={line}
+        walkedSegmentIndices={totals.walkedSegmentIndices}
+        style={isStacked ? styles.wideDiagram : styles.tallDiagram}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row', alignItems: 'center' },
+  text: { paddingLeft: spacing.lg, paddingTop: spacing.sm },
+  wideDiagram: { height: 130, marginHorizontal: spacing.lg },
+  tallDiagram: { width: '44%', height: 196, marginRight: spacing.sm },
+});

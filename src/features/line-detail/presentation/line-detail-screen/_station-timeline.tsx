@@ -1,0 +1,59 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/core/theme/tokens';
+import { useTheme } from '@/core/theme/use-theme';
+import type { LineTotals } from '@/features/challenges/domain/line-totals';
+import { getLine, listStops, type Stop } from '@/features/rail/domain/line';
+import { getFullRoute, listLegs } from '@/features/rail/domain/route';
+
+import { TimelineLeg } from './_timeline-leg';
+import { TimelineStop } from './_timeline-stop';
+
+interface StationTimelineProps {
+  readonly totals: LineTotals;
+  readonly header: ReactElement;
+}
+
+export function StationTimeline({
+  totals,
+  header,
+}: StationTimelineProps): ReactNode {
+  const { colors } = useTheme();
+  const line = getLine(totals.lineId);
+  const legs = listLegs(getFullRoute(line, 'forward'));
+
+  function renderStop(stop: Stop): ReactElement {
+    const leg = legs[stop.index];
+    return (
+      <View style={[styles.row, { backgroundColor: colors.surface }]}>
+        <TimelineStop
+          stop={stop}
+          isWalked={totals.firstVisits.has(stop.station.id)}
+        />
+        {leg && (
+          <TimelineLeg
+            leg={leg}
+            isWalked={totals.walkedSegmentIndices.has(stop.index)}
+          />
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      tabIndex={0}
+      bounces={false}
+      data={listStops(line)}
+      renderItem={({ item }) => renderStop(item)}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={header}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,49 @@
+import CheckIcon from 'lucide-static/icons/circle-check.svg';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from '@/core/components/icon';
+import { Row } from '@/core/components/stack';
+import { listStopsAtStation, type Stop } from '@/features/rail/domain/line';
+import { LineBadge, StopBadge } from '@/features/rail/presentation/line-badge';
+import { StationNames } from '@/features/rail/presentation/station-names';
+import { useRailNames } from '@/features/rail/presentation/use-rail-names';
+
+interface TimelineStopProps {
+  readonly stop: Stop;
+  readonly isWalked: boolean;
+}
+
+export function TimelineStop({ stop, isWalked }: TimelineStopProps): ReactNode {
+  const { t } = useTranslation();
+  const { getLineName, getStationName } = useRailNames();
+  const otherLines = listStopsAtStation(stop.station.id)
+    .map(({ line }) => line)
+    .filter((line) => line !== stop.line);
+  const labelParts = [
+    `${stop.code} ${getStationName(stop.station.id)}`,
+    t(isWalked ? 'lineDetail.walked' : 'lineDetail.notWalked'),
+    otherLines.length > 0 &&
+      t('lineDetail.transfers', {
+        lines: otherLines.map(getLineName).join(', '),
+      }),
+  ];
+
+  return (
+    <Row
+      gap="md"
+      accessible
+      role="group"
+      aria-label={labelParts.filter(Boolean).join(', ')}
+    >
+      <StopBadge stop={stop} />
+      <StationNames stationId={stop.station.id} />
+      <Row gap="xxs">
+        {otherLines.map((line) => (
+          <LineBadge key={line.id} line={line} size="xs" />
+        ))}
+      </Row>
+      {isWalked && <Icon source={CheckIcon} color="accent" />}
+    </Row>
+  );
+}

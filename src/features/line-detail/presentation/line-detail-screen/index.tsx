@@ -1,0 +1,42 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { NotFoundScreen } from '@/core/components/not-found-screen';
+import { Screen, ScreenFooter } from '@/core/components/screen';
+import { ScreenHeader } from '@/core/components/screen-header';
+import { useTheme } from '@/core/theme/use-theme';
+import { getLineTotals } from '@/features/challenges/domain/line-totals';
+import { useHistoryStore } from '@/features/challenges/presentation/history-store';
+import { findLine } from '@/features/rail/domain/line';
+
+import { LineHero } from './_line-hero';
+import { LineSummary } from './_line-summary';
+import { StartButton } from './_start-button';
+import { StationTimeline } from './_station-timeline';
+
+export function LineDetailScreen(): ReactNode {
+  const { colors } = useTheme();
+  const { lineId } = useLocalSearchParams<{ lineId: string }>();
+  const walks = useHistoryStore((state) => state.history.walks);
+  const line = findLine(lineId);
+  if (!line) return <NotFoundScreen />;
+
+  const totals = getLineTotals(walks, line.id);
+  return (
+    <Screen key={line.id} tintColor={line.colorHex}>
+      <ScreenHeader />
+      <StationTimeline
+        totals={totals}
+        header={
+          <>
+            <LineHero totals={totals} />
+            <LineSummary totals={totals} />
+          </>
+        }
+      />
+      <ScreenFooter style={{ backgroundColor: colors.surface }}>
+        <StartButton line={line} />
+      </ScreenFooter>
+    </Screen>
+  );
+}
