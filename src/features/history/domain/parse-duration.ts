@@ -1,0 +1,22 @@
+export interface DurationFields {
+  readonly hours: string;
+  readonly minutes: string;
+  readonly seconds: string;
+}
+
+/** Accepts full-width digits and surrounding spaces. A blank field is 0. */
+function parseField(text: string): number {
+  const digits = text.normalize('NFKC').trim();
+  return /^\d*$/.test(digits) ? Number(digits) : NaN;
+}
+
+/** @returns the total in seconds, or `NaN` if a field is not a whole number. */
+export function parseDurationSec({
+  hours,
+  minutes,
+  seconds,
+}: DurationFields): number {
+  return (
+    parseField(hours) * 3600 + parseField(minutes) * 60 + parseField(seconds)
+  );
+}

@@ -1,0 +1,82 @@
+import MoreIcon from 'lucide-static/icons/ellipsis.svg';
+import ShareIcon from 'lucide-static/icons/share.svg';
+import TrashIcon from 'lucide-static/icons/trash-2.svg';
+import UndoIcon from 'lucide-static/icons/undo-2.svg';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/core/components/icon-button';
+import { MenuSheet } from '@/core/overlays/menu-sheet';
+import type { Walk } from '@/features/challenges/domain/walk';
+import { getLine } from '@/features/rail/domain/line';
+import { useRailNames } from '@/features/rail/presentation/use-rail-names';
+import { ShareSheet } from '@/features/sharing/presentation/share-sheet';
+
+import { DeleteChallengeDialog } from '../delete-challenge-dialog';
+import { RemoveArrivalDialog } from './_remove-arrival-dialog';
+
+type OverlayName = 'menu' | 'share' | 'removeArrival' | 'delete';
+
+interface ChallengeMenuProps {
+  readonly walk: Walk;
+  readonly onDeleted: () => void;
+}
+
+export function ChallengeMenu({
+  walk,
+  onDeleted,
+}: ChallengeMenuProps): ReactNode {
+  const { t } = useTranslation();
+  const { getLineName } = useRailNames();
+  const [overlay, setOverlay] = useState<OverlayName | null>(null);
+  const closeOverlay = (): void => setOverlay(null);
+  const hasNoLegs = walk.records.length === 0;
+  const items = [
+    {
+      icon: ShareIcon,
+      label: t('sharing.share'),
+      isHidden: hasNoLegs,
+      onSelect: () => setOverlay('share'),
+    },
+    {
+      icon: UndoIcon,
+      label: t('challengeDetail.removeArrival'),
+      isHidden: hasNoLegs,
+      onSelect: () => setOverlay('removeArrival'),
+    },
+    {
+      icon: TrashIcon,
+      label: t('history.deleteChallenge'),
+      isDestructive: true,
+      onSelect: () => setOverlay('delete'),
+    },
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon={MoreIcon}
+        label={t('common.more')}
+        onPress={() => setOverlay('menu')}
+      />
+      {overlay === 'menu' && (
+        <MenuSheet
+          title={getLineName(getLine(walk.challenge.lineId))}
+          items={items}
+          onClose={closeOverlay}
+        />
+      )}
+      {overlay === 'share' && <ShareSheet walk={walk} onClose={closeOverlay} />}
+      {overlay === 'removeArrival' && (
+        <RemoveArrivalDialog walk={walk} onClose={closeOverlay} />
+      )}
+      {overlay === 'delete' && (
+        <DeleteChallengeDialog
+          walk={walk}
+          onClose={closeOverlay}
+          onDeleted={onDeleted}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import PreviousIcon from 'lucide-static/icons/chevron-left.svg';
+import NextIcon from 'lucide-static/icons/chevron-right.svg';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getItem } from '@/core/collections/get-item';
+import { AppText } from '@/core/components/app-text';
+import { IconButton } from '@/core/components/icon-button';
+import { Column, Row } from '@/core/components/stack';
+import { formatTimer } from '@/core/format/durations';
+import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
+import { estimateMinutes } from '@/features/rail/domain/estimates';
+import { useRailNames } from '@/features/rail/presentation/use-rail-names';
+
+interface ChartSelectionProps {
+  readonly records: readonly SegmentRecord[];
+  readonly selectedIndex: number;
+  readonly onSelect: (index: number) => void;
+}
+
+/** Names the selected leg. Its buttons reach bars that are too narrow to tap. */
+export function ChartSelection({
+  records,
+  selectedIndex,
+  onSelect,
+}: ChartSelectionProps): ReactNode {
+  const { t } = useTranslation();
+  const { getLegName } = useRailNames();
+  const record = getItem(records, selectedIndex);
+
+  return (
+    <Row>
+      <IconButton
+        icon={PreviousIcon}
+        label={t('challengeDetail.previousLeg')}
+        variant="plain"
+        isDisabled={selectedIndex === 0}
+        onPress={() => onSelect(selectedIndex - 1)}
+      />
+      <Column flex={1}>
+        <AppText variant="footnote" weight="semibold" align="center">
+          {getLegName(record)}
+        </AppText>
+        <AppText variant="footnote" color="textSecondary" align="center">
+          {t('challengeDetail.legAgainstEstimate', {
+            time: formatTimer(record.elapsedSec),
+            minutes: estimateMinutes(record.distanceKm),
+          })}
+        </AppText>
+      </Column>
+      <IconButton
+        icon={NextIcon}
+        label={t('challengeDetail.nextLeg')}
+        variant="plain"
+        isDisabled={selectedIndex === records.length - 1}
+        onPress={() => onSelect(selectedIndex + 1)}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/core/components/app-text';
+import { Column, Row } from '@/core/components/stack';
+import { FIXED_AREA_TEXT_SCALE } from '@/core/theme/typography';
+import { useScreenSize } from '@/core/theme/use-screen-size';
+
+/** Relative widths of time, km, kcal and arrival. */
+const COLUMN_WIDTHS = [56, 34, 58, 48];
+
+interface LegColumnsProps {
+  readonly values: readonly [string, string, string, string];
+  readonly isHeader?: boolean;
+  /** The first column, which moves above the others on a narrow screen. */
+  readonly children: ReactNode;
+}
+
+export function LegColumns({
+  values,
+  isHeader = false,
+  children,
+}: LegColumnsProps): ReactNode {
+  const { isNarrow } = useScreenSize();
+
+  return (
+    <View style={!isNarrow && styles.row}>
+      <Column flex={isNarrow ? undefined : 1}>{children}</Column>
+      <Row aria-hidden={isHeader} style={!isNarrow && styles.values}>
+        {values.map((value, index) => (
+          <AppText
+            key={index}
+            variant={isHeader ? 'caption' : 'footnote'}
+            weight={!isHeader && index === 0 ? 'bold' : 'regular'}
+            color={isHeader ? 'textSecondary' : 'text'}
+            align="right"
+            isTabular
+            maxFontSizeMultiplier={FIXED_AREA_TEXT_SCALE}
+            style={{ flex: COLUMN_WIDTHS[index] }}
+          >
+            {value}
+          </AppText>
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  values: { width: 196 },
+});

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppPressable } from '@/core/components/app-pressable';
+import { AppText } from '@/core/components/app-text';
+import { formatClockTime } from '@/core/format/dates';
+import { formatTimer } from '@/core/format/durations';
+import { formatInteger, formatKm } from '@/core/format/numbers';
+import { applyOpacity } from '@/core/theme/colors';
+import { opacities, radii, spacing } from '@/core/theme/tokens';
+import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
+import { NoteText } from '@/features/notes/presentation/note-text';
+import { useNote } from '@/features/notes/presentation/use-note';
+import { getLine } from '@/features/rail/domain/line';
+import { useRailNames } from '@/features/rail/presentation/use-rail-names';
+
+import { useLegLabel } from '../../use-leg-label';
+import { LegColumns } from './_leg-columns';
+
+interface LegRowProps {
+  readonly record: SegmentRecord;
+  readonly isSelected: boolean;
+  readonly onPress: () => void;
+}
+
+export function LegRow({
+  record,
+  isSelected,
+  onPress,
+}: LegRowProps): ReactNode {
+  const { getStationName } = useRailNames();
+  const label = useLegLabel(record);
+  const note = useNote(record.id);
+  const highlightColor = applyOpacity(
+    getLine(record.lineId).colorHex,
+    opacities.tint
+  );
+
+  return (
+    <AppPressable
+      label={note === undefined ? label : `${label}, ${note}`}
+      accessibilityState={{ selected: isSelected }}
+      onPress={onPress}
+      style={[styles.row, isSelected && { backgroundColor: highlightColor }]}
+    >
+      <LegColumns
+        values={[
+          formatTimer(record.elapsedSec),
+          formatKm(record.distanceKm),
+          formatInteger(record.kcal),
+          formatClockTime(record.arrivedAt),
+        ]}
+      >
+        <AppText
+          variant="caption"
+          color="textSecondary"
+        >{`${getStationName(record.fromStationId)} →`}</AppText>
+        <AppText variant="subhead" weight="semibold">
+          {getStationName(record.toStationId)}
+        </AppText>
+      </LegColumns>
+      {note !== undefined && <NoteText note={note} />}
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    marginHorizontal: -spacing.sm,
+    padding: spacing.sm,
+    borderRadius: radii.control,
+  },
+});

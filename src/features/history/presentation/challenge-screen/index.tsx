@@ -1,0 +1,53 @@
+import { useNavigation } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NotFoundScreen } from '@/core/components/not-found-screen';
+import { Screen } from '@/core/components/screen';
+import { ScreenHeader } from '@/core/components/screen-header';
+import { formatDate } from '@/core/format/dates';
+import { joinFacts } from '@/core/format/join-facts';
+import { useLanguage } from '@/core/i18n/use-language';
+import { navigateBack, navigateHome } from '@/core/navigation/navigate';
+import { useRouteWalk } from '@/features/challenges/presentation/use-route-walk';
+import { getLine } from '@/features/rail/domain/line';
+import { useRailNames } from '@/features/rail/presentation/use-rail-names';
+
+import { ChallengeBody } from './_challenge-body';
+import { ChallengeMenu } from './_challenge-menu';
+
+export function ChallengeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { getLineName } = useRailNames();
+  const navigation = useNavigation();
+  const walk = useRouteWalk();
+  const [isDeleted, setIsDeleted] = useState(false);
+
+  /** Any previous screen other than History shows the deleted challenge. */
+  function handleDeleted(): void {
+    setIsDeleted(true);
+    const previousRoute = navigation.getState()?.routes.at(-2);
+    if (previousRoute?.name === 'history') navigateBack();
+    else navigateHome();
+  }
+
+  if (isDeleted) return null;
+  if (!walk) return <NotFoundScreen />;
+
+  const { lineId, status, createdAt, completedAt } = walk.challenge;
+  const line = getLine(lineId);
+  return (
+    <Screen tintColor={line.colorHex}>
+      <ScreenHeader
+        title={getLineName(line)}
+        subtitle={joinFacts([
+          t(`challenge.status.${status}`),
+          formatDate(completedAt ?? createdAt, language),
+        ])}
+        action={<ChallengeMenu walk={walk} onDeleted={handleDeleted} />}
+      />
+      <ChallengeBody walk={walk} />
+    </Screen>
+  );
+}

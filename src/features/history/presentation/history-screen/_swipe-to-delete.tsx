@@ -1,0 +1,69 @@
+import TrashIcon from 'lucide-static/icons/trash-2.svg';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { AppPressable } from '@/core/components/app-pressable';
+import { AppText } from '@/core/components/app-text';
+import { Icon } from '@/core/components/icon';
+import { radii, spacing } from '@/core/theme/tokens';
+import { useTheme } from '@/core/theme/use-theme';
+
+interface SwipeToDeleteProps {
+  readonly onDelete: () => void;
+  readonly children: ReactNode;
+}
+
+export function SwipeToDelete({
+  onDelete,
+  children,
+}: SwipeToDeleteProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [isRevealed, setIsRevealed] = useState(false);
+
+  return (
+    <Swipeable
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
+      onSwipeableClose={() => setIsRevealed(false)}
+      containerStyle={styles.container}
+      renderRightActions={(_progress, _translation, swipeable) => (
+        <AppPressable
+          label={t('history.delete')}
+          aria-hidden={!isRevealed}
+          disabled={!isRevealed}
+          onPress={() => {
+            swipeable.close();
+            onDelete();
+          }}
+          style={[styles.action, { backgroundColor: colors.dangerTint }]}
+        >
+          <Icon source={TrashIcon} color="danger" />
+          <AppText variant="footnote" weight="semibold">
+            {t('history.delete')}
+          </AppText>
+        </AppPressable>
+      )}
+    >
+      <View style={[styles.content, isRevealed && styles.revealedContent]}>
+        {children}
+      </View>
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { marginBottom: spacing.sm },
+  content: { paddingHorizontal: spacing.lg },
+  revealedContent: { pointerEvents: 'none' },
+  action: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    marginRight: spacing.lg,
+    paddingHorizontal: spacing.xl,
+    borderRadius: radii.card,
+  },
+});

@@ -1,0 +1,131 @@
+import { ok } from 'neverthrow';
+
+import { sumBy } from '@/core/collections/sum-by';
+import type { AppResult } from '@/core/errors/app-error';
+import { mergeBackup } from '@/features/backup/domain/merge-backup';
+import type { Backup } from '@/features/backup/domain/parse-backup';
+import { isChallengeInProgress } from '@/features/challenges/domain/challenge';
+import type { PartialHistory } from '@/features/challenges/domain/history-repository';
+import { isWalkConsistent, type Walk } from '@/features/challenges/domain/walk';
+import {
+  activateChallenge,
+  countRecords,
+  ensureActiveChallenge,
+  type WalkHistory,
+} from '@/features/challenges/domain/walk-history';
+
+import { rebuildWalks } from './rebuild-walks';
+
+export interface RecoveryPlan {
+  readonly history: WalkHistory;
+  readonly readableLegCount: number;
+  readonly backupLegCount: number;
+  /** `null` if the challenges, which hold the leg counts, are unreadable. */
+  readonly lostLegCount: number | null;
+  readonly areNotesLost: boolean;
+}
+
+interface RecoveredChallenge {
+  readonly walks: readonly Walk[];
+  readonly lostLegCount: number;
+}
+
+/** Takes each leg from the phone if it is readable, and else from the backup. */
+function recoverChallenge(
+  id: string,
+  partial: PartialHistory,
+  backup: Backup | null
+): RecoveredChallenge {
+  const challenge = partial.challenges.find((item) => item.id === id);
+  const storedRecords = partial.recordsByChallengeId.get(id) ?? [];
+  const savedWalk = backup?.walks.find((walk) => walk.challenge.id === id);
+  const legCount = challenge?.legsDone ?? storedRecords.length;
+  const availableCount = Math.max(
+    storedRecords.length,
+    savedWalk?.records.length ?? 0
+  );
+  const slots = Array.from(
+    { length: Math.min(legCount, availableCount) },
+    (_, index) => storedRecords[index] ?? savedWalk?.records[index] ?? null
+  );
+
+  const records = slots.filter((record) => record !== null);
+  const knownChallenge = challenge ?? savedWalk?.challenge;
+  if (
+    knownChallenge &&
+    isWalkConsistent({ challenge: knownChallenge, records })
+  ) {
+    return { walks: [{ challenge: knownChallenge, records }], lostLegCount: 0 };
+  }
+
+  const walks = rebuildWalks(slots);
+  return {
+    walks,
+    lostLegCount: legCount - sumBy(walks, (walk) => walk.records.length),
+  };
+}
+
+function buildHistory(
+  walks: readonly Walk[],
+  partial: PartialHistory,
+  now: number
+): WalkHistory {
+  const history = {
+    walks,
+    activeChallengeId: null,
+    notes: partial.notes,
+    areNotesUnreadable: false,
+  };
+  const inProgress = walks.find((walk) =>
+    isChallengeInProgress(walk.challenge)
+  );
+  return inProgress
+    ? activateChallenge(history, inProgress.challenge.id, now)
+    : ensureActiveChallenge(history);
+}
+
+function countReadableLegs(
+  history: WalkHistory,
+  partial: PartialHistory
+): number {
+  const storedIds = new Set(
+    [...partial.recordsByChallengeId.values()]
+      .flat()
+      .map((record) => record?.id)
+  );
+  return history.walks
+    .flatMap((walk) => walk.records)
+    .filter((record) => storedIds.has(record.id)).length;
+}
+
+/** Keeps every readable leg, and adds what `backup` has beyond them. */
+export function planRecovery(
+  partial: PartialHistory,
+  backup: Backup | null,
+  now: number
+): AppResult<RecoveryPlan> {
+  const ids = new Set([
+    ...partial.challenges.map((challenge) => challenge.id),
+    ...partial.recordsByChallengeId.keys(),
+  ]);
+  const recovered = [...ids].map((id) => recoverChallenge(id, partial, backup));
+  const localHistory = buildHistory(
+    recovered.flatMap((item) => item.walks),
+    partial,
+    now
+  );
+  const merged = backup ? mergeBackup(localHistory, backup) : ok(localHistory);
+
+  return merged.map((history) => {
+    const readableLegCount = countReadableLegs(history, partial);
+    return {
+      history,
+      readableLegCount,
+      backupLegCount: countRecords(history) - readableLegCount,
+      lostLegCount: partial.hasUnreadableChallenges
+        ? null
+        : sumBy(recovered, (item) => item.lostLegCount),
+      areNotesLost: partial.areNotesUnreadable,
+    };
+  });
+}

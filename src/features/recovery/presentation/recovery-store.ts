@@ -1,0 +1,52 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { AppResult } from '@/core/errors/app-error';
+import { createStoreContext } from '@/core/state/store-context';
+import type { Backup } from '@/features/backup/domain/parse-backup';
+import type { HistoryRepository } from '@/features/challenges/domain/history-repository';
+import type { WalkHistory } from '@/features/challenges/domain/walk-history';
+
+import { planRecovery, type RecoveryPlan } from '../domain/recovery-plan';
+
+export interface RecoveryStore {
+  /** The plan that awaits the walker's confirmation. */
+  readonly plan: RecoveryPlan | null;
+  readonly preparePlan: (backup: Backup | null) => Promise<AppResult<void>>;
+  readonly discardPlan: () => void;
+  readonly replaceHistory: (
+    history: WalkHistory
+  ) => Promise<AppResult<unknown>>;
+  readonly serializeStoredValues: () => Promise<string>;
+}
+
+export function createRecoveryStore(
+  repository: HistoryRepository,
+  reloadHistory: () => Promise<AppResult<unknown>>
+): StoreApi<RecoveryStore> {
+  return createStore((set) => ({
+    plan: null,
+
+    async preparePlan(backup) {
+      const partial = await repository.loadPartial();
+      return planRecovery(partial, backup, Date.now()).map((plan) =>
+        set({ plan })
+      );
+    },
+
+    discardPlan: () => set({ plan: null }),
+
+    async replaceHistory(history) {
+      const saved = await repository.overwrite(history);
+      if (saved.isErr()) return saved;
+      set({ plan: null });
+      return reloadHistory();
+    },
+
+    async serializeStoredValues() {
+      return JSON.stringify(await repository.readRawValues(), null, 2);
+    },
+  }));
+}
+
+export const [RecoveryStoreContext, useRecoveryStore] =
+  createStoreContext<RecoveryStore>();

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/core/components/card';
+import { Screen, ScreenBody } from '@/core/components/screen';
+import { ScreenHeader } from '@/core/components/screen-header';
+import { TextSection } from '@/core/components/text-section';
+
+const SECTION_KEYS = {
+  privacy: [
+    'privacy.collection',
+    'privacy.storage',
+    'privacy.sharing',
+    'privacy.directions',
+    'privacy.purchases',
+    'privacy.deletion',
+  ],
+  terms: [
+    'terms.use',
+    'terms.safety',
+    'terms.estimates',
+    'terms.purchases',
+    'terms.records',
+    'terms.liability',
+  ],
+} as const;
+
+interface LegalScreenProps {
+  readonly document: keyof typeof SECTION_KEYS;
+}
+
+export function LegalScreen({ document }: LegalScreenProps): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <Screen>
+      <ScreenHeader title={t(`${document}.title`)} />
+      <ScreenBody>
+        {SECTION_KEYS[document].map((key) => (
+          <Card key={key}>
+            <TextSection title={t(`${key}.title`)} body={t(`${key}.body`)} />
+          </Card>
+        ))}
+      </ScreenBody>
+    </Screen>
+  );
+}
