@@ -1,0 +1,32 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { toBlob } from 'html-to-image';
+
+import type { FileService } from '@/core/files/file-service';
+
+function downloadBlob(blob: Blob, fileName: string): void {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(blob);
+  link.download = fileName;
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
+
+/** A browser has no share sheet, so each shared file is downloaded. */
+export const browserFileService: FileService = {
+  async shareText({ name, mimeType, text }) {
+    downloadBlob(new Blob([text], { type: mimeType }), name);
+  },
+
+  async shareViewImage(view, fileName) {
+    const blob =
+      view instanceof HTMLElement && (await toBlob(view, { pixelRatio: 3 }));
+    if (!blob) throw new Error(`could not render "${fileName}"`);
+    downloadBlob(blob, fileName);
+  },
+
+  async pickFile() {
+    const { assets } = await getDocumentAsync({ base64: false });
+    const file = assets?.[0]?.file;
+    return file ? { sizeBytes: file.size, readText: () => file.text() } : null;
+  },
+};

@@ -1,0 +1,61 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as v from 'valibot';
+
+import { logError } from '@/core/errors/log-error';
+import type { Billing } from '@/features/billing/domain/billing';
+
+import {
+  createFakeBilling,
+  FAKE_BILLING_MODES,
+  type FakeBilling,
+} from './fakeBilling';
+
+const PURCHASE_KEY = 'devPurchase';
+const PENDING_PAYMENT_MS = 15_000;
+
+const BillingOptionSchema = v.picklist([...FAKE_BILLING_MODES, 'reset']);
+
+async function loadFakeBilling(
+  option: v.InferOutput<typeof BillingOptionSchema>
+): Promise<FakeBilling> {
+  if (option === 'reset') await AsyncStorage.removeItem(PURCHASE_KEY);
+
+  return createFakeBilling({
+    mode: option === 'reset' ? 'succeed' : option,
+    purchasedProductId: await AsyncStorage.getItem(PURCHASE_KEY),
+    onPurchaseChange: (productId) => {
+      if (productId)
+        AsyncStorage.setItem(PURCHASE_KEY, productId).catch(logError);
+    },
+  });
+}
+
+/**
+ * Wraps the fake store so that a test purchase survives a reload.
+ *
+ * @param option - a mode of the fake store, or `reset` to remove the purchase.
+ */
+export function createDevBilling(option: string): Billing {
+  const loading = loadFakeBilling(v.parse(BillingOptionSchema, option));
+
+  return {
+    getOffers: async () => (await loading).getOffers(),
+    restore: async () => (await loading).restore(),
+    getEntitlement: async () => (await loading).getEntitlement(),
+
+    async purchase(productId) {
+      const billing = await loading;
+      const outcome = await billing.purchase(productId);
+      if (outcome.status === 'pending')
+        setTimeout(billing.completePendingPurchase, PENDING_PAYMENT_MS);
+      return outcome;
+    },
+
+    addEntitlementListener(listener) {
+      const subscription = loading.then((billing) =>
+        billing.addEntitlementListener(listener)
+      );
+      return () => void subscription.then((unsubscribe) => unsubscribe());
+    },
+  };
+}

@@ -1,0 +1,1 @@
+export { LineDetailScreen as default } from '@/features/line-detail/presentation/line-detail-screen';

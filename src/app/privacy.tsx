@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import { LegalScreen } from '@/features/settings/presentation/legal-screen';
+
+export default function PrivacyRoute(): ReactNode {
+  return <LegalScreen document="privacy" />;
+}

@@ -1,0 +1,1 @@
+export { StampsScreen as default } from '@/features/stamps/presentation/stamps-screen';

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import { LegalScreen } from '@/features/settings/presentation/legal-screen';
+
+export default function TermsRoute(): ReactNode {
+  return <LegalScreen document="terms" />;
+}

@@ -1,0 +1,50 @@
+import { router, Stack, usePathname } from 'expo-router';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
+
+import { useRequiredContext } from '@/core/state/use-required-context';
+import { useTheme } from '@/core/theme/use-theme';
+import { useToastStore } from '@/core/toast/toast-store';
+import { useEntitlementSync } from '@/features/billing/presentation/use-entitlement-sync';
+import { findActiveWalk } from '@/features/challenges/domain/walk-history';
+import { HistoryStoreContext } from '@/features/challenges/presentation/history-store';
+
+/** Runs once: reports unreadable notes, and reopens a walk that is under way. */
+function useLaunchEffects(): void {
+  const historyStore = useRequiredContext(HistoryStoreContext);
+  const showToast = useToastStore((state) => state.showToast);
+  const pathname = usePathname();
+
+  const handleLaunch = useEffectEvent(() => {
+    const { history } = historyStore.getState();
+    if (history.areNotesUnreadable)
+      showToast('error', 'errors.notes_unreadable');
+
+    const challenge = findActiveWalk(history)?.challenge;
+    if (challenge?.status === 'walking' && pathname === '/')
+      router.navigate(`/walk/${challenge.id}`);
+  });
+
+  useEffect(() => handleLaunch(), []);
+}
+
+export function AppStack(): ReactNode {
+  const { colors } = useTheme();
+  useEntitlementSync();
+  useLaunchEffects();
+
+  return (
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        contentStyle: { backgroundColor: colors.background },
+      }}
+    >
+      <Stack.Screen name="index" />
+      <Stack.Screen
+        name="tutorial"
+        options={{ animation: 'fade', gestureEnabled: false }}
+      />
+      <Stack.Screen name="walk/[challengeId]" dangerouslySingular />
+    </Stack>
+  );
+}
