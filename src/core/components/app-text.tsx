@@ -3,12 +3,16 @@ import { Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
 import {
+  containsJapanese,
   type FontWeight,
   selectFontFamily,
   type TextVariant,
   textVariants,
 } from '../theme/typography';
 import { useTheme } from '../theme/use-theme';
+
+/** Inter needs tighter letter spacing at heading sizes and above. */
+const DISPLAY_TRACKING = -0.02;
 
 /** Limits the system text scale in an area that cannot scroll or grow. */
 export const TextScaleLimit = createContext(Infinity);
@@ -38,6 +42,8 @@ export function AppText({
 }: AppTextProps): ReactNode {
   const { colors } = useTheme();
   const { fontSize, lineHeight, maxScale } = textVariants[variant];
+  const isDisplayLatin =
+    fontSize >= textVariants.heading.fontSize && !containsJapanese(children);
 
   return (
     <Text
@@ -52,6 +58,7 @@ export function AppText({
           includeFontPadding: false,
         },
         !isUserText && { fontFamily: selectFontFamily(children, weight) },
+        isDisplayLatin && { letterSpacing: fontSize * DISPLAY_TRACKING },
         isTabular && { fontVariant: ['tabular-nums'] },
         style,
       ]}

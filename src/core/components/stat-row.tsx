@@ -11,7 +11,16 @@ import { Row } from './stack';
 
 /** The screen's padding and the card's padding, on both sides. */
 const DEFAULT_INSET = 4 * spacing.lg;
-const VALUE_VARIANTS = ['heading', 'body', 'subhead'] as const;
+
+/** From the largest to the smallest. */
+const FIGURE_SIZES = [
+  { variant: 'heading', unitFontSize: 12 },
+  { variant: 'body', unitFontSize: 12 },
+  { variant: 'subhead', unitFontSize: 10 },
+  { variant: 'footnote', unitFontSize: 10 },
+] as const;
+
+type FigureSize = (typeof FIGURE_SIZES)[number];
 
 export interface Stat {
   readonly label: string;
@@ -24,13 +33,13 @@ interface StatRowProps {
   readonly width?: number;
 }
 
-function estimateStatWidth(stat: Stat, valueFontSize: number): number {
+function estimateStatWidth(stat: Stat, size: FigureSize): number {
   const captionSize = textVariants.caption.fontSize;
   const valueWidth = sumBy(
     stat.quantities,
     ({ value, unit = '' }) =>
-      estimateTextWidth(value, valueFontSize) +
-      estimateTextWidth(unit, captionSize) +
+      estimateTextWidth(value, textVariants[size.variant].fontSize) +
+      estimateTextWidth(unit, size.unitFontSize) +
       spacing.xxs
   );
   return Math.max(valueWidth, estimateTextWidth(stat.label, captionSize));
@@ -42,11 +51,11 @@ export function StatRow({ stats, width }: StatRowProps): ReactNode {
   const fontScale = Math.min(window.fontScale, use(TextScaleLimit));
   const gapWidth = (stats.length - 1) * spacing.sm;
   const availableWidth = (width ?? window.width - DEFAULT_INSET) - gapWidth;
-  const fittingVariant = VALUE_VARIANTS.find((variant) => {
-    const { fontSize } = textVariants[variant];
-    const rowWidth = sumBy(stats, (stat) => estimateStatWidth(stat, fontSize));
+  const fittingSize = FIGURE_SIZES.find((size) => {
+    const rowWidth = sumBy(stats, (stat) => estimateStatWidth(stat, size));
     return rowWidth * fontScale <= availableWidth;
   });
+  const { variant, unitFontSize } = fittingSize ?? FIGURE_SIZES[1];
 
   return (
     <View style={styles.row}>
@@ -56,22 +65,19 @@ export function StatRow({ stats, width }: StatRowProps): ReactNode {
           accessible
           role="group"
           aria-label={`${label}: ${formatQuantities(quantities)}`}
-          style={!fittingVariant && styles.halfWidth}
+          style={!fittingSize && styles.halfWidth}
         >
-          <Row align="baseline" gap="xxs">
+          <Row align="baseline" gap="xs">
             {quantities.map(({ value, unit }) => (
               <Row key={unit ?? value} align="baseline" gap="xxs">
-                <AppText
-                  variant={fittingVariant ?? 'body'}
-                  weight="bold"
-                  isTabular
-                >
+                <AppText variant={variant} weight="bold" isTabular>
                   {value}
                 </AppText>
                 {unit !== undefined && (
                   <AppText
                     variant="caption"
                     weight="semibold"
+                    style={{ fontSize: unitFontSize }}
                     color="textSecondary"
                   >
                     {unit}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '../theme/tokens';
+import { useScreenSize } from '../theme/use-screen-size';
 import { useTheme } from '../theme/use-theme';
 import type { PressHandler } from './app-pressable';
 import { AppText } from './app-text';
@@ -25,6 +26,7 @@ export function StatusMessage({
   action,
 }: StatusMessageProps): ReactNode {
   const { colors } = useTheme();
+  const { isNarrow } = useScreenSize();
   const backgroundColor = isError ? colors.dangerTint : colors.primaryTint;
 
   return (
@@ -33,7 +35,12 @@ export function StatusMessage({
         <Icon source={icon} size="xl" color={isError ? 'danger' : 'accent'} />
       </View>
       {title !== undefined && (
-        <AppText role="heading" variant="heading" align="center">
+        <AppText
+          role="heading"
+          variant={isNarrow ? 'body' : 'heading'}
+          weight="bold"
+          align="center"
+        >
           {title}
         </AppText>
       )}

@@ -3,7 +3,11 @@ import { enUS } from 'date-fns/locale/en-US';
 import { ja } from 'date-fns/locale/ja';
 
 import type { Language } from '../i18n/language';
-import { type Instant, toJapanDate } from '../time/japan-time';
+import {
+  formatJapanDateTime,
+  type Instant,
+  toJapanDate,
+} from '../time/japan-time';
 
 const LOCALES = { en: enUS, ja };
 
@@ -16,11 +20,6 @@ const DATE_PATTERNS = {
   yearMonth: { en: 'MMMM yyyy', ja: 'yyyy年M月' },
 } as const satisfies Record<string, Record<Language, string>>;
 
-/** Formats `instant` in Japan time with a numeric date-fns `pattern`. */
-export function formatJapanTime(instant: Instant, pattern: string): string {
-  return format(toJapanDate(instant), pattern);
-}
-
 export function formatDate(
   instant: Instant,
   language: Language,
@@ -31,10 +30,11 @@ export function formatDate(
   });
 }
 
+/** Returns `08:00` in Japan time. */
 export function formatClockTime(instant: Instant): string {
-  return formatJapanTime(instant, 'HH:mm');
+  return formatJapanDateTime(instant).slice(11, 16);
 }
 
 export function formatStampDate(instant: Instant): string {
-  return formatJapanTime(instant, 'yyyy.MM.dd');
+  return format(toJapanDate(instant), 'yyyy.MM.dd');
 }

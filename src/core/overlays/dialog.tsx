@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, TextScaleLimit } from '../components/app-text';
 import { radii, shadows, sizes, spacing } from '../theme/tokens';
 import { FIXED_AREA_TEXT_SCALE } from '../theme/typography';
+import { useScreenSize } from '../theme/use-screen-size';
 import { useTheme } from '../theme/use-theme';
 import { Overlay } from './overlay';
 
@@ -31,6 +32,7 @@ export function Dialog({
   children,
 }: DialogProps): ReactNode {
   const { colors } = useTheme();
+  const { isNarrow } = useScreenSize();
   const insets = useSafeAreaInsets();
 
   return (
@@ -52,7 +54,11 @@ export function Dialog({
             style={styles.scroll}
             contentContainerStyle={styles.text}
           >
-            <AppText role="heading" variant="heading">
+            <AppText
+              role="heading"
+              variant={isNarrow ? 'body' : 'heading'}
+              weight="bold"
+            >
               {title}
             </AppText>
             {message !== undefined && (

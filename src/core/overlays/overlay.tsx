@@ -41,7 +41,6 @@ export function Overlay({
     <Portal>
       <Animated.View
         role="dialog"
-        aria-modal
         aria-label={label}
         onAccessibilityEscape={onDismiss}
         entering={FadeIn.duration(durationsMs.fast)}

@@ -1,6 +1,4 @@
-import { UTCDateMini } from '@date-fns/utc/date/mini';
-
-import { MS_PER_DAY, MS_PER_HOUR } from './timestamp';
+import { MS_PER_DAY, MS_PER_HOUR, toTimestamp } from './timestamp';
 
 const JAPAN_UTC_OFFSET_MS = 9 * MS_PER_HOUR;
 
@@ -15,9 +13,20 @@ function toJapanMs(instant: Instant): number {
   return epochMs + JAPAN_UTC_OFFSET_MS;
 }
 
-/** Returns a date whose getters give Japan time in any device time zone. */
+/** Returns `2027-01-10 08:00:00` in Japan time, in any device time zone. */
+export function formatJapanDateTime(instant: Instant): string {
+  return toTimestamp(toJapanMs(instant)).slice(0, 19).replace('T', ' ');
+}
+
+/** Returns local noon on the instant's date in Japan, for date-fns to format. */
 export function toJapanDate(instant: Instant): Date {
-  return new UTCDateMini(toJapanMs(instant));
+  const date = new Date(toJapanMs(instant));
+  return new Date(
+    date.getUTCFullYear(),
+    date.getUTCMonth(),
+    date.getUTCDate(),
+    12
+  );
 }
 
 export function toDayNumber(instant: Instant): DayNumber {

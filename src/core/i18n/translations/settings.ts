@@ -41,7 +41,7 @@ export const ja: typeof en = {
   purchases: '購入',
   unlock: '全路線のロックを解除',
   lockedStatus: '現在は山手線のみ歩けます',
-  manageSubscription: 'サブスクリプションを管理',
+  manageSubscription: '定期購入を管理',
   records: '記録',
   erase: 'すべての記録を消去',
   eraseTitle: 'すべての記録を消去しますか？',
@@ -53,5 +53,5 @@ export const ja: typeof en = {
   erased: 'すべての記録を消去しました',
   about: 'このアプリについて',
   estimates: '推定値の計算方法',
-  credits: 'プライバシー・規約・クレジット',
+  credits: '規約・クレジットなど',
 };

@@ -1,7 +1,7 @@
 export const en = {
   title: 'Walk all 12 lines',
   subtitle:
-    '{{stations}} stations and {{km}} km of Tokyo, one station at a time.',
+    '{{stations}} stations and {{km}} km of Tokyo,\none station at a time.',
   loading: 'Getting prices from the store…',
   unavailableHint:
     'The Yamanote Line and your records work without a connection.',
@@ -48,7 +48,7 @@ export const ja: typeof en = {
   offers: '購入方法',
   oneTime: {
     name: '買い切り',
-    hint: '一度の購入でずっと使えます',
+    hint: 'お支払いは一度だけ',
   },
   subscription: {
     name: 'サブスクリプション',
@@ -70,7 +70,7 @@ export const ja: typeof en = {
     'サブスクリプションは{{price}}で自動更新され、ストアのアカウントに請求されます。更新の24時間前までに、ストアの設定から解約できます。山手線はずっと無料です。',
   buy: '{{price}}で購入',
   subscribe: '{{price}}で登録',
-  purchasing: 'ストアの応答を待っています…',
+  purchasing: '購入手続き中…',
   pending:
     'お支払いの完了を待っています。完了すると、自動でロックが解除されます。',
   unlocked: '12路線すべてを歩けます',

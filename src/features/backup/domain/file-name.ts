@@ -1,9 +1,12 @@
-import { formatJapanTime } from '@/core/format/dates';
+import { formatJapanDateTime } from '@/core/time/japan-time';
 
 export function buildFileName(
   content: string,
   extension: string,
   now: number
 ): string {
-  return `hitoeki-${content}-${formatJapanTime(now, 'yyyy-MM-dd-HHmm')}.${extension}`;
+  const dateTime = formatJapanDateTime(now)
+    .replace(' ', '-')
+    .replaceAll(':', '');
+  return `hitoeki-${content}-${dateTime}.${extension}`;
 }

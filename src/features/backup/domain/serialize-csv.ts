@@ -1,6 +1,6 @@
 import { unparse } from 'papaparse';
 
-import { formatJapanTime } from '@/core/format/dates';
+import { formatJapanDateTime } from '@/core/time/japan-time';
 import { compareTimestamps } from '@/core/time/timestamp';
 import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
 import type { WalkHistory } from '@/features/challenges/domain/walk-history';
@@ -9,7 +9,6 @@ import { getStation } from '@/features/rail/domain/station';
 
 /** Without it, Excel reads the file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
-const DATE_TIME_PATTERN = 'yyyy-MM-dd HH:mm:ss';
 
 /** The characters that start a formula, including their full-width forms. */
 const FORMULA_PATTERN = /^[=+\-@\t\r\uFF1D\uFF0B\uFF0D\uFF20]/;
@@ -28,8 +27,8 @@ function toRow(
     from_en: from.nameEn,
     to_ja: to.nameJa,
     to_en: to.nameEn,
-    started_at_jst: formatJapanTime(record.startedAt, DATE_TIME_PATTERN),
-    arrived_at_jst: formatJapanTime(record.arrivedAt, DATE_TIME_PATTERN),
+    started_at_jst: formatJapanDateTime(record.startedAt),
+    arrived_at_jst: formatJapanDateTime(record.arrivedAt),
     elapsed_sec: record.elapsedSec,
     distance_km: record.distanceKm,
     kcal_estimate: record.kcal,

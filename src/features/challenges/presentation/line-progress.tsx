@@ -2,10 +2,12 @@ import LockIcon from 'lucide-static/icons/lock.svg';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/core/components/app-text';
+import { AppText, TextScaleLimit } from '@/core/components/app-text';
 import { Icon } from '@/core/components/icon';
 import { ProgressBar } from '@/core/components/progress-bar';
 import { Column, Row } from '@/core/components/stack';
+import { FIXED_AREA_TEXT_SCALE } from '@/core/theme/typography';
+import { useScreenSize } from '@/core/theme/use-screen-size';
 import { getLine } from '@/features/rail/domain/line';
 import { LineBadge } from '@/features/rail/presentation/line-badge';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
@@ -25,6 +27,7 @@ export function LineProgress({
   isLocked = false,
 }: LineProgressProps): ReactNode {
   const { getLineName } = useRailNames();
+  const { isNarrow } = useScreenSize();
   const line = getLine(totals.lineId);
   const percent = calculateCompletionPercent(totals);
 
@@ -32,9 +35,13 @@ export function LineProgress({
     <Row gap="md">
       <LineBadge line={line} />
       <Column flex={1} gap="xs">
-        <Row justify="space-between" style={styles.summary}>
+        <Row gap="xs" justify="space-between">
           <Row gap="xs" style={styles.name}>
-            <AppText weight="semibold" style={styles.name}>
+            <AppText
+              variant={isNarrow ? 'subhead' : 'body'}
+              weight="semibold"
+              style={styles.name}
+            >
               {getLineName(line)}
             </AppText>
             {isLocked && (
@@ -42,18 +49,20 @@ export function LineProgress({
             )}
           </Row>
           <Row gap="xs">
-            <AppText variant="footnote" color="textSecondary" isTabular>
-              {`${totals.walkedStationIds.length}/${line.stationIds.length}`}
-            </AppText>
-            <AppText
-              variant="footnote"
-              weight="semibold"
-              align="right"
-              isTabular
-              style={styles.percent}
-            >
-              {`${percent}%`}
-            </AppText>
+            <TextScaleLimit value={FIXED_AREA_TEXT_SCALE}>
+              <AppText variant="footnote" color="textSecondary" isTabular>
+                {`${totals.walkedStationIds.length}/${line.stationIds.length}`}
+              </AppText>
+              <AppText
+                variant="footnote"
+                weight="semibold"
+                align="right"
+                isTabular
+                style={styles.percent}
+              >
+                {`${percent}%`}
+              </AppText>
+            </TextScaleLimit>
           </Row>
         </Row>
         <ProgressBar fraction={percent / 100} color={line.colorHex} />
@@ -63,7 +72,6 @@ export function LineProgress({
 }
 
 const styles = StyleSheet.create({
-  summary: { flexWrap: 'wrap' },
   name: { flexShrink: 1 },
   percent: { minWidth: 38 },
 });

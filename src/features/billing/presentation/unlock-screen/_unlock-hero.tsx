@@ -15,20 +15,18 @@ export function UnlockHero(): ReactNode {
   const { isShort } = useScreenSize();
 
   return (
-    <Column gap={isShort ? 'md' : 'xl'} align="center">
-      <Column gap="sm">
-        {BADGE_ROWS.map((lines, rowIndex) => (
-          <Row key={rowIndex} gap="sm">
-            {lines.map((line) => (
-              <LineBadge
-                key={line.id}
-                line={line}
-                size={isShort ? 'sm' : 'lg'}
-              />
-            ))}
-          </Row>
-        ))}
-      </Column>
+    <Column gap="xl" align="center">
+      {!isShort && (
+        <Column gap="sm">
+          {BADGE_ROWS.map((lines, rowIndex) => (
+            <Row key={rowIndex} gap="sm">
+              {lines.map((line) => (
+                <LineBadge key={line.id} line={line} size="md" />
+              ))}
+            </Row>
+          ))}
+        </Column>
+      )}
       <Column gap="xs">
         <AppText
           role="heading"

@@ -49,46 +49,51 @@ export function HistoryRow({
   return (
     // The key closes an open row when the list recycles it for another challenge.
     <SwipeToDelete key={challenge.id} onDelete={onDelete}>
-      <AppPressable
-        label={[lineName, date, status, summary].join(', ')}
-        accessibilityActions={[{ name: 'delete', label: t('history.delete') }]}
-        onAccessibilityAction={onDelete}
-        onPress={() => router.navigate(`/challenges/${challenge.id}`)}
-      >
-        <Card style={styles.card}>
-          <LineBadge line={line} />
-          <Column flex={1} gap="xxs">
-            <Row gap="xs" justify="space-between" align="flex-start">
-              <AppText weight="semibold" style={styles.name}>
-                {lineName}
-              </AppText>
-              <View
-                style={[
-                  styles.status,
-                  {
-                    backgroundColor: isCompleted
-                      ? colors.primaryTint
-                      : colors.fill,
-                  },
-                ]}
-              >
-                <AppText
-                  variant="caption"
-                  weight="semibold"
-                  color={isCompleted ? 'accent' : 'textSecondary'}
-                  maxFontSizeMultiplier={FIXED_AREA_TEXT_SCALE}
-                >
-                  {status}
+      {(isRevealed) => (
+        <AppPressable
+          disabled={isRevealed}
+          label={[lineName, date, status, summary].join(', ')}
+          accessibilityActions={[
+            { name: 'delete', label: t('history.delete') },
+          ]}
+          onAccessibilityAction={onDelete}
+          onPress={() => router.navigate(`/challenges/${challenge.id}`)}
+        >
+          <Card style={styles.card}>
+            <LineBadge line={line} />
+            <Column flex={1} gap="xxs">
+              <Row gap="xs" justify="space-between" align="flex-start">
+                <AppText weight="semibold" style={styles.name}>
+                  {lineName}
                 </AppText>
-              </View>
-            </Row>
-            <AppText variant="footnote" color="textSecondary">
-              {date}
-            </AppText>
-            <AppText variant="footnote">{summary}</AppText>
-          </Column>
-        </Card>
-      </AppPressable>
+                <View
+                  style={[
+                    styles.status,
+                    {
+                      backgroundColor: isCompleted
+                        ? colors.primaryTint
+                        : colors.fill,
+                    },
+                  ]}
+                >
+                  <AppText
+                    variant="caption"
+                    weight="semibold"
+                    color={isCompleted ? 'accent' : 'textSecondary'}
+                    maxFontSizeMultiplier={FIXED_AREA_TEXT_SCALE}
+                  >
+                    {status}
+                  </AppText>
+                </View>
+              </Row>
+              <AppText variant="footnote" color="textSecondary">
+                {date}
+              </AppText>
+              <AppText variant="footnote">{summary}</AppText>
+            </Column>
+          </Card>
+        </AppPressable>
+      )}
     </SwipeToDelete>
   );
 }

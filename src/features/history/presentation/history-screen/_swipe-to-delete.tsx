@@ -12,7 +12,8 @@ import { useTheme } from '@/core/theme/use-theme';
 
 interface SwipeToDeleteProps {
   readonly onDelete: () => void;
-  readonly children: ReactNode;
+  /** `isRevealed` is true from the start of a swipe until the row closes. */
+  readonly children: (isRevealed: boolean) => ReactNode;
 }
 
 export function SwipeToDelete({
@@ -47,9 +48,7 @@ export function SwipeToDelete({
         </AppPressable>
       )}
     >
-      <View style={[styles.content, isRevealed && styles.revealedContent]}>
-        {children}
-      </View>
+      <View style={styles.content}>{children(isRevealed)}</View>
     </Swipeable>
   );
 }
@@ -57,7 +56,6 @@ export function SwipeToDelete({
 const styles = StyleSheet.create({
   container: { marginBottom: spacing.sm },
   content: { paddingHorizontal: spacing.lg },
-  revealedContent: { pointerEvents: 'none' },
   action: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -26,7 +26,7 @@ import { fitProjection } from '@/features/rail/presentation/diagram/projection';
 
 /** How far the tracks extend beyond the view, behind the header and the totals. */
 const TOP_OVERFLOW = 52;
-const BOTTOM_OVERFLOW = 120;
+const BOTTOM_OVERFLOW = 200;
 
 interface NetworkDiagramProps {
   readonly lineTotals: readonly LineTotals[];
@@ -85,7 +85,7 @@ export function NetworkDiagram({
         </Svg>
         <LinearGradient
           colors={[colors.background, applyOpacity(colors.background, 0)]}
-          locations={[0.4, 1]}
+          locations={[0.6, 1]}
           style={styles.fade}
         />
       </View>

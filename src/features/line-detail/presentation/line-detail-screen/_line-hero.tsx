@@ -6,7 +6,7 @@ import { AppText } from '@/core/components/app-text';
 import { Column } from '@/core/components/stack';
 import { joinFacts } from '@/core/format/join-facts';
 import { formatKm } from '@/core/format/numbers';
-import { spacing } from '@/core/theme/tokens';
+import { sizes, spacing } from '@/core/theme/tokens';
 import { useScreenSize } from '@/core/theme/use-screen-size';
 import type { LineTotals } from '@/features/challenges/domain/line-totals';
 import { estimateMinutes } from '@/features/rail/domain/estimates';
@@ -35,13 +35,19 @@ export function LineHero({ totals }: LineHeroProps): ReactNode {
           <AppText role="heading" variant={isNarrow ? 'heading' : 'title'}>
             {getLineName(line)}
           </AppText>
-          <AppText variant="subhead" color="textSecondary">
+          <AppText
+            variant={isNarrow ? 'footnote' : 'subhead'}
+            color="textSecondary"
+          >
             {joinFacts([
               t('units.stations', { count: line.stationIds.length }),
               t('units.distance', { km: formatKm(line.totalKm) }),
             ])}
           </AppText>
-          <AppText variant="subhead" color="textSecondary">
+          <AppText
+            variant={isNarrow ? 'footnote' : 'subhead'}
+            color="textSecondary"
+          >
             {t('lineDetail.estimate', {
               minutes: estimateMinutes(line.totalKm),
             })}
@@ -58,8 +64,16 @@ export function LineHero({ totals }: LineHeroProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  sideBySide: { flexDirection: 'row', alignItems: 'center' },
-  text: { paddingLeft: spacing.lg, paddingTop: spacing.sm },
-  wideDiagram: { height: 130, marginHorizontal: spacing.lg },
-  tallDiagram: { width: '44%', height: 196, marginRight: spacing.sm },
+  sideBySide: { flexDirection: 'row', alignItems: 'flex-end' },
+  text: {
+    paddingTop: sizes.touchTarget + spacing.xl,
+    paddingBottom: spacing.lg,
+    paddingLeft: spacing.lg,
+  },
+  wideDiagram: {
+    height: 140,
+    marginTop: -spacing.lg,
+    marginHorizontal: spacing.lg,
+  },
+  tallDiagram: { width: '44%', height: 224, marginRight: spacing.xs },
 });

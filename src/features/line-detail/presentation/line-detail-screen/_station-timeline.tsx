@@ -14,11 +14,13 @@ import { TimelineStop } from './_timeline-stop';
 interface StationTimelineProps {
   readonly totals: LineTotals;
   readonly header: ReactElement;
+  readonly onScroll: (offset: number) => void;
 }
 
 export function StationTimeline({
   totals,
   header,
+  onScroll,
 }: StationTimelineProps): ReactNode {
   const { colors } = useTheme();
   const line = getLine(totals.lineId);
@@ -46,6 +48,7 @@ export function StationTimeline({
     <FlashList
       tabIndex={0}
       bounces={false}
+      onScroll={(event) => onScroll(event.nativeEvent.contentOffset.y)}
       data={listStops(line)}
       renderItem={({ item }) => renderStop(item)}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -44,7 +44,7 @@ export function RouteDiagram({
   });
 
   function renderDiagram(size: Size): ReactNode {
-    const project = fitProjection(line, size, spacing.xxl);
+    const project = fitProjection(line, size, spacing.xl);
     const strokeWidth = calculateStrokeWidth(line, size);
     const trackProps = { line, project, strokeWidth };
 

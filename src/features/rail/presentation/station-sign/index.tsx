@@ -1,10 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Animated, {
-  FadeInRight,
-  LayoutAnimationConfig,
-} from 'react-native-reanimated';
+import Animated, { FadeInRight } from 'react-native-reanimated';
 
 import { AppText } from '@/core/components/app-text';
 import { Card } from '@/core/components/card';
@@ -52,22 +49,24 @@ export function StationSign({ route, legCount }: StationSignProps): ReactNode {
       aria-label={sentences.filter(Boolean).join('. ')}
       style={[styles.sign, isShort && styles.shortSign]}
     >
-      <AppText
-        variant="footnote"
-        weight="semibold"
-        color="textSecondary"
-        align="center"
-      >
-        {caption}
-      </AppText>
-      <LayoutAnimationConfig skipEntering>
-        <Animated.View
-          key={legCount}
-          entering={FadeInRight.duration(durationsMs.standard)}
+      {(!isShort || legCount === 0) && (
+        <AppText
+          variant="footnote"
+          weight="semibold"
+          color="textSecondary"
+          align="center"
         >
-          <SignName stop={stop} />
-        </Animated.View>
-      </LayoutAnimationConfig>
+          {caption}
+        </AppText>
+      )}
+
+      <Animated.View
+        key={legCount}
+        entering={FadeInRight.duration(durationsMs.standard)}
+      >
+        <SignName stop={stop} />
+      </Animated.View>
+
       <SignBand color={stop.line.colorHex} height={isShort ? 10 : 16} />
       <Row
         gap="md"

@@ -70,7 +70,7 @@ export function ShareCard({ walk, ref }: ShareCardProps): ReactNode {
         <WalkArtwork
           walk={walk}
           stampSize={isShort ? 68 : 104}
-          style={{ height: isShort ? 170 : 250 }}
+          style={{ height: isShort ? 150 : 250 }}
         />
         <StatRow
           stats={buildSummaryStats(walk.records, t)}

@@ -78,6 +78,6 @@ export function CompleteView({ walk }: CompleteViewProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  body: { gap: spacing.md, paddingTop: spacing.xl },
-  artwork: { flexGrow: 1, minHeight: 190 },
+  body: { gap: spacing.md, paddingTop: spacing.md },
+  artwork: { flexGrow: 1, minHeight: 176 },
 });

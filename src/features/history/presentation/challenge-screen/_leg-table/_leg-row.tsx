@@ -8,6 +8,7 @@ import { formatTimer } from '@/core/format/durations';
 import { formatInteger, formatKm } from '@/core/format/numbers';
 import { applyOpacity } from '@/core/theme/colors';
 import { opacities, radii, spacing } from '@/core/theme/tokens';
+import { useScreenSize } from '@/core/theme/use-screen-size';
 import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
 import { NoteText } from '@/features/notes/presentation/note-text';
 import { useNote } from '@/features/notes/presentation/use-note';
@@ -28,7 +29,8 @@ export function LegRow({
   isSelected,
   onPress,
 }: LegRowProps): ReactNode {
-  const { getStationName } = useRailNames();
+  const { getLegName, getStationName } = useRailNames();
+  const { isNarrow } = useScreenSize();
   const label = useLegLabel(record);
   const note = useNote(record.id);
   const highlightColor = applyOpacity(
@@ -51,12 +53,14 @@ export function LegRow({
           formatClockTime(record.arrivedAt),
         ]}
       >
-        <AppText
-          variant="caption"
-          color="textSecondary"
-        >{`${getStationName(record.fromStationId)} →`}</AppText>
+        {!isNarrow && (
+          <AppText
+            variant="caption"
+            color="textSecondary"
+          >{`${getStationName(record.fromStationId)} →`}</AppText>
+        )}
         <AppText variant="subhead" weight="semibold">
-          {getStationName(record.toStationId)}
+          {isNarrow ? getLegName(record) : getStationName(record.toStationId)}
         </AppText>
       </LegColumns>
       {note !== undefined && <NoteText note={note} />}

@@ -68,6 +68,7 @@ export function RecentArrival({
         variant="secondary"
         size="small"
         onPress={handleUndo}
+        style={styles.undo}
       />
     </Row>
   );
@@ -81,4 +82,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   station: { flexShrink: 1 },
+  undo: { paddingHorizontal: spacing.md },
 });
