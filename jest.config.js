@@ -21,6 +21,8 @@ function createProject(platform) {
       (name) => `<rootDir>/${name}`
     ),
     testMatch: ['**/*.test.ts?(x)'],
+    testPathIgnorePatterns:
+      platform === 'android' ? [] : ['/android-[\\w-]+\\.test'],
     resolver: 'react-native-worklets/jest/resolver',
     transform: { '\\.[jt]sx?$': babel, '\\.mjs$': babel },
     transformIgnorePatterns: [

@@ -2,9 +2,16 @@ import { getItem } from '@/core/collections/get-item';
 import { MS_PER_DAY, toTimestamp } from '@/core/time/timestamp';
 import { isChallengeInProgress } from '@/features/challenges/domain/challenge';
 import type { Walk } from '@/features/challenges/domain/walk';
-import { ensureActiveChallenge, type WalkHistory } from '@/features/challenges/domain/walk-history';
+import {
+  ensureActiveChallenge,
+  type WalkHistory,
+} from '@/features/challenges/domain/walk-history';
 import { LINES } from '@/features/rail/domain/line';
-import { countLegs, DIRECTIONS, listStartStops } from '@/features/rail/domain/route';
+import {
+  countLegs,
+  DIRECTIONS,
+  listStartStops,
+} from '@/features/rail/domain/route';
 
 import { buildSampleWalk } from './sample-walk';
 
@@ -14,8 +21,13 @@ const MS_PER_GENERATED_LEG = 0.3 * MS_PER_DAY;
 /** With its leg number, a record id is as long as a UUID. */
 const GENERATED_ID_LENGTH = 34;
 
-export function buildHistory(walks: readonly Walk[], notes: Readonly<Record<string, string>> = {}): WalkHistory {
-  const inProgress = walks.find((walk) => isChallengeInProgress(walk.challenge));
+export function buildHistory(
+  walks: readonly Walk[],
+  notes: Readonly<Record<string, string>> = {}
+): WalkHistory {
+  const inProgress = walks.find((walk) =>
+    isChallengeInProgress(walk.challenge)
+  );
   return ensureActiveChallenge({
     walks,
     activeChallengeId: inProgress?.challenge.id ?? null,
@@ -35,16 +47,25 @@ function createRandom(seed: number): () => number {
 }
 
 /** Generates finished walks with `legCount` legs in all, ending before `endMs`. */
-export function generateWalks(legCount: number, seed: number, endMs: number): Walk[] {
+export function generateWalks(
+  legCount: number,
+  seed: number,
+  endMs: number
+): Walk[] {
   const getRandom = createRandom(seed);
-  const pickItem = <T>(items: readonly T[]): T => getItem(items, Math.floor(getRandom() * items.length));
+  const pickItem = <T>(items: readonly T[]): T =>
+    getItem(items, Math.floor(getRandom() * items.length));
   const walks: Walk[] = [];
 
   let remainingCount = legCount;
   while (remainingCount > 0) {
     const line = pickItem(LINES);
     const direction = pickItem(DIRECTIONS);
-    const route = { lineId: line.id, direction, startIndex: pickItem(listStartStops(line, direction)).index };
+    const route = {
+      lineId: line.id,
+      direction,
+      startIndex: pickItem(listStartStops(line, direction)).index,
+    };
     const legsDone = Math.min(countLegs(route), remainingCount);
 
     walks.push(
@@ -53,7 +74,9 @@ export function generateWalks(legCount: number, seed: number, endMs: number): Wa
         id: String(walks.length).padStart(GENERATED_ID_LENGTH, '0'),
         legsDone,
         status: 'abandoned',
-        startedAt: toTimestamp(endMs - MS_PER_DAY - remainingCount * MS_PER_GENERATED_LEG),
+        startedAt: toTimestamp(
+          endMs - MS_PER_DAY - remainingCount * MS_PER_GENERATED_LEG
+        ),
         getLegSec: (leg) => leg.distanceKm * (640 + 320 * getRandom()),
       })
     );

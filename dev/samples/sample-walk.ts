@@ -1,7 +1,12 @@
 import { MS_PER_SECOND } from '@/core/time/timestamp';
 import { appendLegs } from '@/features/challenges/domain/append-legs';
 import type { Challenge } from '@/features/challenges/domain/challenge';
-import { createChallenge, toAbandoned, toNextLeg, toPaused } from '@/features/challenges/domain/transitions';
+import {
+  createChallenge,
+  toAbandoned,
+  toNextLeg,
+  toPaused,
+} from '@/features/challenges/domain/transitions';
 import type { Walk } from '@/features/challenges/domain/walk';
 import type { LineId } from '@/features/rail/domain/line-definition';
 import { type Direction, getLeg, type Leg } from '@/features/rail/domain/route';
@@ -19,7 +24,11 @@ export interface SampleWalkOptions {
   readonly getLegSec?: (leg: Leg, legIndex: number) => number;
 }
 
-function applyStatus(challenge: Challenge, status: SampleWalkOptions['status'], now: number): Challenge {
+function applyStatus(
+  challenge: Challenge,
+  status: SampleWalkOptions['status'],
+  now: number
+): Challenge {
   if (challenge.status === 'completed') return challenge;
   if (status === 'abandoned') return toAbandoned(challenge);
   return status === 'paused' ? toPaused(challenge, now) : challenge;
@@ -42,8 +51,14 @@ export function buildSampleWalk({
 
   let walk: Walk = { challenge: toNextLeg(created, now), records: [] };
   for (let legIndex = 0; legIndex < legsDone; legIndex += 1) {
-    now += Math.round(getLegSec(getLeg(created, legIndex), legIndex)) * MS_PER_SECOND;
-    walk = appendLegs(walk, { legCount: 1, now, createId: () => `${id}-${legIndex + 1}` });
+    now +=
+      Math.round(getLegSec(getLeg(created, legIndex), legIndex)) *
+      MS_PER_SECOND;
+    walk = appendLegs(walk, {
+      legCount: 1,
+      now,
+      createId: () => `${id}-${legIndex + 1}`,
+    });
   }
   return { ...walk, challenge: applyStatus(walk.challenge, status, now) };
 }

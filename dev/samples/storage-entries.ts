@@ -1,10 +1,20 @@
 import { SCHEMA_VERSION } from '@/core/storage/read-collection';
-import { encodeChallenges, encodeNotes, encodeRecords } from '@/features/challenges/data/stored-format';
+import {
+  encodeChallenges,
+  encodeNotes,
+  encodeRecords,
+} from '@/features/challenges/data/stored-format';
 import type { WalkHistory } from '@/features/challenges/domain/walk-history';
-import { createDefaultSettings, type Settings } from '@/features/preferences/domain/settings';
+import {
+  createDefaultSettings,
+  type Settings,
+} from '@/features/preferences/domain/settings';
 
 /** Returns the stored text of each key. The tutorial is done unless `settings` says otherwise. */
-export function buildStorageEntries(history: WalkHistory, settings: Partial<Settings> = {}): Record<string, string> {
+export function buildStorageEntries(
+  history: WalkHistory,
+  settings: Partial<Settings> = {}
+): Record<string, string> {
   return {
     challenges: JSON.stringify(encodeChallenges(history)),
     segmentRecords: JSON.stringify(encodeRecords(history)),

@@ -1,0 +1,23 @@
+import { expect, test } from '@playwright/test';
+
+import { openScene, SCENES } from './scenes';
+
+// What a 260 pt keyboard leaves of a 320 × 568 phone, below its status bar.
+const VIEWPORT_ABOVE_KEYBOARD = { width: 320, height: 288 };
+
+for (const name of ['settings-erase', 'note-editor', 'challenge-edit-time']) {
+  test(`${name} keeps its field and buttons above the keyboard`, async ({
+    page,
+  }) => {
+    await openScene(page, SCENES[name], 'en');
+
+    await page.setViewportSize(VIEWPORT_ABOVE_KEYBOARD);
+
+    await expect(page.getByRole('textbox').first()).toBeInViewport({
+      ratio: 1,
+    });
+    await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport({
+      ratio: 1,
+    });
+  });
+}

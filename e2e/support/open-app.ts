@@ -1,0 +1,36 @@
+import { PRODUCT_IDS } from '@/features/billing/domain/products';
+
+import { buildHistory } from '../../dev/samples/sample-history';
+import { buildStorageEntries } from '../../dev/samples/storage-entries';
+
+/** Saturday 9 January 2027, 11:30 in Tokyo. */
+export const NOW = Date.parse('2027-01-09T02:30:00.000Z');
+
+/** Seeds storage, fixes the clock at `NOW` and loads `path`. */
+export async function openApp(
+  page,
+  {
+    path = '/',
+    history = buildHistory([]),
+    settings = {},
+    storage = {},
+    isUnlocked = true,
+  } = {}
+) {
+  const entries = {
+    ...buildStorageEntries(history, {
+      entitlementActive: isUnlocked,
+      entitlementCheckedAt: new Date(NOW).toISOString(),
+      ...settings,
+    }),
+    ...(isUnlocked && { devPurchase: PRODUCT_IDS.oneTime }),
+    ...storage,
+  };
+
+  await page.clock.setFixedTime(NOW);
+  await page.addInitScript((seedEntries) => {
+    // A reload keeps what the app has stored since.
+    if (localStorage.length === 0) Object.assign(localStorage, seedEntries);
+  }, entries);
+  await page.goto(path);
+}

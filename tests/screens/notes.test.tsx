@@ -1,0 +1,162 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from 'expo-router/testing-library';
+
+import {
+  advanceTime,
+  pressButton,
+  pressButtons,
+  typeText,
+} from '../support/actions';
+import { buildWalk } from '../support/builders';
+import { renderApp } from '../support/render-app';
+import { readStoredWalk, rejectNextWrite } from '../support/storage';
+
+const justArrived = { walks: [buildWalk({ legsDone: 1, legAgeSec: 5 })] };
+const withNote = { ...justArrived, notes: { 'yamanote-1': 'Curry' } };
+
+async function readStoredNotes() {
+  return JSON.parse(await AsyncStorage.getItem('arrivalNotes')).notes;
+}
+
+async function typeNote(text) {
+  await pressButton(/^Add a note for Kanda/);
+  typeText('Note', text);
+}
+
+describe('a note', () => {
+  it('is added by tapping the arrival just made', async () => {
+    await renderApp(justArrived);
+
+    await typeNote(' Curry 🍛\n');
+    await pressButton('Save');
+
+    expect(await readStoredNotes()).toEqual({ 'yamanote-1': 'Curry 🍛' });
+  });
+
+  it('is added from the Active Walk menu', async () => {
+    await renderApp({ walks: [buildWalk({ legsDone: 1 })] });
+    await pressButton('More');
+
+    await typeNote('Curry');
+    await pressButton('Save');
+
+    expect(await readStoredNotes()).toEqual({ 'yamanote-1': 'Curry' });
+  });
+
+  it('is edited in Challenge Detail', async () => {
+    await renderApp({ ...withNote, path: '/challenges/yamanote' });
+    await pressButtons(/^Tokyo to Kanda/, 'Edit note');
+
+    typeText('Note', 'Soba');
+    await pressButton('Save');
+
+    expect(screen.getByText('Soba')).toBeOnTheScreen();
+  });
+
+  it('is removed by saving blank text', async () => {
+    await renderApp(withNote);
+
+    await typeNote('  ');
+    await pressButton('Save');
+
+    expect(await readStoredNotes()).toEqual({});
+  });
+
+  it('can have 500 characters, each of which may be an emoji', async () => {
+    await renderApp(justArrived);
+
+    await typeNote('🐼'.repeat(500));
+    await pressButton('Save');
+
+    expect(await readStoredNotes()).toEqual({ 'yamanote-1': '🐼'.repeat(500) });
+  });
+
+  it('is not saved or cut at 501 characters', async () => {
+    await renderApp(justArrived);
+
+    await typeNote('a'.repeat(501));
+    await pressButton('Save');
+
+    expect(
+      screen.getByText('A note can have up to 500 characters.')
+    ).toBeOnTheScreen();
+    expect(await readStoredNotes()).toEqual({});
+  });
+
+  it('goes away with an undone leg', async () => {
+    await renderApp(withNote);
+
+    await pressButton('Undo');
+
+    expect(await readStoredNotes()).toEqual({});
+  });
+
+  it('goes away with a deleted challenge', async () => {
+    await renderApp({ ...withNote, path: '/challenges/yamanote' });
+
+    await pressButtons('More', 'Delete challenge', 'Delete');
+
+    expect(await readStoredNotes()).toEqual({});
+  });
+});
+
+describe('typed text', () => {
+  it('outlasts the undo window', async () => {
+    await renderApp(justArrived);
+    await typeNote('Curry');
+
+    await advanceTime(120);
+    await pressButton('Save');
+
+    expect(await readStoredNotes()).toEqual({ 'yamanote-1': 'Curry' });
+  });
+
+  it('outlasts a failed save', async () => {
+    await renderApp(justArrived);
+    await typeNote('Curry');
+    rejectNextWrite();
+
+    await pressButtons('Save', 'Save');
+
+    expect(await readStoredNotes()).toEqual({ 'yamanote-1': 'Curry' });
+  });
+
+  it('is not discarded without a question', async () => {
+    await renderApp(justArrived);
+    await typeNote('Curry');
+
+    await pressButtons('Cancel', 'Keep editing');
+
+    expect(screen.getByDisplayValue('Curry')).toBeOnTheScreen();
+  });
+});
+
+describe('unreadable notes', () => {
+  const unreadable = {
+    walks: [buildWalk()],
+    storage: { arrivalNotes: '{"not' },
+  };
+
+  it('are reported at launch', async () => {
+    await renderApp(unreadable);
+
+    expect(screen.getByText(/^Your notes couldn’t be read/)).toBeOnTheScreen();
+  });
+
+  it('neither block an arrival nor are overwritten by it', async () => {
+    await renderApp(unreadable);
+
+    await pressButton('Arrived');
+
+    expect((await readStoredWalk()).records).toHaveLength(1);
+    expect(await AsyncStorage.getItem('arrivalNotes')).toBe('{"not');
+  });
+
+  it('give way to the editor once the walker erases them', async () => {
+    await renderApp(unreadable);
+
+    await pressButtons('Arrived', /^Add a note/, 'Erase unreadable notes');
+
+    expect(screen.getByLabelText('Note')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,129 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from 'expo-router/testing-library';
+
+import { serializeBackup } from '@/features/backup/domain/backup-format';
+import * as totals from '@/features/challenges/domain/totals';
+
+import {
+  getSharedFile,
+  pressButton,
+  pressButtons,
+  setPickedFile,
+} from '../support/actions';
+import { buildHistory, buildWalk } from '../support/builders';
+import { START_TIME } from '../support/clock';
+import { relaunchApp, renderApp } from '../support/render-app';
+
+const walks = [buildWalk({ legsDone: 3, status: 'paused' })];
+const TITLE = 'Your records couldn’t be read';
+
+describe('unreadable data', () => {
+  it('opens the recovery screen and is not overwritten', async () => {
+    const app = await renderApp({
+      walks,
+      storage: { segmentRecords: '{"sch' },
+    });
+    AsyncStorage.multiSet.mockClear();
+
+    await relaunchApp(app);
+
+    expect(screen.getByText(TITLE)).toBeOnTheScreen();
+    expect(AsyncStorage.multiSet).not.toHaveBeenCalled();
+  });
+
+  it('asks for an update if a newer version stored it', async () => {
+    await renderApp({ storage: { challenges: '{"schemaVersion":2}' } });
+
+    expect(screen.getByText('Update Hitoeki to continue')).toBeOnTheScreen();
+  });
+
+  it('opens after a retry if the read failed only once', async () => {
+    AsyncStorage.multiGet.mockImplementationOnce(
+      AsyncStorage.multiGet.getMockImplementation()
+    );
+    AsyncStorage.multiGet.mockRejectedValueOnce(new Error('device locked'));
+    await renderApp({ walks });
+
+    await pressButton('Try again');
+
+    expect(screen.getByLabelText('Distance: 3.0 km')).toBeOnTheScreen();
+  });
+
+  it('can be shared as a file', async () => {
+    const app = await renderApp({
+      walks,
+      storage: { segmentRecords: '{"sch' },
+    });
+
+    await pressButton('Save the unreadable data');
+
+    expect(JSON.parse(getSharedFile(app).text).segmentRecords).toBe('{"sch');
+  });
+
+  it('can be erased after confirmation', async () => {
+    await renderApp({ walks, storage: { challenges: '[' } });
+
+    await pressButtons('Erase and start over', 'Erase');
+
+    expect(screen.getByLabelText('Distance: 0.0 km')).toBeOnTheScreen();
+  });
+
+  it('keeps the readable legs when only the challenges are damaged', async () => {
+    await renderApp({ walks, storage: { challenges: '[' } });
+
+    await pressButtons('Keep what is readable', 'Replace');
+
+    expect(screen.getByLabelText('Distance: 3.0 km')).toBeOnTheScreen();
+  });
+
+  it('merges a backup with the readable legs', async () => {
+    const backup = buildHistory([buildWalk({ lineId: 'ginza', legsDone: 18 })]);
+    setPickedFile(
+      await renderApp({ walks, storage: { challenges: '[' } }),
+      serializeBackup(backup, START_TIME)
+    );
+
+    await pressButtons('Restore from a backup', 'Replace');
+
+    expect(screen.getByLabelText('Distance: 17.2 km')).toBeOnTheScreen();
+  });
+
+  it('says how many legs a backup cannot recover', async () => {
+    const backup = buildHistory([buildWalk({ legsDone: 1 })]);
+    setPickedFile(
+      await renderApp({ walks, storage: { segmentRecords: '' } }),
+      serializeBackup(backup, START_TIME)
+    );
+
+    await pressButton('Restore from a backup');
+
+    expect(
+      screen.getByText(/^2 legs on this phone can’t be recovered/)
+    ).toBeOnTheScreen();
+  });
+});
+
+it('falls back to default settings without touching the walks', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  await renderApp({ walks, storage: { settings: '{' } });
+
+  await pressButton('Skip');
+
+  expect(screen.getByLabelText('Distance: 3.0 km')).toBeOnTheScreen();
+  warn.mockRestore();
+});
+
+it('recovers from a render error with Try again', async () => {
+  const error = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const sumTotals = jest.spyOn(totals, 'sumTotals').mockImplementation(() => {
+    throw new Error('render failure');
+  });
+  await renderApp({ walks });
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  sumTotals.mockRestore();
+
+  await pressButton('Try again');
+
+  expect(screen.getByLabelText('Distance: 3.0 km')).toBeOnTheScreen();
+  error.mockRestore();
+});

@@ -1,0 +1,61 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { renderRouter, screen } from 'expo-router/testing-library';
+
+import { AppProviders } from '@/bootstrap/app-providers';
+import { PRODUCT_IDS } from '@/features/billing/domain/products';
+
+import { createFakeBilling } from '../../dev/fakeBilling';
+import { buildStorageEntries } from '../../dev/samples/storage-entries';
+import { advanceTime } from './actions';
+import { buildHistory } from './builders';
+import { getTimestamp } from './clock';
+
+export function createServices(billing = createFakeBilling()) {
+  const files = {
+    shareText: jest.fn(async () => {}),
+    shareViewImage: jest.fn(async () => {}),
+    pickFile: jest.fn(async () => null),
+  };
+  return { billing, files };
+}
+
+/** Starts the app on whatever storage holds. */
+export async function launchApp(services = createServices(), path = '/') {
+  renderRouter('./src/app', {
+    initialUrl: path,
+    wrapper: ({ children }) => (
+      <AppProviders services={services}>{children}</AppProviders>
+    ),
+  });
+  await advanceTime(0);
+  await advanceTime(0);
+  return services;
+}
+
+/** Seeds storage, with the tutorial done and all lines unlocked, and starts the app. */
+export async function renderApp({
+  path = '/',
+  walks = [],
+  notes = {},
+  settings = {},
+  storage = {},
+  isUnlocked = true,
+  billing = createFakeBilling({
+    purchasedProductId: isUnlocked ? PRODUCT_IDS.oneTime : null,
+  }),
+} = {}) {
+  const entries = buildStorageEntries(buildHistory(walks, notes), {
+    entitlementActive: isUnlocked,
+    entitlementCheckedAt: getTimestamp(),
+    ...settings,
+  });
+  await AsyncStorage.multiSet(Object.entries({ ...entries, ...storage }));
+  return launchApp(createServices(billing), path);
+}
+
+/** Force-quits the app, and starts it again after `closedSec`. */
+export async function relaunchApp(services, closedSec = 0) {
+  screen.unmount();
+  jest.setSystemTime(Date.now() + closedSec * 1000);
+  await launchApp(services);
+}
