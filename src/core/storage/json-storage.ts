@@ -24,6 +24,7 @@ export interface JsonStorage {
 export function createJsonStorage(storage: KeyValueStorage): JsonStorage {
   // iOS rejects the read of an unreadable value once, and then reads null.
   const rejectedKeys = new Set<string>();
+  const valueBuffer = new Uint8Array(MAX_VALUE_BYTES);
 
   return {
     async readText(key) {
@@ -45,9 +46,9 @@ export function createJsonStorage(storage: KeyValueStorage): JsonStorage {
 
     async writeJson(key, value) {
       const text = JSON.stringify(value).padEnd(MIN_VALUE_LENGTH);
-      const byteCount = new TextEncoder().encode(text).length;
-      if (byteCount > MAX_VALUE_BYTES) {
-        const message = `"${key}" is ${byteCount} bytes (limit ${MAX_VALUE_BYTES})`;
+      // `encodeInto` stops when the buffer is full.
+      if (new TextEncoder().encodeInto(text, valueBuffer).read < text.length) {
+        const message = `"${key}" exceeds ${MAX_VALUE_BYTES} bytes`;
         return err(new AppError('storage_full', message));
       }
       return ResultAsync.fromPromise(

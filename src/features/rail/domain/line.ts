@@ -1,4 +1,5 @@
 import { getItem } from '@/core/collections/get-item';
+import { memoizeByReference } from '@/core/collections/memoize-by-reference';
 
 import { LINE_DEFINITIONS } from './dataset/lines';
 import { sumKm } from './estimates';
@@ -47,21 +48,21 @@ export function findLine(id: string | undefined): Line | undefined {
   return LINES.find((line) => line.id === id);
 }
 
-export function getStop(line: Line, index: number): Stop {
-  return {
+export const listStops = memoizeByReference((line: Line): readonly Stop[] =>
+  line.stationIds.map((stationId, index) => ({
     line,
     index,
     code: getItem(line.stationCodes, index),
-    station: getStation(getItem(line.stationIds, index)),
-  };
+    station: getStation(stationId),
+  }))
+);
+
+export function getStop(line: Line, index: number): Stop {
+  return getItem(listStops(line), index);
 }
 
 export function getStopByStationId(line: Line, stationId: StationId): Stop {
   return getStop(line, line.stationIds.indexOf(stationId));
-}
-
-export function listStops(line: Line): Stop[] {
-  return line.stationIds.map((_, index) => getStop(line, index));
 }
 
 /** Lists the station's stop on each line that serves it. */

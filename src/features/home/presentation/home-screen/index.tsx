@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +15,10 @@ import {
   listLineTotals,
 } from '@/features/challenges/domain/line-totals';
 import { sumTotals } from '@/features/challenges/domain/totals';
-import { findActiveWalk } from '@/features/challenges/domain/walk-history';
+import {
+  findActiveWalk,
+  type WalkHistory,
+} from '@/features/challenges/domain/walk-history';
 import { useHistoryStore } from '@/features/challenges/presentation/history-store';
 import { OpenChallengeCard } from '@/features/challenges/presentation/open-challenge-card';
 import {
@@ -27,10 +30,15 @@ import { HomeHeader } from './_home-header';
 import { LineRow } from './_line-row';
 import { NetworkDiagram } from './_network-diagram';
 
-export function HomeScreen(): ReactNode {
+interface HomeContentProps {
+  readonly history: WalkHistory;
+}
+
+const HomeContent = memo(function HomeContent({
+  history,
+}: HomeContentProps): ReactNode {
   const { t } = useTranslation();
   const { isShort } = useScreenSize();
-  const history = useHistoryStore((state) => state.history);
   const activeChallenge = findActiveWalk(history)?.challenge;
   const lineTotals = listLineTotals(history.walks);
   const completeLineCount = lineTotals.filter(isLineComplete).length;
@@ -78,6 +86,12 @@ export function HomeScreen(): ReactNode {
       </SheetPage>
     </Screen>
   );
+});
+
+export function HomeScreen(): ReactNode {
+  const history = useHistoryStore((state) => state.history);
+  // Home stays mounted beneath Active Walk, and must not delay an arrival.
+  return <HomeContent history={useDeferredValue(history)} />;
 }
 
 const styles = StyleSheet.create({
