@@ -36,15 +36,15 @@ async function loadFakeBilling(
  * @param option - a mode of the fake store, or `reset` to remove the purchase.
  */
 export function createDevBilling(option: string): Billing {
-  const loading = loadFakeBilling(v.parse(BillingOptionSchema, option));
+  const billingPromise = loadFakeBilling(v.parse(BillingOptionSchema, option));
 
   return {
-    getOffers: async () => (await loading).getOffers(),
-    restore: async () => (await loading).restore(),
-    getEntitlement: async () => (await loading).getEntitlement(),
+    getOffers: async () => (await billingPromise).getOffers(),
+    restore: async () => (await billingPromise).restore(),
+    getEntitlement: async () => (await billingPromise).getEntitlement(),
 
     async purchase(productId) {
-      const billing = await loading;
+      const billing = await billingPromise;
       const outcome = await billing.purchase(productId);
       if (outcome.status === 'pending')
         setTimeout(billing.completePendingPurchase, PENDING_PAYMENT_MS);
@@ -52,7 +52,7 @@ export function createDevBilling(option: string): Billing {
     },
 
     addEntitlementListener(listener) {
-      const subscription = loading.then((billing) =>
+      const subscription = billingPromise.then((billing) =>
         billing.addEntitlementListener(listener)
       );
       return () => void subscription.then((unsubscribe) => unsubscribe());

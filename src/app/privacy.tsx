@@ -3,5 +3,5 @@ import type { ReactNode } from 'react';
 import { LegalScreen } from '@/features/settings/presentation/legal-screen';
 
 export default function PrivacyRoute(): ReactNode {
-  return <LegalScreen document="privacy" />;
+  return <LegalScreen page="privacy" />;
 }

@@ -3,5 +3,5 @@ import type { ReactNode } from 'react';
 import { LegalScreen } from '@/features/settings/presentation/legal-screen';
 
 export default function TermsRoute(): ReactNode {
-  return <LegalScreen document="terms" />;
+  return <LegalScreen page="terms" />;
 }

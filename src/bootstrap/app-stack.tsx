@@ -1,4 +1,11 @@
-import { router, Stack, usePathname } from 'expo-router';
+import {
+  DarkTheme,
+  DefaultTheme,
+  router,
+  Stack,
+  ThemeProvider,
+  usePathname,
+} from 'expo-router';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 
 import { useRequiredContext } from '@/core/state/use-required-context';
@@ -7,6 +14,12 @@ import { useToastStore } from '@/core/toast/toast-store';
 import { useEntitlementSync } from '@/features/billing/presentation/use-entitlement-sync';
 import { findActiveWalk } from '@/features/challenges/domain/walk-history';
 import { HistoryStoreContext } from '@/features/challenges/presentation/history-store';
+
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // Since iOS 26 the default lets a thumb sliding on Arrived swipe back.
+  fullScreenGestureEnabled: false,
+};
 
 /** Runs once: reports unreadable notes, and reopens a walk that is under way. */
 function useLaunchEffects(): void {
@@ -28,23 +41,25 @@ function useLaunchEffects(): void {
 }
 
 export function AppStack(): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   useEntitlementSync();
   useLaunchEffects();
 
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const navigationTheme = {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, background: colors.background },
+  };
+
   return (
-    <Stack
-      screenOptions={{
-        headerShown: false,
-        contentStyle: { backgroundColor: colors.background },
-      }}
-    >
-      <Stack.Screen name="index" />
-      <Stack.Screen
-        name="tutorial"
-        options={{ animation: 'fade', gestureEnabled: false }}
-      />
-      <Stack.Screen name="walk/[challengeId]" dangerouslySingular />
-    </Stack>
+    <ThemeProvider value={navigationTheme}>
+      <Stack screenOptions={SCREEN_OPTIONS}>
+        <Stack.Screen name="index" />
+        <Stack.Screen
+          name="tutorial"
+          options={{ animation: 'fade', gestureEnabled: false }}
+        />
+      </Stack>
+    </ThemeProvider>
   );
 }

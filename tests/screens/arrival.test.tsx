@@ -61,9 +61,11 @@ describe('Arrived', () => {
     await pressButton('Arrived');
     await advanceTime(90);
 
-    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
-      ['Arrived at Kanda. Next is Akihabara.'],
-    ]);
+    const announcements = [
+      ...AccessibilityInfo.announceForAccessibility.mock.calls,
+      ...AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls,
+    ].map(([text]) => text);
+    expect(announcements).toEqual(['Arrived at Kanda. Next is Akihabara.']);
   });
 
   it('is disabled with a countdown just after the leg starts', async () => {

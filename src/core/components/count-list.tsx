@@ -5,7 +5,7 @@ import { formatInteger } from '../format/numbers';
 import { radii, spacing } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
 import { AppText } from './app-text';
-import { Column, Row } from './stack';
+import { Column, Row } from './flex';
 
 interface CountListProps {
   readonly items: readonly { readonly label: string; readonly count: number }[];

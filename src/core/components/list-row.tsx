@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../theme/tokens';
 import { AppPressable, type PressHandler } from './app-pressable';
 import { AppText } from './app-text';
+import { Column } from './flex';
 import { Icon, type IconSource } from './icon';
-import { Column } from './stack';
 
 export interface ListRowProps {
   readonly icon: IconSource;

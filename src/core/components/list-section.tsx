@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../theme/tokens';
 import { AppText } from './app-text';
 import { Card } from './card';
-import { Column } from './stack';
+import { Column } from './flex';
 
 interface ListSectionProps {
   readonly title?: string;

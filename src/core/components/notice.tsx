@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { radii, spacing } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
 import { AppText } from './app-text';
+import { Row } from './flex';
 import { Icon, type IconSource } from './icon';
-import { Row } from './stack';
 
 interface NoticeProps {
   readonly icon: IconSource;

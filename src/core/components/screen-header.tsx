@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { navigateBack } from '../navigation/navigate';
+import { TextScaleLimit } from '../theme/text-scale';
 import { sizes, spacing } from '../theme/tokens';
 import { FIXED_AREA_TEXT_SCALE } from '../theme/typography';
-import { AppText, TextScaleLimit } from './app-text';
+import { AppText } from './app-text';
+import { Column, Row } from './flex';
 import type { IconSource } from './icon';
 import { IconButton } from './icon-button';
-import { Column, Row } from './stack';
 
 interface ScreenHeaderProps {
   readonly title?: string;
@@ -34,7 +35,7 @@ export function ScreenHeader({
         onPress={navigateBack}
       />
       <Column flex={1}>
-        <TextScaleLimit value={FIXED_AREA_TEXT_SCALE}>
+        <TextScaleLimit max={FIXED_AREA_TEXT_SCALE}>
           {title !== undefined && (
             <AppText role="heading" weight="semibold" align="center">
               {title}

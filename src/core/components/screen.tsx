@@ -10,11 +10,11 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { applyOpacity } from '../theme/colors';
+import { TextScaleLimit } from '../theme/text-scale';
 import { spacing } from '../theme/tokens';
 import { FIXED_AREA_TEXT_SCALE } from '../theme/typography';
 import { useBottomPadding } from '../theme/use-bottom-padding';
 import { useTheme } from '../theme/use-theme';
-import { TextScaleLimit } from './app-text';
 
 const TINT_OPACITY = 0.2;
 
@@ -89,7 +89,7 @@ export function ScreenFooter({
 
   return (
     <View style={[styles.footer, { paddingBottom }, style]}>
-      <TextScaleLimit value={FIXED_AREA_TEXT_SCALE}>{children}</TextScaleLimit>
+      <TextScaleLimit max={FIXED_AREA_TEXT_SCALE}>{children}</TextScaleLimit>
     </View>
   );
 }

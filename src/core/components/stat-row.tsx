@@ -3,21 +3,22 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sumBy } from '../collections/sum-by';
 import { formatQuantities, type Quantity } from '../format/durations';
+import { TextScaleContext } from '../theme/text-scale';
 import { estimateTextWidth } from '../theme/text-width';
 import { spacing } from '../theme/tokens';
 import { textVariants } from '../theme/typography';
-import { AppText, TextScaleLimit } from './app-text';
-import { Row } from './stack';
+import { AppText } from './app-text';
+import { Row } from './flex';
 
 /** The screen's padding and the card's padding, on both sides. */
 const DEFAULT_INSET = 4 * spacing.lg;
 
 /** From the largest to the smallest. */
 const FIGURE_SIZES = [
-  { variant: 'heading', unitFontSize: 12 },
-  { variant: 'body', unitFontSize: 12 },
-  { variant: 'subhead', unitFontSize: 10 },
-  { variant: 'footnote', unitFontSize: 10 },
+  { variant: 'heading', unitVariant: 'caption' },
+  { variant: 'body', unitVariant: 'caption' },
+  { variant: 'subhead', unitVariant: 'smallUnit' },
+  { variant: 'footnote', unitVariant: 'smallUnit' },
 ] as const;
 
 type FigureSize = (typeof FIGURE_SIZES)[number];
@@ -39,7 +40,7 @@ function estimateStatWidth(stat: Stat, size: FigureSize): number {
     stat.quantities,
     ({ value, unit = '' }) =>
       estimateTextWidth(value, textVariants[size.variant].fontSize) +
-      estimateTextWidth(unit, size.unitFontSize) +
+      estimateTextWidth(unit, textVariants[size.unitVariant].fontSize) +
       spacing.xxs
   );
   return Math.max(valueWidth, estimateTextWidth(stat.label, captionSize));
@@ -47,15 +48,15 @@ function estimateStatWidth(stat: Stat, size: FigureSize): number {
 
 /** Shows figures side by side, or in two columns if one row cannot hold them. */
 export function StatRow({ stats, width }: StatRowProps): ReactNode {
-  const window = useWindowDimensions();
-  const fontScale = Math.min(window.fontScale, use(TextScaleLimit));
+  const windowWidth = useWindowDimensions().width;
+  const textScale = use(TextScaleContext);
   const gapWidth = (stats.length - 1) * spacing.sm;
-  const availableWidth = (width ?? window.width - DEFAULT_INSET) - gapWidth;
+  const availableWidth = (width ?? windowWidth - DEFAULT_INSET) - gapWidth;
   const fittingSize = FIGURE_SIZES.find((size) => {
     const rowWidth = sumBy(stats, (stat) => estimateStatWidth(stat, size));
-    return rowWidth * fontScale <= availableWidth;
+    return rowWidth * textScale <= availableWidth;
   });
-  const { variant, unitFontSize } = fittingSize ?? FIGURE_SIZES[1];
+  const { variant, unitVariant } = fittingSize ?? FIGURE_SIZES[1];
 
   return (
     <View style={styles.row}>
@@ -75,9 +76,8 @@ export function StatRow({ stats, width }: StatRowProps): ReactNode {
                 </AppText>
                 {unit !== undefined && (
                   <AppText
-                    variant="caption"
+                    variant={unitVariant}
                     weight="semibold"
-                    style={{ fontSize: unitFontSize }}
                     color="textSecondary"
                   >
                     {unit}

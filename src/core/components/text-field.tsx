@@ -5,7 +5,7 @@ import { radii, sizes, spacing } from '../theme/tokens';
 import { FIXED_AREA_TEXT_SCALE, textVariants } from '../theme/typography';
 import { useTheme } from '../theme/use-theme';
 import { AppText } from './app-text';
-import { Column, Row } from './stack';
+import { Column, Row } from './flex';
 
 interface TextFieldProps extends Omit<TextInputProps, 'value'> {
   readonly label: string;

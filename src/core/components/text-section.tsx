@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { AppText } from './app-text';
-import { Column } from './stack';
+import { Column } from './flex';
 
 interface TextSectionProps {
   readonly title: string;

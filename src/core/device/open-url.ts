@@ -2,13 +2,11 @@ import { ResultAsync } from 'neverthrow';
 import { Linking } from 'react-native';
 
 import { AppError, type AppErrorCode } from '../errors/app-error';
+import { toAppResult } from '../errors/to-app-result';
 
 export function openUrl(
   url: string,
   errorCode: AppErrorCode
 ): ResultAsync<unknown, AppError> {
-  return ResultAsync.fromPromise(
-    Linking.openURL(url),
-    (cause) => new AppError(errorCode, `openURL("${url}") rejected`, { cause })
-  );
+  return toAppResult(Linking.openURL(url), errorCode, `openURL("${url}")`);
 }

@@ -1,6 +1,4 @@
-import { ResultAsync } from 'neverthrow';
-
-import { AppError } from '../errors/app-error';
+import { toAppResult } from '../errors/to-app-result';
 import { useRequiredContext } from '../state/use-required-context';
 import { useReportResult } from '../toast/use-report-result';
 import { type FileService, FileServiceContext } from './file-service';
@@ -13,9 +11,10 @@ export function useShare(): (action: ShareAction) => Promise<boolean> {
   const reportResult = useReportResult();
 
   return async (action) => {
-    const result = await ResultAsync.fromPromise(
+    const result = await toAppResult(
       action(files),
-      (cause) => new AppError('share_failed', 'sharing rejected', { cause })
+      'share_failed',
+      'share action'
     );
     return reportResult(result).isOk();
   };

@@ -7,7 +7,8 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText, TextScaleLimit } from '../components/app-text';
+import { AppText } from '../components/app-text';
+import { TextScaleLimit } from '../theme/text-scale';
 import { radii, shadows, sizes, spacing } from '../theme/tokens';
 import { FIXED_AREA_TEXT_SCALE } from '../theme/typography';
 import { useScreenSize } from '../theme/use-screen-size';
@@ -68,7 +69,7 @@ export function Dialog({
             )}
             {details}
           </ScrollView>
-          <TextScaleLimit value={FIXED_AREA_TEXT_SCALE}>
+          <TextScaleLimit max={FIXED_AREA_TEXT_SCALE}>
             {children}
           </TextScaleLimit>
         </View>

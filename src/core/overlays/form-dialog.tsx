@@ -1,10 +1,11 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../components/app-text';
 import { Button } from '../components/button';
-import { Row } from '../components/stack';
+import { Row } from '../components/flex';
+import { announceText } from '../device/announce-text';
 import { spacing } from '../theme/tokens';
 import type { ConfirmDialogProps } from './confirm-dialog';
 import { Dialog } from './dialog';
@@ -26,7 +27,7 @@ export function FormDialog({
   const { t } = useTranslation();
 
   useEffect(() => {
-    if (errorMessage) AccessibilityInfo.announceForAccessibility(errorMessage);
+    if (errorMessage) announceText(errorMessage);
   }, [errorMessage]);
 
   return (

@@ -7,9 +7,9 @@ import {
   useState,
 } from 'react';
 
-import { Column } from '../components/stack';
+import { Column } from '../components/flex';
 
-export const OverlayCountContext = createContext<Dispatch<
+export const SetOverlayCountContext = createContext<Dispatch<
   SetStateAction<number>
 > | null>(null);
 
@@ -26,12 +26,12 @@ export function OverlayHost({ children }: OverlayHostProps): ReactNode {
   const [overlayCount, setOverlayCount] = useState(0);
 
   return (
-    <OverlayCountContext value={setOverlayCount}>
+    <SetOverlayCountContext value={setOverlayCount}>
       <PortalProvider>
         <Column flex={1} collapsable={false} aria-hidden={overlayCount > 0}>
           {children}
         </Column>
       </PortalProvider>
-    </OverlayCountContext>
+    </SetOverlayCountContext>
   );
 }

@@ -1,14 +1,15 @@
 import { Portal } from '@gorhom/portal';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useId } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { useDoubleTapGuard } from '../components/use-double-tap-guard';
+import { announceText } from '../device/announce-text';
 import { useAndroidBack } from '../device/use-android-back';
 import { useRequiredContext } from '../state/use-required-context';
 import { durationsMs } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
-import { OverlayCountContext } from './overlay-host';
+import { SetOverlayCountContext } from './overlay-host';
 
 interface OverlayProps {
   readonly label: string;
@@ -24,13 +25,17 @@ export function Overlay({
   children,
 }: OverlayProps): ReactNode {
   const { colors } = useTheme();
-  const setOverlayCount = useRequiredContext(OverlayCountContext);
+  const setOverlayCount = useRequiredContext(SetOverlayCountContext);
+  // The portal host renders overlays as an array without keys.
+  const overlayKey = useId();
   const isGuarded = useDoubleTapGuard(label);
 
   useEffect(() => {
     setOverlayCount((count) => count + 1);
     return () => setOverlayCount((count) => count - 1);
   }, [setOverlayCount]);
+
+  useEffect(() => announceText(label), [label]);
 
   useAndroidBack(() => {
     onDismiss();
@@ -40,6 +45,7 @@ export function Overlay({
   return (
     <Portal>
       <Animated.View
+        key={overlayKey}
         role="dialog"
         aria-label={label}
         onAccessibilityEscape={onDismiss}
@@ -49,6 +55,7 @@ export function Overlay({
       >
         <Pressable
           aria-hidden
+          accessible={false}
           tabIndex={-1}
           onPress={isGuarded ? undefined : onDismiss}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}

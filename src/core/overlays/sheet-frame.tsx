@@ -7,8 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../components/app-text';
 import { ContentSheet } from '../components/content-sheet';
+import { Row } from '../components/flex';
 import { IconButton } from '../components/icon-button';
-import { Row } from '../components/stack';
 import { radii, spacing } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
 import { Overlay } from './overlay';

@@ -2,7 +2,7 @@ import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column } from '../components/stack';
+import { Column } from '../components/flex';
 import { spacing } from '../theme/tokens';
 import { useBottomPadding } from '../theme/use-bottom-padding';
 import { SheetFrame, type SheetProps, SheetTitle } from './sheet-frame';

@@ -3,7 +3,7 @@ import { type Context, use } from 'react';
 export function useRequiredContext<T>(context: Context<T | null>): T {
   const value = use(context);
   if (value === null) {
-    throw new Error('context value is null: render inside AppProviders');
+    throw new Error('context value is null: its provider is missing');
   }
   return value;
 }

@@ -1,6 +1,7 @@
-import { err, ResultAsync } from 'neverthrow';
+import { err } from 'neverthrow';
 
 import { AppError, type AppResult } from '../errors/app-error';
+import { toAppResult } from '../errors/to-app-result';
 
 /** Android writes a value over 2 MiB but cannot read it back. */
 const MAX_VALUE_BYTES = 2_000_000;
@@ -24,16 +25,15 @@ export interface JsonStorage {
 export function createJsonStorage(storage: KeyValueStorage): JsonStorage {
   // iOS rejects the read of an unreadable value once, and then reads null.
   const rejectedKeys = new Set<string>();
-  const valueBuffer = new Uint8Array(MAX_VALUE_BYTES);
+  // Reused to count bytes. It has room for one character beyond the limit.
+  const sizingBuffer = new Uint8Array(MAX_VALUE_BYTES + 4);
 
   return {
     async readText(key) {
-      const result = await ResultAsync.fromPromise(
+      const result = await toAppResult(
         storage.getItem(key),
-        (cause) =>
-          new AppError('data_unreadable', `getItem("${key}") rejected`, {
-            cause,
-          })
+        'data_unreadable',
+        `getItem("${key}")`
       );
       if (result.isErr()) {
         rejectedKeys.add(key);
@@ -46,15 +46,15 @@ export function createJsonStorage(storage: KeyValueStorage): JsonStorage {
 
     async writeJson(key, value) {
       const text = JSON.stringify(value).padEnd(MIN_VALUE_LENGTH);
-      // `encodeInto` stops when the buffer is full.
-      if (new TextEncoder().encodeInto(text, valueBuffer).read < text.length) {
+      const { written } = new TextEncoder().encodeInto(text, sizingBuffer);
+      if (written > MAX_VALUE_BYTES) {
         const message = `"${key}" exceeds ${MAX_VALUE_BYTES} bytes`;
         return err(new AppError('storage_full', message));
       }
-      return ResultAsync.fromPromise(
+      return toAppResult(
         storage.setItem(key, text),
-        (cause) =>
-          new AppError('save_failed', `setItem("${key}") rejected`, { cause })
+        'save_failed',
+        `setItem("${key}")`
       );
     },
   };

@@ -17,6 +17,7 @@ export const textVariants = {
   subhead: { fontSize: 15, lineHeight: 21, weight: 'regular', maxScale: 2 },
   footnote: { fontSize: 13, lineHeight: 18, weight: 'regular', maxScale: 2 },
   caption: { fontSize: 12, lineHeight: 16, weight: 'regular', maxScale: 2 },
+  smallUnit: { fontSize: 10, lineHeight: 16, weight: 'regular', maxScale: 2 },
 } as const satisfies Record<string, TextVariantStyle>;
 
 export type TextVariant = keyof typeof textVariants;

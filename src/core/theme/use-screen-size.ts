@@ -1,4 +1,8 @@
+import { use } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { TextScaleContext } from './text-scale';
 
 interface ScreenSize {
   /** The phone is too short for full-size display text. */
@@ -8,6 +12,10 @@ interface ScreenSize {
 }
 
 export function useScreenSize(): ScreenSize {
-  const { width, height, fontScale } = useWindowDimensions();
-  return { isShort: height < 700, isNarrow: width / fontScale < 350 };
+  const { width, height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  return {
+    isShort: height - top - bottom < 680,
+    isNarrow: width / use(TextScaleContext) < 350,
+  };
 }

@@ -4,13 +4,14 @@ import InfoIcon from 'lucide-static/icons/info.svg';
 import CloseIcon from 'lucide-static/icons/x.svg';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../components/app-text';
 import { Icon } from '../components/icon';
 import { IconButton } from '../components/icon-button';
+import { announceText } from '../device/announce-text';
 import { durationsMs, radii, shadows, spacing } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
 import { useToastStore } from './toast-store';
@@ -31,7 +32,7 @@ export function Toast(): ReactNode {
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(message);
+    announceText(message);
     const timeoutId = setTimeout(dismissToast, TONES[toast.tone].durationMs);
     return () => clearTimeout(timeoutId);
   }, [toast, message, dismissToast]);

@@ -3,7 +3,6 @@ export const en = {
   emptyAbandoned: 'This challenge ended before its first arrival.',
   chartTitle: 'Minutes per leg',
   chartLegend: 'at 5 km/h',
-  chartHint: 'Tap a bar to see its leg',
   legAgainstEstimate: '{{time}} · {{minutes}} min at 5 km/h',
   barLabel:
     'Leg {{number}}, to {{station}}: {{duration}}, against {{minutes}} min at 5 km/h',
@@ -22,9 +21,10 @@ export const en = {
   seconds: 'Seconds',
   removeArrival: 'Remove the last arrival',
   removeTitle: 'Remove the arrival at {{station}}?',
-  removeMessage: 'This leg will leave your totals, with its note and stamp.',
+  removeMessage:
+    'This leg will be removed from your totals, with its note and stamp.',
   removeCompletedMessage:
-    'This leg will leave your totals, with its note and stamp. The challenge reopens, paused.',
+    'This leg will be removed from your totals, with its note and stamp. The challenge reopens, paused.',
   removeConfirm: 'Remove arrival',
 };
 
@@ -33,7 +33,6 @@ export const ja: typeof en = {
   emptyAbandoned: '最初の駅に着く前に終了したチャレンジです。',
   chartTitle: '区間ごとの時間（分）',
   chartLegend: '時速5 km',
-  chartHint: '棒をタップすると区間を表示',
   legAgainstEstimate: '{{time}}・時速5 kmなら{{minutes}}分',
   barLabel:
     '第{{number}}区間、{{station}}まで{{duration}}。時速5 kmなら{{minutes}}分',

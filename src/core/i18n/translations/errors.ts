@@ -21,7 +21,7 @@ export const en = {
   backup_too_large:
     'This file is over 20 MB, too large to be a Hitoeki backup.',
   backup_truncated:
-    'This backup is cut short or damaged. Copy the file again, or choose another.',
+    'This backup is incomplete or damaged. Copy the file again, or choose another.',
   backup_is_csv:
     'This is a CSV file, which can’t be restored. Choose a backup ending in .json.',
   backup_unrecognized:

@@ -9,7 +9,7 @@ export const en = {
   deleteChallenge: 'Delete challenge',
   deleteTitle: 'Delete this challenge?',
   deleteMessage:
-    '{{line}}: {{legs}} and {{km}} km will leave your totals, with their notes and stamps. This can’t be undone.',
+    '{{line}}: {{legs}} and {{km}} km will be removed from your totals, with their notes and stamps. This can’t be undone.',
   deleted: 'Challenge deleted',
 };
 

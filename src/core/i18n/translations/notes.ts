@@ -30,6 +30,6 @@ export const ja: typeof en = {
   keepEditing: '編集を続ける',
   unreadableTitle: 'メモを読み込めません',
   unreadableMessage:
-    '新しいメモを書くと、これまでのメモが失われます。もう一度試すか、読めないメモを消去してください。歩いた記録には影響しません。',
-  eraseUnreadable: '読めないメモを消去',
+    '新しいメモを書くと、これまでのメモが失われます。もう一度試すか、読めないメモを削除してください。歩いた記録には影響しません。',
+  eraseUnreadable: '読めないメモを削除',
 };

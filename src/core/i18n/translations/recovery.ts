@@ -48,10 +48,10 @@ export const ja: typeof en = {
     'これ以外の記録は復旧できません。控えが必要なら、先に読めないデータを保存してください。',
   notesLost: 'この端末のメモは復旧できません。',
   readableLegs: '読み込める区間',
-  backupLegs: 'バックアップから戻る区間',
+  backupLegs: 'バックアップの区間',
   confirm: '置き換える',
-  erase: '消去してやり直す',
-  eraseTitle: '読めないデータを消去しますか？',
+  erase: '削除してやり直す',
+  eraseTitle: '読めないデータを削除しますか？',
   eraseMessage:
     'この端末のチャレンジ、区間、メモがすべて消え、元には戻せません。控えが必要なら、先に読めないデータを保存してください。',
   crashTitle: '問題が発生しました',

@@ -23,7 +23,7 @@ export const en = {
 
 export const ja: typeof en = {
   title: 'スタンプ帳',
-  progress: '{{earned}} / {{total}} 個',
+  progress: '{{earned}} / {{total}}駅',
   emptyTitle: '最初のスタンプまで、あとひと駅',
   emptyMessage: '駅に着くたびに、その駅のスタンプが押されます。',
   sealsTitle: '完歩印 {{earned}} / {{total}}',

@@ -22,7 +22,7 @@ export const en = {
   },
   liability: {
     title: 'Liability',
-    body: 'Hitoeki is provided as it is. As far as the law allows, the developer is not liable for harm that arises from your walks. Your rights as a consumer are not affected.',
+    body: 'Hitoeki is provided as is. As far as the law allows, the developer is not liable for harm that arises from your walks. Your rights as a consumer are not affected.',
   },
 };
 

@@ -11,8 +11,6 @@ export const en = {
   legs_other: '{{count, number}} legs',
   stations_one: '{{count}} station',
   stations_other: '{{count}} stations',
-  challenges_one: '{{count, number}} challenge',
-  challenges_other: '{{count, number}} challenges',
 };
 
 export const ja: typeof en = {
@@ -28,6 +26,4 @@ export const ja: typeof en = {
   legs_other: '{{count, number}}区間',
   stations_one: '{{count}}駅',
   stations_other: '{{count}}駅',
-  challenges_one: 'チャレンジ{{count, number}}件',
-  challenges_other: 'チャレンジ{{count, number}}件',
 };

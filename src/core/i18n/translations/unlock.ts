@@ -14,15 +14,12 @@ export const en = {
     name: 'Subscription',
     hint: 'Renews until you cancel',
   },
-  period: {
-    day_one: '/day',
-    day_other: '/{{count}} days',
-    week_one: '/week',
-    week_other: '/{{count}} weeks',
-    month_one: '/month',
-    month_other: '/{{count}} months',
-    year_one: '/year',
-    year_other: '/{{count}} years',
+  perUnit: { day: '/day', week: '/week', month: '/month', year: '/year' },
+  perUnits: {
+    day: '/{{number}} days',
+    week: '/{{number}} weeks',
+    month: '/{{number}} months',
+    year: '/{{number}} years',
   },
   sameFeatures:
     'Both unlock exactly the same features.\nNo account, no ads, no tracking.',
@@ -54,15 +51,12 @@ export const ja: typeof en = {
     name: 'サブスクリプション',
     hint: '解約するまで自動更新',
   },
-  period: {
-    day_one: '/{{count}}日',
-    day_other: '/{{count}}日',
-    week_one: '/{{count}}週間',
-    week_other: '/{{count}}週間',
-    month_one: '/{{count}}か月',
-    month_other: '/{{count}}か月',
-    year_one: '/{{count}}年',
-    year_other: '/{{count}}年',
+  perUnit: { day: '/日', week: '/週', month: '/月', year: '/年' },
+  perUnits: {
+    day: '/{{number}}日',
+    week: '/{{number}}週間',
+    month: '/{{number}}か月',
+    year: '/{{number}}年',
   },
   sameFeatures:
     'どちらを選んでも、使える機能は同じです。\nアカウント登録も広告も追跡もありません。',

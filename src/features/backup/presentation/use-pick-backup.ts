@@ -1,6 +1,7 @@
-import { err, ok, ResultAsync } from 'neverthrow';
+import { err, ok } from 'neverthrow';
 
 import { AppError, type AppResult } from '@/core/errors/app-error';
+import { toAppResult } from '@/core/errors/to-app-result';
 import {
   type FileService,
   FileServiceContext,
@@ -12,18 +13,14 @@ import { type Backup, parseBackup } from '../domain/parse-backup';
 
 const MAX_BACKUP_BYTES = 20_000_000;
 
-function toResult<T>(request: Promise<T>): ResultAsync<T, AppError> {
-  return ResultAsync.fromPromise(
-    request,
-    (cause) =>
-      new AppError('file_unreadable', 'file request rejected', { cause })
-  );
-}
-
 async function pickBackup(
   files: FileService
 ): Promise<AppResult<Backup | null>> {
-  const picked = await toResult(files.pickFile());
+  const picked = await toAppResult(
+    files.pickFile(),
+    'file_unreadable',
+    'pickFile'
+  );
   if (picked.isErr()) return err(picked.error);
   if (picked.value === null) return ok(null);
 
@@ -32,7 +29,9 @@ async function pickBackup(
     const message = `sizeBytes ${sizeBytes} exceeds ${MAX_BACKUP_BYTES}`;
     return err(new AppError('backup_too_large', message));
   }
-  return toResult(readText()).andThen(parseBackup);
+  return toAppResult(readText(), 'file_unreadable', 'readText').andThen(
+    parseBackup
+  );
 }
 
 /** The returned function resolves to `null` on cancel, or after showing an error. */

@@ -1,8 +1,9 @@
-import { err, ok, ResultAsync } from 'neverthrow';
+import { err, ok } from 'neverthrow';
 import { createStore, type StoreApi } from 'zustand';
 
 import { AppError, type AppResult } from '@/core/errors/app-error';
 import { logError } from '@/core/errors/log-error';
+import { toAppResult } from '@/core/errors/to-app-result';
 import { createStoreContext } from '@/core/state/store-context';
 
 import type { Billing, Entitlement, Offer } from '../domain/billing';
@@ -24,15 +25,7 @@ export interface BillingStore {
   /** Keeps the cached entitlement, without an error, if the store is unreachable. */
   readonly refreshEntitlement: () => Promise<void>;
   /** Follows late payments and refunds. Returns the function that unsubscribes. */
-  readonly subscribeToStore: () => () => void;
-}
-
-function toResult<T>(request: Promise<T>): ResultAsync<T, AppError> {
-  return ResultAsync.fromPromise(
-    request,
-    (cause) =>
-      new AppError('store_unavailable', 'billing request rejected', { cause })
-  );
+  readonly subscribeToEntitlement: () => () => void;
 }
 
 export function createBillingStore(
@@ -62,7 +55,11 @@ export function createBillingStore(
     }
 
     async function purchaseOffer(offer: Offer): Promise<AppResult<void>> {
-      const result = await toResult(billing.purchase(offer.productId));
+      const result = await toAppResult(
+        billing.purchase(offer.productId),
+        'store_unavailable',
+        'purchase'
+      );
       if (result.isErr()) return err(result.error);
 
       const outcome = result.value;
@@ -73,7 +70,11 @@ export function createBillingStore(
     }
 
     async function restorePurchases(): Promise<AppResult<RestoreStatus>> {
-      const result = await toResult(billing.restore());
+      const result = await toAppResult(
+        billing.restore(),
+        'store_unavailable',
+        'restore'
+      );
       if (result.isErr()) return err(result.error);
       if (result.value.status === 'cancelled') return ok('cancelled');
 
@@ -96,7 +97,7 @@ export function createBillingStore(
       offersState: { status: 'loading' },
       operation: null,
       isPaymentPending: false,
-      subscribeToStore: () =>
+      subscribeToEntitlement: () =>
         billing.addEntitlementListener(
           (entitlement) => void syncEntitlement(entitlement)
         ),
@@ -106,8 +107,10 @@ export function createBillingStore(
 
       async loadOffers() {
         set({ offersState: { status: 'loading' } });
-        const offersState = await toResult(
-          billing.getOffers()
+        const offersState = await toAppResult(
+          billing.getOffers(),
+          'store_unavailable',
+          'getOffers'
         ).match<OffersState>(
           (offers) => ({ status: 'ready', offers }),
           () => ({ status: 'unavailable' })
@@ -117,7 +120,11 @@ export function createBillingStore(
 
       async refreshEntitlement() {
         const countAtRequest = appliedEntitlementCount;
-        const result = await toResult(billing.getEntitlement());
+        const result = await toAppResult(
+          billing.getEntitlement(),
+          'store_unavailable',
+          'getEntitlement'
+        );
         // A slow answer must not revoke a purchase that completed meanwhile.
         const isOutdated = appliedEntitlementCount !== countAtRequest;
         if (result.isOk() && !isOutdated) await syncEntitlement(result.value);

@@ -8,9 +8,11 @@ export function useEntitlementSync(): void {
   const refreshEntitlement = useBillingStore(
     (state) => state.refreshEntitlement
   );
-  const subscribeToStore = useBillingStore((state) => state.subscribeToStore);
+  const subscribeToEntitlement = useBillingStore(
+    (state) => state.subscribeToEntitlement
+  );
 
-  useEffect(() => subscribeToStore(), [subscribeToStore]);
+  useEffect(() => subscribeToEntitlement(), [subscribeToEntitlement]);
 
   useEffect(() => {
     void refreshEntitlement();

@@ -2,10 +2,11 @@ import LockIcon from 'lucide-static/icons/lock.svg';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText, TextScaleLimit } from '@/core/components/app-text';
+import { AppText } from '@/core/components/app-text';
+import { Column, Row } from '@/core/components/flex';
 import { Icon } from '@/core/components/icon';
 import { ProgressBar } from '@/core/components/progress-bar';
-import { Column, Row } from '@/core/components/stack';
+import { TextScaleLimit } from '@/core/theme/text-scale';
 import { FIXED_AREA_TEXT_SCALE } from '@/core/theme/typography';
 import { useScreenSize } from '@/core/theme/use-screen-size';
 import { getLine } from '@/features/rail/domain/line';
@@ -49,7 +50,7 @@ export function LineProgress({
             )}
           </Row>
           <Row gap="xs">
-            <TextScaleLimit value={FIXED_AREA_TEXT_SCALE}>
+            <TextScaleLimit max={FIXED_AREA_TEXT_SCALE}>
               <AppText variant="footnote" color="textSecondary" isTabular>
                 {`${totals.walkedStationIds.length}/${line.stationIds.length}`}
               </AppText>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,6 +15,7 @@ import {
   isBeforeFirstLeg,
 } from '../domain/challenge';
 import { ResumeButton } from './resume-button';
+import { useNavigateToWalk } from './use-navigate-to-walk';
 
 interface OpenChallengeCardProps {
   readonly challenge: Challenge;
@@ -27,6 +27,7 @@ export function OpenChallengeCard({
 }: OpenChallengeCardProps): ReactNode {
   const { t } = useTranslation();
   const { getLineName, getShortLineName, getStationName } = useRailNames();
+  const navigateToWalk = useNavigateToWalk();
   const stop = getTargetStop(challenge);
   const station = getStationName(stop.station.id);
   const captionKey = isBeforeFirstLeg(challenge)
@@ -41,7 +42,7 @@ export function OpenChallengeCard({
           line: getLineName(stop.line),
           station,
         })}
-        onPress={() => router.navigate(`/walk/${challenge.id}`)}
+        onPress={() => navigateToWalk(challenge.id)}
         style={styles.summary}
       >
         <StopBadge stop={stop} size="lg" />

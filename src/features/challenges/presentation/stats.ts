@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { Stat } from '@/core/components/stat-row';
 import { formatDuration, toDurationQuantities } from '@/core/format/durations';
-import { joinFacts } from '@/core/format/join-facts';
+import { joinPhrases } from '@/core/format/join-phrases';
 import { formatInteger, formatKm } from '@/core/format/numbers';
 
 import type { SegmentRecord } from '../domain/segment-record';
@@ -53,7 +53,7 @@ export function formatRecordsSummary(
   t: TFunction
 ): string {
   const { km, kcal, sec } = sumRecords(records);
-  return joinFacts([
+  return joinPhrases([
     formatDuration(sec, t),
     t('units.distance', { km: formatKm(km) }),
     t('units.kcalEstimate', { kcal: formatInteger(kcal) }),

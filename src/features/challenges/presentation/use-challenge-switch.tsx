@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,6 +12,7 @@ import type { Command } from '../domain/commands/command';
 import { resumeChallenge } from '../domain/commands/timer-commands';
 import { findActiveWalk } from '../domain/walk-history';
 import { useHistoryStore } from './history-store';
+import { useNavigateToWalk } from './use-navigate-to-walk';
 import { useRunCommand } from './use-run-command';
 
 interface ChallengeSwitch {
@@ -22,28 +22,24 @@ interface ChallengeSwitch {
   readonly switchDialog: ReactNode;
 }
 
-function navigateToWalk(challengeId: string): void {
-  router.navigate(`/walk/${challengeId}`);
-}
-
-/** Starts or resumes a challenge on `line`, asking first if another is active. */
-export function useChallengeSwitch(
-  line: Line,
-  onActivated: (challengeId: string) => void = navigateToWalk
-): ChallengeSwitch {
+/** Starts or resumes a challenge and opens it, asking first if another is active. */
+export function useChallengeSwitch(line: Line): ChallengeSwitch {
   const { t } = useTranslation();
   const { getLineName } = useRailNames();
+  const navigateToWalk = useNavigateToWalk();
   const runCommand = useRunCommand();
   const isLocked = useIsLineLocked(line);
   const activeChallenge = useHistoryStore(
     (state) => findActiveWalk(state.history)?.challenge
   );
-  const [pending, setPending] = useState<{ command: Command } | null>(null);
+  const [pendingSwitch, setPendingSwitch] = useState<{
+    command: Command;
+  } | null>(null);
 
   async function runActivation(command: Command): Promise<void> {
     const history = await runCommand(command);
-    setPending(null);
-    if (history?.activeChallengeId) onActivated(history.activeChallengeId);
+    setPendingSwitch(null);
+    if (history?.activeChallengeId) navigateToWalk(history.activeChallengeId);
   }
 
   async function requestActivation(
@@ -52,22 +48,22 @@ export function useChallengeSwitch(
   ): Promise<void> {
     const isSwitch = activeChallenge && activeChallenge.id !== challengeId;
     // On a locked line the command opens Unlock, so there is nothing to confirm.
-    if (isSwitch && !isLocked) setPending({ command });
+    if (isSwitch && !isLocked) setPendingSwitch({ command });
     else await runActivation(command);
   }
 
   return {
     requestStart: (route) => requestActivation(startChallenge(route)),
     requestResume: (id) => requestActivation(resumeChallenge(id), id),
-    switchDialog: pending && activeChallenge && (
+    switchDialog: pendingSwitch && activeChallenge && (
       <ConfirmDialog
         title={t('challenge.switchTitle')}
         message={t('challenge.switchMessage', {
           line: getLineName(getLine(activeChallenge.lineId)),
         })}
         confirmLabel={t('challenge.switchConfirm')}
-        onConfirm={() => runActivation(pending.command)}
-        onDismiss={() => setPending(null)}
+        onConfirm={() => runActivation(pendingSwitch.command)}
+        onDismiss={() => setPendingSwitch(null)}
       />
     ),
   };

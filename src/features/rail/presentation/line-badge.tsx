@@ -52,7 +52,7 @@ function Badge({ line, size, rows }: BadgeProps): ReactNode {
           key={scale}
           weight="bold"
           color="onBadge"
-          allowFontScaling={false}
+          maxScale={1}
           style={{ fontSize: length * scale, lineHeight: length * scale * 1.1 }}
         >
           {text}

@@ -26,17 +26,17 @@ const SECTION_KEYS = {
 } as const;
 
 interface LegalScreenProps {
-  readonly document: keyof typeof SECTION_KEYS;
+  readonly page: keyof typeof SECTION_KEYS;
 }
 
-export function LegalScreen({ document }: LegalScreenProps): ReactNode {
+export function LegalScreen({ page }: LegalScreenProps): ReactNode {
   const { t } = useTranslation();
 
   return (
     <Screen>
-      <ScreenHeader title={t(`${document}.title`)} />
+      <ScreenHeader title={t(`${page}.title`)} />
       <ScreenBody>
-        {SECTION_KEYS[document].map((key) => (
+        {SECTION_KEYS[page].map((key) => (
           <Card key={key}>
             <TextSection title={t(`${key}.title`)} body={t(`${key}.body`)} />
           </Card>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
+import { announceText } from '@/core/device/announce-text';
 import { playImpactHaptic, playSuccessHaptic } from '@/core/device/haptics';
 import type { Challenge } from '@/features/challenges/domain/challenge';
 import {
@@ -39,15 +39,13 @@ export function useArrivalActions(challenge: Challenge): ArrivalActions {
     async handleArrival(legCount) {
       if (!(await runCommand(recordArrival(challenge, legCount)))) return;
       playSuccessHaptic();
-      AccessibilityInfo.announceForAccessibility(
-        buildAnnouncement(challenge.legsDone + legCount)
-      );
+      announceText(buildAnnouncement(challenge.legsDone + legCount));
     },
 
     async handleUndo() {
       if (!(await runCommand(undoArrival(challenge.id)))) return;
       playImpactHaptic();
-      AccessibilityInfo.announceForAccessibility(t('walk.undoAnnouncement'));
+      announceText(t('walk.undoAnnouncement'));
     },
   };
 }

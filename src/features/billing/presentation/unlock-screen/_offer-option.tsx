@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/core/components/app-text';
+import { Column, Row } from '@/core/components/flex';
 import { Icon } from '@/core/components/icon';
 import { OptionCard } from '@/core/components/option-card';
-import { Column, Row } from '@/core/components/stack';
 
 import type { Offer } from '../../domain/billing';
-import { formatPeriod } from './_format-period';
+import { formatPeriod, formatPrice } from './_format-price';
 
 interface OfferOptionProps {
   readonly offer: Offer;
@@ -29,7 +29,7 @@ export function OfferOption({
 
   return (
     <OptionCard
-      label={`${name}, ${offer.price}${period}, ${hint}`}
+      label={`${name}, ${formatPrice(offer, t)}, ${hint}`}
       isSelected={isSelected}
       onSelect={onSelect}
     >

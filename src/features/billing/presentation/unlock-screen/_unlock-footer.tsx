@@ -7,16 +7,16 @@ import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '@/core/components/app-pressable';
 import { AppText } from '@/core/components/app-text';
 import { Button } from '@/core/components/button';
+import { Row } from '@/core/components/flex';
 import { Notice } from '@/core/components/notice';
 import { ScreenFooter } from '@/core/components/screen';
-import { Row } from '@/core/components/stack';
 import { sizes } from '@/core/theme/tokens';
 import { useReportResult } from '@/core/toast/use-report-result';
 
 import type { Offer } from '../../domain/billing';
 import { useBillingStore } from '../billing-store';
 import { useRestorePurchases } from '../use-restore-purchases';
-import { formatPeriod } from './_format-period';
+import { formatPrice } from './_format-price';
 
 const LEGAL_PAGES = ['terms', 'privacy'] as const;
 
@@ -28,7 +28,7 @@ function PurchaseButton({ offer }: { readonly offer: Offer }): ReactNode {
   const label = t(
     offer.kind === 'oneTime' ? 'unlock.buy' : 'unlock.subscribe',
     {
-      price: offer.price + formatPeriod(offer, t),
+      price: formatPrice(offer, t),
     }
   );
 

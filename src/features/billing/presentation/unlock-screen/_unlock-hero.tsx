@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/core/components/app-text';
-import { Column, Row } from '@/core/components/stack';
+import { Column, Row } from '@/core/components/flex';
 import { useScreenSize } from '@/core/theme/use-screen-size';
 import { sumKm } from '@/features/rail/domain/estimates';
 import { LINES, TOTAL_STOP_COUNT } from '@/features/rail/domain/line';

@@ -5,13 +5,13 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { Card } from '@/core/components/card';
+import { Column } from '@/core/components/flex';
 import { Icon } from '@/core/components/icon';
-import { Column } from '@/core/components/stack';
 import { spacing } from '@/core/theme/tokens';
 import { useTheme } from '@/core/theme/use-theme';
 
 import { useBillingStore } from '../billing-store';
-import { formatPeriod } from './_format-period';
+import { formatPrice } from './_format-price';
 import { OfferOption } from './_offer-option';
 
 interface UnlockOffersProps {
@@ -74,7 +74,7 @@ export function UnlockOffers({
       {subscription && (
         <AppText variant="caption" color="textSecondary" align="center">
           {t('unlock.renewalTerms', {
-            price: subscription.price + formatPeriod(subscription, t),
+            price: formatPrice(subscription, t),
           })}
         </AppText>
       )}

@@ -18,7 +18,7 @@ import { UnlockHero } from './_unlock-hero';
 import { UnlockOffers } from './_unlock-offers';
 
 /** Leaves once a purchase, a restore or a pending payment unlocks the lines. */
-function useLeaveWhenEntitled(): void {
+function useRedirectWhenEntitled(): void {
   const { lineId } = useLocalSearchParams<{ lineId?: string }>();
   const showToast = useToastStore((state) => state.showToast);
   const isEntitled = useIsEntitled();
@@ -36,7 +36,7 @@ function Paywall(): ReactNode {
   const loadOffers = useBillingStore((state) => state.loadOffers);
   const [selectedIndex, setSelectedIndex] = useState(0);
 
-  useLeaveWhenEntitled();
+  useRedirectWhenEntitled();
   useEffect(() => void loadOffers(), [loadOffers]);
 
   return (

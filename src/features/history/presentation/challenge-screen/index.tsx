@@ -6,10 +6,10 @@ import { NotFoundScreen } from '@/core/components/not-found-screen';
 import { Screen } from '@/core/components/screen';
 import { ScreenHeader } from '@/core/components/screen-header';
 import { formatDate } from '@/core/format/dates';
-import { joinFacts } from '@/core/format/join-facts';
+import { joinPhrases } from '@/core/format/join-phrases';
 import { useLanguage } from '@/core/i18n/use-language';
 import { navigateBack, navigateHome } from '@/core/navigation/navigate';
-import { useRouteWalk } from '@/features/challenges/presentation/use-route-walk';
+import { useWalkFromParams } from '@/features/challenges/presentation/use-walk-from-params';
 import { getLine } from '@/features/rail/domain/line';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
@@ -21,7 +21,7 @@ export function ChallengeScreen(): ReactNode {
   const language = useLanguage();
   const { getLineName } = useRailNames();
   const navigation = useNavigation();
-  const walk = useRouteWalk();
+  const walk = useWalkFromParams();
   const [isDeleted, setIsDeleted] = useState(false);
 
   /** Any previous screen other than History shows the deleted challenge. */
@@ -41,7 +41,7 @@ export function ChallengeScreen(): ReactNode {
     <Screen tintColor={line.colorHex}>
       <ScreenHeader
         title={getLineName(line)}
-        subtitle={joinFacts([
+        subtitle={joinPhrases([
           t(`challenge.status.${status}`),
           formatDate(completedAt ?? createdAt, language),
         ])}

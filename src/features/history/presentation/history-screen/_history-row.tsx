@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '@/core/components/app-pressable';
 import { AppText } from '@/core/components/app-text';
 import { Card } from '@/core/components/card';
-import { Column, Row } from '@/core/components/stack';
+import { Column, Row } from '@/core/components/flex';
 import { formatDate } from '@/core/format/dates';
-import { joinFacts } from '@/core/format/join-facts';
+import { joinPhrases } from '@/core/format/join-phrases';
 import { formatInteger, formatKm } from '@/core/format/numbers';
 import { useLanguage } from '@/core/i18n/use-language';
 import { radii, spacing } from '@/core/theme/tokens';
@@ -40,7 +40,7 @@ export function HistoryRow({
   const status = t(`challenge.status.${challenge.status}`);
   const isCompleted = challenge.status === 'completed';
   const { km, kcal } = sumRecords(records);
-  const summary = joinFacts([
+  const summary = joinPhrases([
     t('units.stations', { count: countVisitedStations(records) }),
     t('units.distance', { km: formatKm(km) }),
     t('units.kcalEstimate', { kcal: formatInteger(kcal) }),
@@ -80,7 +80,7 @@ export function HistoryRow({
                     variant="caption"
                     weight="semibold"
                     color={isCompleted ? 'accent' : 'textSecondary'}
-                    maxFontSizeMultiplier={FIXED_AREA_TEXT_SCALE}
+                    maxScale={FIXED_AREA_TEXT_SCALE}
                   >
                     {status}
                   </AppText>

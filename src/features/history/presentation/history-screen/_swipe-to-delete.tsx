@@ -34,6 +34,7 @@ export function SwipeToDelete({
         <AppPressable
           label={t('history.delete')}
           aria-hidden={!isRevealed}
+          accessible={isRevealed}
           disabled={!isRevealed}
           onPress={() => {
             swipeable.close();

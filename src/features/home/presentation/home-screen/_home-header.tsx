@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
+import { Row } from '@/core/components/flex';
 import { IconButton } from '@/core/components/icon-button';
-import { Row } from '@/core/components/stack';
 import { spacing } from '@/core/theme/tokens';
 
 const DESTINATIONS = [
@@ -22,12 +22,7 @@ export function HomeHeader(): ReactNode {
 
   return (
     <Row gap="sm" style={styles.header}>
-      <AppText
-        role="heading"
-        variant="title"
-        maxFontSizeMultiplier={1}
-        style={styles.title}
-      >
+      <AppText role="heading" variant="title" maxScale={1} style={styles.title}>
         {t('common.appName')}
       </AppText>
       {DESTINATIONS.map(({ name, icon }) => (

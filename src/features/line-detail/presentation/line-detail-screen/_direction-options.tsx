@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
+import { Row } from '@/core/components/flex';
 import { OptionCard } from '@/core/components/option-card';
-import { Row } from '@/core/components/stack';
 import { getLine } from '@/features/rail/domain/line';
 import {
   DIRECTIONS,

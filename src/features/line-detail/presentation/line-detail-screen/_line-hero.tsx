@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
-import { Column } from '@/core/components/stack';
-import { joinFacts } from '@/core/format/join-facts';
+import { Column } from '@/core/components/flex';
+import { joinPhrases } from '@/core/format/join-phrases';
 import { formatKm } from '@/core/format/numbers';
 import { sizes, spacing } from '@/core/theme/tokens';
 import { useScreenSize } from '@/core/theme/use-screen-size';
@@ -39,7 +39,7 @@ export function LineHero({ totals }: LineHeroProps): ReactNode {
             variant={isNarrow ? 'footnote' : 'subhead'}
             color="textSecondary"
           >
-            {joinFacts([
+            {joinPhrases([
               t('units.stations', { count: line.stationIds.length }),
               t('units.distance', { km: formatKm(line.totalKm) }),
             ])}

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { Button } from '@/core/components/button';
-import { Column } from '@/core/components/stack';
+import { Column } from '@/core/components/flex';
 import { formatKm } from '@/core/format/numbers';
 import { ListSheet } from '@/core/overlays/list-sheet';
 import { spacing } from '@/core/theme/tokens';

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from '@/core/components/app-text';
-import { Row } from '@/core/components/stack';
-import { joinFacts } from '@/core/format/join-facts';
+import { Row } from '@/core/components/flex';
+import { joinPhrases } from '@/core/format/join-phrases';
 import { formatKm } from '@/core/format/numbers';
 import { estimateMinutes } from '@/features/rail/domain/estimates';
 import type { Leg } from '@/features/rail/domain/route';
@@ -36,7 +36,7 @@ export function TimelineLeg({ leg, isWalked }: TimelineLegProps): ReactNode {
         />
       </Svg>
       <AppText variant="footnote" color="textSecondary" style={styles.text}>
-        {joinFacts([
+        {joinPhrases([
           t('lineDetail.legSummary', {
             km: formatKm(distanceKm),
             minutes: estimateMinutes(distanceKm),

@@ -2,8 +2,8 @@ import CheckIcon from 'lucide-static/icons/circle-check.svg';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Row } from '@/core/components/flex';
 import { Icon } from '@/core/components/icon';
-import { Row } from '@/core/components/stack';
 import { listStopsAtStation, type Stop } from '@/features/rail/domain/line';
 import { LineBadge, StopBadge } from '@/features/rail/presentation/line-badge';
 import { StationNames } from '@/features/rail/presentation/station-names';

@@ -1,11 +1,12 @@
 import type { Size } from '@/core/components/measured-view';
 
+import { clampValue } from './clamp-value';
 import type { Point } from './projection';
 
 const LABEL_GAP = 12;
 
 /** Directions from the station, in order of preference. */
-const DIRECTIONS: readonly Point[] = [
+const LABEL_OFFSETS: readonly Point[] = [
   [1, 0],
   [-1, 0],
   [0, -1],
@@ -22,10 +23,6 @@ interface LabelLayout {
   readonly container: Size;
   /** The points that the label must not cover. */
   readonly obstacles: readonly Point[];
-}
-
-function clampValue(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
 }
 
 /** Returns the top left corner beside `anchor` that is clearest of the track. */
@@ -54,7 +51,7 @@ export function findLabelPosition({
     return Math.round(Math.min(LABEL_GAP - 2, ...distances));
   }
 
-  return DIRECTIONS.map(getCorner).reduce((best, corner) =>
+  return LABEL_OFFSETS.map(getCorner).reduce((best, corner) =>
     measureClearance(corner) > measureClearance(best) ? corner : best
   );
 }

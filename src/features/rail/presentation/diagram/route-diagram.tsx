@@ -8,6 +8,7 @@ import { spacing } from '@/core/theme/tokens';
 
 import type { Line, Stop } from '../../domain/line';
 import { useRailNames } from '../use-rail-names';
+import { clampValue } from './clamp-value';
 import { BaseTrack, StopMarker, WalkedTrack } from './line-track';
 import { fitProjection } from './projection';
 import { StationLabel } from './station-label';
@@ -27,7 +28,7 @@ interface RouteDiagramProps {
 /** Thins the track of a crowded diagram, so that its dots stay apart. */
 function calculateStrokeWidth(line: Line, size: Size): number {
   const lengthPerStop = size.height / line.stationIds.length;
-  return Math.min(Math.max(lengthPerStop, MIN_STROKE_WIDTH), MAX_STROKE_WIDTH);
+  return clampValue(lengthPerStop, MIN_STROKE_WIDTH, MAX_STROKE_WIDTH);
 }
 
 export function RouteDiagram({

@@ -54,7 +54,7 @@ export function StationLabel({
       weight="semibold"
       color="textSecondary"
       align="center"
-      allowFontScaling={false}
+      maxScale={1}
       style={{ position: 'absolute', left, top, width }}
     >
       {name}

@@ -3,6 +3,7 @@ import { curveCatmullRomOpen, line as createLineGenerator } from 'd3-shape';
 import { getItem } from '@/core/collections/get-item';
 
 import type { Line } from '../../domain/line';
+import { clampValue } from './clamp-value';
 import type { Point, Projection } from './projection';
 
 /** Draws between the middle two of four points; the outer two set the tangents. */
@@ -16,7 +17,7 @@ export function buildSegmentPaths(line: Line, project: Projection): string[] {
   function getPoint(index: number): Point {
     const stopIndex = isLoop
       ? (index + stopCount) % stopCount
-      : Math.min(Math.max(index, 0), stopCount - 1);
+      : clampValue(index, 0, stopCount - 1);
     return project(getItem(stationIds, stopIndex));
   }
 

@@ -7,7 +7,7 @@ import { Text } from 'react-native';
 import { Text as SvgText } from 'react-native-svg';
 
 import { getLine, getStopByStationId } from '../../domain/line';
-import { EmptyStamp, GrandSeal, LineSeal, StationStamp } from '.';
+import { EmptyStamp, FinalSeal, LineSeal, StationStamp } from '.';
 
 const line = getLine('yamanote');
 const stop = getStopByStationId(line, 'ueno');
@@ -37,8 +37,8 @@ it.each(['YAMANOTE LINE', '山手線', '完歩', '2027.01.09'])(
   }
 );
 
-it('draws 全線完歩 on the grand seal', () => {
-  render(<GrandSeal dateLabel="2027.01.09" size={104} />);
+it('draws 全線完歩 on the final seal', () => {
+  render(<FinalSeal dateLabel="2027.01.09" size={104} />);
 
   expect(getSvgText()).toContain('全線完歩');
 });

@@ -1,4 +1,4 @@
 export { EmptyStamp } from './_empty-stamp';
-export { GrandSeal } from './_grand-seal';
+export { FinalSeal } from './_final-seal';
 export { LineSeal } from './_line-seal';
 export { StationStamp } from './_station-stamp';

@@ -4,5 +4,5 @@ import { LINE_IDS } from '../../domain/line-definition';
 export const SEAL_TEXT = {
   completed: '完歩',
   allLines: '全線',
-  grandTitle: `All ${LINE_IDS.length} lines on foot`,
+  finalTitle: `All ${LINE_IDS.length} lines on foot`,
 } as const;

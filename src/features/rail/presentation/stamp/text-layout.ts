@@ -1,3 +1,5 @@
+import { sumBy } from '@/core/collections/sum-by';
+
 import { getAdvanceEm } from './glyph-metrics';
 
 const LETTER_SPACING_EM = 0.1;
@@ -23,9 +25,9 @@ export interface ArcLayout {
 }
 
 function measureWidthEm(characters: readonly string[]): number {
-  return characters.reduce(
-    (sum, character) => sum + getAdvanceEm(character) + LETTER_SPACING_EM,
-    0
+  return sumBy(
+    characters,
+    (character) => getAdvanceEm(character) + LETTER_SPACING_EM
   );
 }
 

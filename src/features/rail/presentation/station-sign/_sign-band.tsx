@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { Row } from '@/core/components/stack';
+import { Row } from '@/core/components/flex';
 import { spacing } from '@/core/theme/tokens';
 
 interface SignBandProps {

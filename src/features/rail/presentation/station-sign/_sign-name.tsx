@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
-import { Column, Row } from '@/core/components/stack';
-import { joinFacts } from '@/core/format/join-facts';
+import { Column, Row } from '@/core/components/flex';
+import { joinPhrases } from '@/core/format/join-phrases';
 import { useLanguage } from '@/core/i18n/use-language';
 import { estimateTextWidth } from '@/core/theme/text-width';
 import { spacing } from '@/core/theme/tokens';
@@ -38,7 +38,12 @@ export function SignName({ stop }: SignNameProps): ReactNode {
     <Column gap="xxs" style={styles.container}>
       <Row gap="md" justify="center">
         <StopBadge stop={stop} size={isShort ? 'sm' : 'lg'} />
-        <AppText variant={fittingVariant} weight="bold" style={styles.name}>
+        <AppText
+          variant={fittingVariant}
+          maxScale={1}
+          weight="bold"
+          style={styles.name}
+        >
           {name}
         </AppText>
       </Row>
@@ -47,7 +52,7 @@ export function SignName({ stop }: SignNameProps): ReactNode {
         color="textSecondary"
         align="center"
       >
-        {joinFacts(isJapanese ? [nameKana, nameEn] : [nameJa, nameKana])}
+        {joinPhrases(isJapanese ? [nameKana, nameEn] : [nameJa, nameKana])}
       </AppText>
     </Column>
   );

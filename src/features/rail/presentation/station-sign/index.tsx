@@ -5,7 +5,7 @@ import Animated, { FadeInRight } from 'react-native-reanimated';
 
 import { AppText } from '@/core/components/app-text';
 import { Card } from '@/core/components/card';
-import { Row } from '@/core/components/stack';
+import { Row } from '@/core/components/flex';
 import { durationsMs, spacing } from '@/core/theme/tokens';
 import { useScreenSize } from '@/core/theme/use-screen-size';
 

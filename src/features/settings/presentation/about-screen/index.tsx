@@ -8,11 +8,11 @@ import { Image, StyleSheet } from 'react-native';
 
 import appIcon from '@/assets/identity/icon.png';
 import { AppText } from '@/core/components/app-text';
+import { Column } from '@/core/components/flex';
 import { ListRow } from '@/core/components/list-row';
 import { ListSection } from '@/core/components/list-section';
 import { Screen, ScreenBody } from '@/core/components/screen';
 import { ScreenHeader } from '@/core/components/screen-header';
-import { Column } from '@/core/components/stack';
 import { radii, spacing } from '@/core/theme/tokens';
 
 import { LicenseList } from './_license-list';

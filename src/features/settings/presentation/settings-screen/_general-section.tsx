@@ -33,7 +33,7 @@ export function GeneralSection(): ReactNode {
         hint={t('settings.keepAwakeHint')}
         accessory={
           <Switch
-            aria-label={t('settings.keepAwake')}
+            accessibilityLabel={t('settings.keepAwake')}
             value={keepAwake}
             onValueChange={(value) => void updateSettings({ keepAwake: value })}
             trackColor={{ true: colors.primary, false: colors.outline }}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppPressable } from '@/core/components/app-pressable';
 import { AppText } from '@/core/components/app-text';
-import { Row } from '@/core/components/stack';
+import { Row } from '@/core/components/flex';
 import { LANGUAGES } from '@/core/i18n/language';
 import { useLanguage } from '@/core/i18n/use-language';
 import { radii, sizes, spacing } from '@/core/theme/tokens';
@@ -44,7 +44,7 @@ export function LanguageSwitch(): ReactNode {
               <AppText
                 variant="footnote"
                 weight={isSelected ? 'bold' : 'regular'}
-                allowFontScaling={false}
+                maxScale={1}
               >
                 {label}
               </AppText>

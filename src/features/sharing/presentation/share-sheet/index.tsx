@@ -3,10 +3,10 @@ import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { TextScaleLimit } from '@/core/components/app-text';
 import { Button } from '@/core/components/button';
 import { useShare } from '@/core/files/use-share';
 import { Sheet } from '@/core/overlays/sheet';
+import { TextScaleLimit } from '@/core/theme/text-scale';
 import { radii } from '@/core/theme/tokens';
 import { lightTheme, ThemeContext } from '@/core/theme/use-theme';
 import type { Walk } from '@/features/challenges/domain/walk';
@@ -36,7 +36,7 @@ export function ShareSheet({ walk, onClose }: ShareSheetProps): ReactNode {
     <Sheet title={t('sharing.title')} onClose={onClose}>
       <View style={styles.preview}>
         <ThemeContext value={lightTheme}>
-          <TextScaleLimit value={1}>
+          <TextScaleLimit max={1}>
             <ShareCard ref={cardRef} walk={walk} />
           </TextScaleLimit>
         </ThemeContext>

@@ -10,7 +10,7 @@ import type { Visit } from '@/features/challenges/domain/visits';
 import type { Line } from '@/features/rail/domain/line';
 import {
   EmptyStamp,
-  GrandSeal,
+  FinalSeal,
   LineSeal,
 } from '@/features/rail/presentation/stamp';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
@@ -36,11 +36,7 @@ export function SealSlot({ line, sealVisit, size }: SealSlotProps): ReactNode {
       return (
         <EmptyStamp size={size}>
           <Icon source={AwardIcon} color="textSecondary" />
-          <AppText
-            variant="caption"
-            color="textSecondary"
-            allowFontScaling={false}
-          >
+          <AppText variant="caption" color="textSecondary" maxScale={1}>
             {t(line ? 'stamps.lineSeal' : 'stamps.finalSeal')}
           </AppText>
         </EmptyStamp>
@@ -50,7 +46,7 @@ export function SealSlot({ line, sealVisit, size }: SealSlotProps): ReactNode {
     return line ? (
       <LineSeal line={line} dateLabel={dateLabel} size={size} />
     ) : (
-      <GrandSeal dateLabel={dateLabel} size={size} />
+      <FinalSeal dateLabel={dateLabel} size={size} />
     );
   }
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppPressable } from '@/core/components/app-pressable';
-import { Row } from '@/core/components/stack';
+import { Row } from '@/core/components/flex';
 import { spacing } from '@/core/theme/tokens';
 import { findSealVisit } from '@/features/challenges/domain/earned-stamps';
 import type { LineTotals } from '@/features/challenges/domain/line-totals';

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { AppText, TextScaleLimit } from '@/core/components/app-text';
+import { AppText } from '@/core/components/app-text';
 import { formatStampDate } from '@/core/format/dates';
+import { TextScaleLimit } from '@/core/theme/text-scale';
 import type { Visit } from '@/features/challenges/domain/visits';
 import type { Stop } from '@/features/rail/domain/line';
 import { EmptyStamp, StationStamp } from '@/features/rail/presentation/stamp';
@@ -31,7 +32,7 @@ export function StampSlot({
   }
   return (
     <EmptyStamp size={size}>
-      <TextScaleLimit value={1}>
+      <TextScaleLimit max={1}>
         <AppText variant="footnote" weight="semibold" color="textSecondary">
           {stop.code}
         </AppText>

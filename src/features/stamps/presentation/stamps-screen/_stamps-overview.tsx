@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Column, Row } from '@/core/components/stack';
+import { Column, Row } from '@/core/components/flex';
 import { StatusMessage } from '@/core/components/status-message';
 import { TextSection } from '@/core/components/text-section';
 import { navigateHome } from '@/core/navigation/navigate';

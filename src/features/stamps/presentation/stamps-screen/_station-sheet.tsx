@@ -6,9 +6,9 @@ import { StyleSheet } from 'react-native';
 
 import { AppPressable } from '@/core/components/app-pressable';
 import { AppText } from '@/core/components/app-text';
+import { Column, Row } from '@/core/components/flex';
 import { Notice } from '@/core/components/notice';
-import { Column, Row } from '@/core/components/stack';
-import { joinFacts } from '@/core/format/join-facts';
+import { joinPhrases } from '@/core/format/join-phrases';
 import { ListSheet } from '@/core/overlays/list-sheet';
 import { radii, sizes, spacing } from '@/core/theme/tokens';
 import { useTheme } from '@/core/theme/use-theme';
@@ -60,7 +60,7 @@ export function StationSheet({ stop, onClose }: StationSheetProps): ReactNode {
       <Column gap="sm" align="center">
         <StampSlot stop={stop} firstVisit={firstVisit} size={168} />
         <AppText variant="subhead" color="textSecondary" align="center">
-          {joinFacts([getSecondaryName(id), nameKana])}
+          {joinPhrases([getSecondaryName(id), nameKana])}
         </AppText>
       </Column>
       <AppText role="heading" weight="semibold">

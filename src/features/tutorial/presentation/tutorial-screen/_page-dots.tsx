@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Row } from '@/core/components/stack';
+import { Row } from '@/core/components/flex';
 import { radii, spacing } from '@/core/theme/tokens';
 import { useTheme } from '@/core/theme/use-theme';
 

@@ -5,10 +5,11 @@ import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { getItem } from '@/core/collections/get-item';
-import { AppText, TextScaleLimit } from '@/core/components/app-text';
+import { AppText } from '@/core/components/app-text';
 import { ContentSheet } from '@/core/components/content-sheet';
+import { Column } from '@/core/components/flex';
 import { Notice } from '@/core/components/notice';
-import { Column } from '@/core/components/stack';
+import { TextScaleLimit } from '@/core/theme/text-scale';
 import { durationsMs, spacing } from '@/core/theme/tokens';
 import { useScreenSize } from '@/core/theme/use-screen-size';
 
@@ -43,7 +44,7 @@ export function TutorialCard({ stepIndex }: TutorialCardProps): ReactNode {
         entering={FadeIn.duration(durationsMs.standard)}
         style={styles.illustration}
       >
-        <TextScaleLimit value={1}>
+        <TextScaleLimit max={1}>
           <Illustration />
         </TextScaleLimit>
       </Animated.View>

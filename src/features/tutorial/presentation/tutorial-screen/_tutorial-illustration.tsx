@@ -6,8 +6,8 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { Card } from '@/core/components/card';
+import { Column, Row } from '@/core/components/flex';
 import { Icon } from '@/core/components/icon';
-import { Column, Row } from '@/core/components/stack';
 import { formatStampDate } from '@/core/format/dates';
 import { formatKm } from '@/core/format/numbers';
 import { radii, spacing } from '@/core/theme/tokens';

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Button } from '@/core/components/button';
 import { Screen, ScreenFooter } from '@/core/components/screen';
+import { announceText } from '@/core/device/announce-text';
 import { useAndroidBack } from '@/core/device/use-android-back';
 import { navigateBack } from '@/core/navigation/navigate';
 import { spacing } from '@/core/theme/tokens';
@@ -32,9 +33,7 @@ export function TutorialScreen(): ReactNode {
     const step = TUTORIAL_STEPS[index];
     if (!step) return false;
     setStepIndex(index);
-    AccessibilityInfo.announceForAccessibility(
-      t(`tutorial.${step.name}.title`)
-    );
+    announceText(t(`tutorial.${step.name}.title`));
     return true;
   }
 

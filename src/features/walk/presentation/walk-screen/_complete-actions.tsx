@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/core/components/button';
+import { Row } from '@/core/components/flex';
 import { ScreenFooter } from '@/core/components/screen';
-import { Row } from '@/core/components/stack';
 import { navigateHome } from '@/core/navigation/navigate';
 import { useScreenSize } from '@/core/theme/use-screen-size';
 import type { Walk } from '@/features/challenges/domain/walk';

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { Card } from '@/core/components/card';
+import { Column } from '@/core/components/flex';
 import { ScreenBody } from '@/core/components/screen';
-import { Column } from '@/core/components/stack';
 import { StatRow } from '@/core/components/stat-row';
 import { spacing } from '@/core/theme/tokens';
 import { useScreenSize } from '@/core/theme/use-screen-size';

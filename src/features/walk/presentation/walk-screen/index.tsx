@@ -4,14 +4,14 @@ import { NotFoundScreen } from '@/core/components/not-found-screen';
 import { Screen } from '@/core/components/screen';
 import { isBeforeFirstLeg } from '@/features/challenges/domain/challenge';
 import type { Walk } from '@/features/challenges/domain/walk';
-import { useRouteWalk } from '@/features/challenges/presentation/use-route-walk';
+import { useWalkFromParams } from '@/features/challenges/presentation/use-walk-from-params';
 import { getLine } from '@/features/rail/domain/line';
 
 import { AbandonedView } from './_abandoned-view';
 import { CompleteView } from './_complete-view';
 import { LegView } from './_leg-view';
 import { PreStartView } from './_pre-start-view';
-import { useKeepAwake } from './_use-keep-awake';
+import { useWalkKeepAwake } from './_use-walk-keep-awake';
 
 function renderState(walk: Walk): ReactNode {
   const { id, status } = walk.challenge;
@@ -22,8 +22,8 @@ function renderState(walk: Walk): ReactNode {
 }
 
 export function WalkScreen(): ReactNode {
-  const walk = useRouteWalk();
-  useKeepAwake(walk?.challenge.status === 'walking');
+  const walk = useWalkFromParams();
+  useWalkKeepAwake(walk?.challenge.status === 'walking');
   if (!walk) return <NotFoundScreen />;
 
   return (

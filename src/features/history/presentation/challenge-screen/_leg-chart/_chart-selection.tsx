@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { getItem } from '@/core/collections/get-item';
 import { AppText } from '@/core/components/app-text';
+import { Column, Row } from '@/core/components/flex';
 import { IconButton } from '@/core/components/icon-button';
-import { Column, Row } from '@/core/components/stack';
 import { formatTimer } from '@/core/format/durations';
 import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
 import { estimateMinutes } from '@/features/rail/domain/estimates';

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppPressable } from '@/core/components/app-pressable';
 import { AppText } from '@/core/components/app-text';
+import { Column, Row } from '@/core/components/flex';
 import { MeasuredView } from '@/core/components/measured-view';
-import { Column, Row } from '@/core/components/stack';
 import { formatDuration } from '@/core/format/durations';
 import { spacing } from '@/core/theme/tokens';
 import { useTheme } from '@/core/theme/use-theme';

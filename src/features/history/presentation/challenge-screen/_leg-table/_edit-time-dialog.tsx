@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, Row } from '@/core/components/stack';
+import { Column, Row } from '@/core/components/flex';
 import { TextField } from '@/core/components/text-field';
 import { formatTimer, splitDuration } from '@/core/format/durations';
 import { FormDialog } from '@/core/overlays/form-dialog';

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
-import { Column, Row } from '@/core/components/stack';
+import { Column, Row } from '@/core/components/flex';
 import { FIXED_AREA_TEXT_SCALE } from '@/core/theme/typography';
 import { useScreenSize } from '@/core/theme/use-screen-size';
 
 /** Relative widths of time, km, kcal and arrival. */
-const COLUMN_WIDTHS = [56, 34, 58, 48];
+const COLUMN_FLEX_WEIGHTS = [56, 34, 58, 48];
 
 interface LegColumnsProps {
   readonly values: readonly [string, string, string, string];
@@ -35,8 +35,8 @@ export function LegColumns({
             color={isHeader ? 'textSecondary' : 'text'}
             align="right"
             isTabular
-            maxFontSizeMultiplier={FIXED_AREA_TEXT_SCALE}
-            style={{ flex: COLUMN_WIDTHS[index] }}
+            maxScale={FIXED_AREA_TEXT_SCALE}
+            style={{ flex: COLUMN_FLEX_WEIGHTS[index] }}
           >
             {value}
           </AppText>

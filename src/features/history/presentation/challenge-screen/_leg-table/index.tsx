@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { groupBy } from '@/core/collections/group-by';
 import { AppText } from '@/core/components/app-text';
-import { Column } from '@/core/components/stack';
+import { Column } from '@/core/components/flex';
 import { formatDate } from '@/core/format/dates';
 import { useLanguage } from '@/core/i18n/use-language';
 import { getDayStartMs, toDayNumber } from '@/core/time/japan-time';

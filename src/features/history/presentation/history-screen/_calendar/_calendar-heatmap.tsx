@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
-import { Row } from '@/core/components/stack';
+import { Row } from '@/core/components/flex';
 import { formatDate } from '@/core/format/dates';
 import { useLanguage } from '@/core/i18n/use-language';
 import { spacing } from '@/core/theme/tokens';
@@ -63,7 +63,7 @@ export function CalendarHeatmap({
               variant="caption"
               color="textSecondary"
               align="center"
-              allowFontScaling={false}
+              maxScale={1}
               style={styles.month}
             >
               {formatDate(getDayStartMs(weekStart), language, 'month')}

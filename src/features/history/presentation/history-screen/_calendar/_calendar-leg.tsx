@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppPressable } from '@/core/components/app-pressable';
 import { AppText } from '@/core/components/app-text';
-import { Column, Row } from '@/core/components/stack';
+import { Column, Row } from '@/core/components/flex';
 import { formatClockTime } from '@/core/format/dates';
 import { spacing } from '@/core/theme/tokens';
 import type { SegmentRecord } from '@/features/challenges/domain/segment-record';

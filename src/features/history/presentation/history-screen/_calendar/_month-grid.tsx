@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppPressable } from '@/core/components/app-pressable';
-import { AppText, TextScaleLimit } from '@/core/components/app-text';
-import { Row } from '@/core/components/stack';
+import { AppText } from '@/core/components/app-text';
+import { Row } from '@/core/components/flex';
 import { formatDate } from '@/core/format/dates';
 import { formatKm } from '@/core/format/numbers';
 import { useLanguage } from '@/core/i18n/use-language';
+import { TextScaleLimit } from '@/core/theme/text-scale';
 import { radii, sizes, spacing } from '@/core/theme/tokens';
 import { FIXED_AREA_TEXT_SCALE } from '@/core/theme/typography';
 import { useTheme } from '@/core/theme/use-theme';
@@ -75,7 +76,7 @@ export function MonthGrid(props: MonthGridProps): ReactNode {
   const weekStarts = [...new Set(monthDays.map(getWeekStart))];
 
   return (
-    <TextScaleLimit value={FIXED_AREA_TEXT_SCALE}>
+    <TextScaleLimit max={FIXED_AREA_TEXT_SCALE}>
       <View style={styles.grid}>
         <Row aria-hidden style={styles.weekdays}>
           {listDays(getWeekStart(props.selectedDay), DAYS_PER_WEEK).map(

@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
+import { Column, Row } from '@/core/components/flex';
 import { IconButton } from '@/core/components/icon-button';
 import { Notice } from '@/core/components/notice';
-import { Column, Row } from '@/core/components/stack';
 import { formatDate } from '@/core/format/dates';
 import { formatKm } from '@/core/format/numbers';
 import { useLanguage } from '@/core/i18n/use-language';

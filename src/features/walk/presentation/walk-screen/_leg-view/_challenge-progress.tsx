@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/core/components/card';
-import { Row } from '@/core/components/stack';
+import { Row } from '@/core/components/flex';
 import { StatRow } from '@/core/components/stat-row';
 import { radii, spacing } from '@/core/theme/tokens';
 import { useScreenSize } from '@/core/theme/use-screen-size';

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
+import { Column, Row } from '@/core/components/flex';
 import { ProgressBar } from '@/core/components/progress-bar';
-import { Column, Row } from '@/core/components/stack';
 import { formatTimer } from '@/core/format/durations';
-import { joinFacts } from '@/core/format/join-facts';
+import { joinPhrases } from '@/core/format/join-phrases';
 import { formatKm } from '@/core/format/numbers';
 import { spacing } from '@/core/theme/tokens';
 import { useScreenSize } from '@/core/theme/use-screen-size';
@@ -36,7 +36,7 @@ export function LegTimer({ challenge }: LegTimerProps): ReactNode {
   const minutes = estimateMinutes(distanceKm);
   const pausedText =
     challenge.status === 'paused' && t('challenge.status.paused');
-  const estimateText = joinFacts([
+  const estimateText = joinPhrases([
     t('rail.legEstimate', { km: formatKm(distanceKm), minutes }),
     via && t('rail.via', { station: getStationName(via.id) }),
   ]);
@@ -49,7 +49,7 @@ export function LegTimer({ challenge }: LegTimerProps): ReactNode {
     <Column
       accessible
       role="timer"
-      aria-label={joinFacts([timeLabel, pausedText, estimateText])}
+      aria-label={joinPhrases([timeLabel, pausedText, estimateText])}
       gap={isShort ? 'xxs' : 'sm'}
       style={styles.timer}
     >

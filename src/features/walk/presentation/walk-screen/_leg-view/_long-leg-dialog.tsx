@@ -27,7 +27,7 @@ interface LongLegDialogProps {
   readonly challenge: Challenge;
 }
 
-/** Dismissing it answers nothing, so it returns the next time the walk is opened. */
+/** Dismissing it saves nothing: it returns when the walk reopens or changes. */
 export function LongLegDialog({ challenge }: LongLegDialogProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/core/components/button';
-import { Row } from '@/core/components/stack';
+import { Row } from '@/core/components/flex';
 import { playImpactHaptic } from '@/core/device/haptics';
 import { navigateHome } from '@/core/navigation/navigate';
 import type { Challenge } from '@/features/challenges/domain/challenge';
@@ -23,8 +23,7 @@ export function PauseControls({ challenge }: PauseControlsProps): ReactNode {
   const { t } = useTranslation();
   const runCommand = useRunCommand();
   const { requestResume, switchDialog } = useChallengeSwitch(
-    getLine(challenge.lineId),
-    playImpactHaptic
+    getLine(challenge.lineId)
   );
   const isPaused = challenge.status === 'paused';
 

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Row } from '@/core/components/flex';
 import { ScreenBody, ScreenFooter } from '@/core/components/screen';
-import { Row } from '@/core/components/stack';
 import { spacing } from '@/core/theme/tokens';
 import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
 import type { Walk } from '@/features/challenges/domain/walk';
@@ -25,8 +25,8 @@ interface LegViewProps {
   readonly walk: Walk;
 }
 
-/** Shows the last arrival while it can be undone, and then help on the way. */
-function ContextRow({ walk }: LegViewProps): ReactNode {
+/** Shows the last arrival while it can be undone, and then the finish time and Directions. */
+function LegActionRow({ walk }: LegViewProps): ReactNode {
   const canUndo = useCanUndo(walk);
   // Held here, so that the editor stays open after the undo window closes.
   const [noteRecord, setNoteRecord] = useState<SegmentRecord | null>(null);
@@ -62,7 +62,7 @@ export function LegView({ walk }: LegViewProps): ReactNode {
         <ChallengeProgress walk={walk} />
       </ScreenBody>
       <ScreenFooter style={styles.footer}>
-        <ContextRow walk={walk} />
+        <LegActionRow walk={walk} />
         <PauseControls challenge={challenge} />
         <ArrivedButton challenge={challenge} />
       </ScreenFooter>

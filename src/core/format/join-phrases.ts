@@ -1,7 +1,11 @@
 import { containsJapanese } from '../theme/typography';
 
 /** Joins short phrases with the middle dot of their script. */
-export function joinFacts(facts: readonly (string | null | false)[]): string {
-  const phrases = facts.filter((fact) => typeof fact === 'string');
+export function joinPhrases(
+  candidates: readonly (string | null | false)[]
+): string {
+  const phrases = candidates.filter(
+    (candidate) => typeof candidate === 'string'
+  );
   return phrases.join(phrases.some(containsJapanese) ? '・' : ' · ');
 }

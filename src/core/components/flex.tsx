@@ -3,7 +3,7 @@ import { type FlexStyle, View, type ViewProps } from 'react-native';
 
 import { spacing } from '../theme/tokens';
 
-interface StackProps extends ViewProps {
+interface FlexProps extends ViewProps {
   readonly gap?: keyof typeof spacing;
   readonly align?: FlexStyle['alignItems'];
   readonly justify?: FlexStyle['justifyContent'];
@@ -17,7 +17,7 @@ export function Column({
   flex,
   style,
   ...viewProps
-}: StackProps): ReactNode {
+}: FlexProps): ReactNode {
   const layout = {
     flex,
     gap: gap && spacing[gap],
@@ -27,11 +27,11 @@ export function Column({
   return <View {...viewProps} style={[layout, style]} />;
 }
 
-export function Row({ style, ...stackProps }: StackProps): ReactNode {
+export function Row({ style, ...flexProps }: FlexProps): ReactNode {
   return (
     <Column
       align="center"
-      {...stackProps}
+      {...flexProps}
       style={[{ flexDirection: 'row' }, style]}
     />
   );

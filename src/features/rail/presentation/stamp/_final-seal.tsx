@@ -13,22 +13,22 @@ import { SEAL_TEXT } from './seal-text';
 const TRACK_RADIUS = 92;
 const SEGMENT_DEG = 360 / LINES.length;
 
-interface GrandSealProps {
+interface FinalSealProps {
   readonly dateLabel: string;
   readonly size: number;
 }
 
 /** The seal for completing every line: a loop with one segment per line. */
-export const GrandSeal = memo(function GrandSeal({
+export const FinalSeal = memo(function FinalSeal({
   dateLabel,
   size,
-}: GrandSealProps): ReactElement {
+}: FinalSealProps): ReactElement {
   const { colors } = useTheme();
 
   return (
     <StampCanvas size={size}>
       <SealRing
-        title={SEAL_TEXT.grandTitle}
+        title={SEAL_TEXT.finalTitle}
         dateLabel={dateLabel}
         inkColor={colors.text}
       />

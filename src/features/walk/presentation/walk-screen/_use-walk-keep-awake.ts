@@ -6,7 +6,7 @@ import { logError } from '@/core/errors/log-error';
 import { useSettingsStore } from '@/features/preferences/presentation/settings-store';
 
 /** Keeps the screen on while it is visible and `isWalking`, if Settings allows. */
-export function useKeepAwake(isWalking: boolean): void {
+export function useWalkKeepAwake(isWalking: boolean): void {
   const tag = useId();
   const isAllowed = useSettingsStore((state) => state.settings.keepAwake);
   const isEnabled = useIsFocused() && isAllowed && isWalking;

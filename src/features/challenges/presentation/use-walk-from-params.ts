@@ -5,7 +5,7 @@ import { findWalk } from '../domain/walk-history';
 import { useHistoryStore } from './history-store';
 
 /** Returns the walk that the route's `challengeId` parameter names. */
-export function useRouteWalk(): Walk | undefined {
+export function useWalkFromParams(): Walk | undefined {
   const { challengeId } = useLocalSearchParams<{ challengeId: string }>();
   return useHistoryStore((state) => findWalk(state.history, challengeId));
 }
