@@ -3,6 +3,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { serializeBackup } from '@/features/backup/domain/backup-format';
 import * as totals from '@/features/challenges/domain/totals';
+import * as finishEstimate from '@/features/walk/domain/finish-estimate';
 
 import {
   getSharedFile,
@@ -13,6 +14,7 @@ import {
 import { buildHistory, buildWalk } from '../support/builders';
 import { START_TIME } from '../support/clock';
 import { relaunchApp, renderApp } from '../support/render-app';
+import { readStoredSettings, rejectNextWrite } from '../support/storage';
 
 const walks = [buildWalk({ legsDone: 3, status: 'paused' })];
 const TITLE = 'Your records couldn’t be read';
@@ -58,6 +60,30 @@ describe('unreadable data', () => {
     await pressButton('Save the unreadable data');
 
     expect(JSON.parse(getSharedFile(app).text).segmentRecords).toBe('{"sch');
+  });
+
+  it('says when the shared copy is incomplete', async () => {
+    await renderApp({ walks, storage: { challenges: '[' } });
+    AsyncStorage.multiGet.mockRejectedValueOnce(new Error('device locked'));
+
+    await pressButton('Save the unreadable data');
+
+    expect(screen.getByText(/^This copy is incomplete/)).toBeOnTheScreen();
+  });
+
+  it('is not offered for repair if a newer version stored it', async () => {
+    await renderApp({ storage: { challenges: '{"schemaVersion":2}' } });
+
+    expect(screen.queryByText('Keep what is readable')).toBeNull();
+  });
+
+  it('stays on the recovery screen when erasing fails', async () => {
+    await renderApp({ walks, storage: { challenges: '[' } });
+    rejectNextWrite();
+
+    await pressButtons('Erase and start over', 'Erase');
+
+    expect(screen.getByText(/^Couldn’t finish saving/)).toBeOnTheScreen();
   });
 
   it('can be erased after confirmation', async () => {
@@ -126,4 +152,30 @@ it('recovers from a render error with Try again', async () => {
 
   expect(screen.getByLabelText('Distance: 3.0 km')).toBeOnTheScreen();
   error.mockRestore();
+});
+
+it('reaches Home when Active Walk keeps failing to render', async () => {
+  const error = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const estimate = jest
+    .spyOn(finishEstimate, 'estimateRemainingSec')
+    .mockImplementation(() => {
+      throw new Error('render failure');
+    });
+  await renderApp({ walks: [buildWalk()] });
+
+  await pressButton('Back');
+
+  expect(screen).toHavePathname('/');
+  estimate.mockRestore();
+  error.mockRestore();
+});
+
+it('does not overwrite intact settings after one rejected read', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  AsyncStorage.multiGet.mockRejectedValueOnce(new Error('device locked'));
+
+  await renderApp({ settings: { keepAwake: true } });
+
+  expect(await readStoredSettings()).toMatchObject({ keepAwake: true });
+  warn.mockRestore();
 });

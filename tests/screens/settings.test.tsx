@@ -10,8 +10,9 @@ import {
   typeText,
 } from '../support/actions';
 import { buildWalk } from '../support/builders';
-import { launchApp, renderApp } from '../support/render-app';
+import { launchApp, relaunchApp, renderApp } from '../support/render-app';
 import {
+  delayNextWrite,
   readStoredHistory,
   readStoredSettings,
   rejectNextWrite,
@@ -45,6 +46,16 @@ describe('language', () => {
     await pressButtons('戻る', '履歴');
 
     expect(screen.getByText('2027年1月9日')).toBeOnTheScreen();
+  });
+
+  it('stays as it was when the app is killed during the write', async () => {
+    const app = await renderApp(settingsScreen);
+    delayNextWrite(60);
+    await selectOption('日本語');
+
+    await relaunchApp(app);
+
+    expect(screen.getByText('Hitoeki')).toBeOnTheScreen();
   });
 
   it('stays as it was when the write is rejected', async () => {

@@ -1,5 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
+import { StampAnimation } from '@/features/challenges/presentation/stamp-animation';
 import { LINES } from '@/features/rail/domain/line';
 
 import { getButton, pressButton, pressButtons } from '../support/actions';
@@ -93,4 +94,21 @@ it('takes back the stamps of a deleted challenge', async () => {
   await pressButtons('More', 'Delete challenge', 'Delete', 'Stamp book');
 
   expect(screen.getByText('0 of 281 stamps')).toBeOnTheScreen();
+});
+
+it.each([
+  ['presses a new stamp in', [], true],
+  [
+    'does not press in a stamp already earned',
+    [buildWalk({ id: 'earlier', legsDone: 1, status: 'abandoned' })],
+    false,
+  ],
+])('%s on arrival', async (_name, earlierWalks, expectedIsEnabled) => {
+  await renderApp({ walks: [...earlierWalks, buildWalk()] });
+
+  await pressButton('Arrived');
+
+  expect(screen.UNSAFE_getByType(StampAnimation).props.isEnabled).toBe(
+    expectedIsEnabled
+  );
 });

@@ -51,6 +51,18 @@ describe('offers', () => {
     ).toBeOnTheScreen();
   });
 
+  it('give way to an existing purchase after a retry', async () => {
+    const { billing } = await renderUnlock({
+      mode: 'unavailable',
+      purchasedProductId: PRODUCT_IDS.oneTime,
+    });
+    billing.setMode('succeed');
+
+    await pressButton('Try again');
+
+    expect(screen).toHavePathname('/');
+  });
+
   it('load after a retry', async () => {
     const { billing } = await renderUnlock({ mode: 'unavailable' });
     billing.setMode('succeed');

@@ -22,7 +22,10 @@ import {
   resumeChallenge,
   startFirstLeg,
 } from '@/features/challenges/domain/commands/timer-commands';
-import { saveNote } from '@/features/notes/domain/note-commands';
+import {
+  eraseUnreadableNotes,
+  saveNote,
+} from '@/features/notes/domain/note-commands';
 import { planRecovery } from '@/features/recovery/domain/recovery-plan';
 
 import { buildStorageEntries } from '../../dev/samples/storage-entries';
@@ -80,6 +83,7 @@ const OPERATIONS = [
     command: removeLastArrival(current.records[1]),
   },
   { name: 'save a note', command: saveNote('yamanote-1', 'Curry') },
+  { name: 'erase unreadable notes', command: eraseUnreadableNotes() },
   { name: 'delete', command: deleteChallenge('yamanote') },
   { name: 'erase', command: eraseHistory() },
   { name: 'restore', command: (history) => mergeBackup(history, backup) },
@@ -106,16 +110,28 @@ describe.each(OPERATIONS)('$name', ({ command, history = walking }) => {
   );
 });
 
-describe.each(['challenges', 'segmentRecords'])(
-  'recovery from unreadable %s',
-  (key) => {
+const RECOVERIES = [
+  {
+    name: 'restore',
+    buildNext: (partial) =>
+      planRecovery(partial, backup, START_TIME).value.history,
+  },
+  {
+    name: 'keep what is readable',
+    buildNext: (partial) =>
+      planRecovery(partial, null, START_TIME).value.history,
+  },
+  { name: 'erase', buildNext: () => buildHistory([]) },
+].flatMap((recovery) =>
+  ['challenges', 'segmentRecords'].map((key) => ({ ...recovery, key }))
+);
+
+describe.each(RECOVERIES)(
+  '$name, with unreadable $key',
+  ({ buildNext, key }) => {
     async function recoverHistory(storage) {
       const repository = openRepository(storage);
-      const { history } = planRecovery(
-        await repository.loadPartial(),
-        backup,
-        START_TIME
-      ).value;
+      const history = buildNext(await repository.loadPartial());
       await repository.overwrite(history);
       return history;
     }
@@ -124,7 +140,7 @@ describe.each(['challenges', 'segmentRecords'])(
       history.walks.flatMap((walk) => walk.records);
 
     it.each(FAULTS)(
-      'gives the same legs when repeated after a $type at write $writeIndex',
+      'is complete or can be repeated after a $type at write $writeIndex',
       async (fault) => {
         const storage = createMemoryStorage({
           ...buildStorageEntries(walking),
@@ -134,7 +150,10 @@ describe.each(['challenges', 'segmentRecords'])(
         const expectedHistory = await recoverHistory(storage);
         storage.setFault(null);
 
-        await recoverHistory(storage);
+        const isStillUnreadable = (
+          await openRepository(storage).load()
+        ).isErr();
+        if (isStillUnreadable) await recoverHistory(storage);
 
         expect(listRecords(await loadHistory(storage))).toEqual(
           listRecords(expectedHistory)

@@ -1,7 +1,7 @@
 export const en = {
   save: 'Save a backup',
   neverSaved: 'No backup yet',
-  lastSaved: 'Last backup: {{date}}',
+  lastSaved: 'Last exported: {{date}}',
   replacesUnreadableNotes:
     'Its notes will replace the unreadable notes on this phone.',
   restore: 'Restore from a backup',
@@ -15,12 +15,14 @@ export const en = {
   confirm: 'Restore',
   restored: 'Backup restored',
   nothingNew: 'Everything in this backup is already on this phone',
+  notesOmitted:
+    'This file has your walks but not your notes, which couldn’t be read',
 };
 
 export const ja: typeof en = {
   save: 'バックアップを保存',
   neverSaved: 'まだ保存していません',
-  lastSaved: '前回：{{date}}',
+  lastSaved: '前回の書き出し：{{date}}',
   replacesUnreadableNotes:
     'この端末の読めないメモは、バックアップのメモに置き換わります。',
   restore: 'バックアップから復元',
@@ -34,4 +36,6 @@ export const ja: typeof en = {
   confirm: '復元する',
   restored: 'バックアップを復元しました',
   nothingNew: 'このバックアップの記録は、すべてこの端末にあります',
+  notesOmitted:
+    'メモを読み込めないため、このファイルには歩いた記録だけが入っています',
 };

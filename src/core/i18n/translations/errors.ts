@@ -34,6 +34,8 @@ export const en = {
     'This backup has a missing or invalid value at {{detail}}.',
   backup_legs_mismatch:
     'The legs in this backup don’t match their challenge. Choose another backup.',
+  recovery_incomplete:
+    'Couldn’t finish saving. Check your phone’s free space and try again.',
 };
 
 export const ja: typeof en = {
@@ -72,4 +74,6 @@ export const ja: typeof en = {
     'バックアップの値が欠けているか、正しくありません（{{detail}}）。',
   backup_legs_mismatch:
     'バックアップ内の区間がチャレンジと一致しません。別のバックアップを選んでください。',
+  recovery_incomplete:
+    '保存を完了できませんでした。端末の空き容量を確認して、もう一度お試しください。',
 };

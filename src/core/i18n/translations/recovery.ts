@@ -26,6 +26,8 @@ export const en = {
     'Every challenge, leg and note on this phone will be gone for good. Save the unreadable data first if you want a copy.',
   crashTitle: 'Something went wrong',
   crashMessage: 'This screen couldn’t be shown. Your saved walks are safe.',
+  copyIncomplete:
+    'This copy is incomplete, because the phone refused to read some data. Close and reopen the app before you replace or erase anything.',
 };
 
 export const ja: typeof en = {
@@ -56,4 +58,6 @@ export const ja: typeof en = {
     'この端末のチャレンジ、区間、メモがすべて消え、元には戻せません。控えが必要なら、先に読めないデータを保存してください。',
   crashTitle: '問題が発生しました',
   crashMessage: '画面を表示できませんでした。保存済みの記録は無事です。',
+  copyIncomplete:
+    '端末が一部のデータを読み出せなかったため、この控えは不完全です。置き換えや削除の前に、アプリを終了して開き直してください。',
 };

@@ -2,7 +2,10 @@ import { err, ok } from 'neverthrow';
 
 import { AppError, type AppResult } from '@/core/errors/app-error';
 import { isChallengeOpen } from '@/features/challenges/domain/challenge';
-import { toAbandoned } from '@/features/challenges/domain/transitions';
+import {
+  setLegsDone,
+  toAbandoned,
+} from '@/features/challenges/domain/transitions';
 import { isWalkConsistent, type Walk } from '@/features/challenges/domain/walk';
 import {
   countRecords,
@@ -17,6 +20,27 @@ export interface Additions {
   readonly challengeCount: number;
   readonly legCount: number;
   readonly noteCount: number;
+}
+
+/**
+ * Recovery can split a damaged challenge in two. This cuts `saved` before its
+ * first leg that the phone holds under another challenge, so no leg is doubled.
+ */
+function removeMovedLegs(
+  saved: Walk,
+  ownerIds: ReadonlyMap<string, string>
+): Walk | null {
+  const { challenge, records } = saved;
+  const legCount = records.findIndex(
+    ({ id }) => (ownerIds.get(id) ?? challenge.id) !== challenge.id
+  );
+  if (legCount === -1) return saved;
+  if (legCount === 0) return null;
+
+  return {
+    challenge: toAbandoned(setLegsDone(challenge, legCount)),
+    records: records.slice(0, legCount),
+  };
 }
 
 /** Appends the backup's legs beyond the phone's. */
@@ -57,7 +81,16 @@ export function mergeBackup(
     history.walks.map((walk) => [walk.challenge.id, walk])
   );
 
-  for (const saved of backup.walks) {
+  const ownerIds = new Map(
+    history.walks
+      .flatMap((walk) => walk.records)
+      .map((record) => [record.id, record.challengeId])
+  );
+  const savedWalks = backup.walks.flatMap(
+    (walk) => removeMovedLegs(walk, ownerIds) ?? []
+  );
+
+  for (const saved of savedWalks) {
     const { id } = saved.challenge;
     const merged = mergeWalk(walksById.get(id), saved);
     if (!isWalkConsistent(merged)) {

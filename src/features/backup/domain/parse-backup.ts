@@ -108,7 +108,9 @@ function toBackup(file: BackupFile): AppResult<Backup> {
     exportedAt,
     activeChallengeId,
     walks: walks.map((walk) => pauseIfInProgress(walk, Date.parse(exportedAt))),
-    notes: new Map(Object.entries(arrivalNotes)),
+    notes: new Map(
+      Object.entries(arrivalNotes).filter(([, note]) => note.trim() !== '')
+    ),
   }));
 }
 

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/core/components/list-row';
-import { useShare } from '@/core/files/use-share';
 import { formatDate } from '@/core/format/dates';
 import { useLanguage } from '@/core/i18n/use-language';
 import { toTimestamp } from '@/core/time/timestamp';
@@ -14,11 +13,12 @@ import { useUpdateSettings } from '@/features/preferences/presentation/use-updat
 
 import { serializeBackup } from '../domain/backup-format';
 import { buildFileName } from '../domain/file-name';
+import { useShareExport } from './use-share-export';
 
 export function SaveBackupRow(): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const shareFile = useShare();
+  const shareExport = useShareExport();
   const updateSettings = useUpdateSettings();
   const showToast = useToastStore((state) => state.showToast);
   const history = useHistoryStore((state) => state.history);
@@ -34,7 +34,7 @@ export function SaveBackupRow(): ReactNode {
       mimeType: 'application/json',
       text: serializeBackup(history, now),
     };
-    if (await shareFile((files) => files.shareText(file))) {
+    if (await shareExport(file)) {
       await updateSettings({ lastBackupAt: toTimestamp(now) });
     }
   }

@@ -34,7 +34,7 @@ export function createBillingStore(
 ): StoreApi<BillingStore> {
   let appliedEntitlementCount = 0;
 
-  return createStore((set) => {
+  return createStore((set, get) => {
     async function applyEntitlement(
       entitlement: Entitlement
     ): Promise<AppResult<void>> {
@@ -106,6 +106,8 @@ export function createBillingStore(
       restorePurchases: () => trackOperation('restore', restorePurchases()),
 
       async loadOffers() {
+        // An owner whose cache expired offline must not be asked to pay again.
+        void get().refreshEntitlement();
         set({ offersState: { status: 'loading' } });
         const offersState = await toAppResult(
           billing.getOffers(),

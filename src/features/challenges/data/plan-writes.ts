@@ -16,6 +16,8 @@ interface WritePlan {
   readonly requiredKeys: readonly HistoryKey[];
   /** Written after the commit, to remove data that loading already ignores. */
   readonly cleanupKeys: readonly HistoryKey[];
+  /** Rewritten after a failure, because iOS caches a value that it rejected. */
+  readonly rollbackKeys: readonly HistoryKey[];
 }
 
 function haveSameItems<T>(first: readonly T[], second: readonly T[]): boolean {
@@ -56,10 +58,16 @@ export function planWrites(
   );
 
   if (countRecords(next) >= countRecords(previous)) {
-    return { requiredKeys: changedKeys, cleanupKeys: [] };
+    const rollbackKeys = changedKeys.filter(
+      (key) =>
+        key === CHALLENGES_KEY ||
+        (key === NOTES_KEY && !previous.areNotesUnreadable)
+    );
+    return { requiredKeys: changedKeys, cleanupKeys: [], rollbackKeys };
   }
   return {
     requiredKeys: [CHALLENGES_KEY],
+    rollbackKeys: [CHALLENGES_KEY],
     cleanupKeys: changedKeys.filter((key) => key !== CHALLENGES_KEY),
   };
 }

@@ -122,3 +122,32 @@ describe('uncommitted data', () => {
     }
   );
 });
+
+describe('a rejected commit', () => {
+  it('is not applied by a later load, although iOS caches the rejected value', async () => {
+    const storage = createMemoryStorage(entries);
+    jest
+      .spyOn(storage, 'setItem')
+      .mockImplementationOnce(async (key, value) => {
+        storage.values[key] = value;
+        throw new Error('disk full');
+      });
+
+    await openRepository(storage).save(history, buildHistory([]));
+
+    expect(await loadHistory(storage)).toEqual(history);
+  });
+
+  it('takes back the notes written before it', async () => {
+    const storage = createMemoryStorage(entries);
+    const next = buildHistory(
+      [...history.walks, buildWalk({ lineId: 'ginza', legsDone: 18 })],
+      { 'yamanote-1': 'Curry' }
+    );
+    storage.setFault({ type: 'rejection', writeIndex: 2 });
+
+    await openRepository(storage).save(history, next);
+
+    expect(await loadHistory(storage)).toEqual(history);
+  });
+});

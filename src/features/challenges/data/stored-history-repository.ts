@@ -40,13 +40,15 @@ export function createHistoryRepository(
     return ok();
   }
 
-  /** A failure is only logged: the next load repeats the cleanup. */
-  async function cleanUpKeys(
+  /** Only logs a failure, because the stored history is valid without them. */
+  async function writeOptionalKeys(
     keys: readonly HistoryKey[],
     history: WalkHistory
   ): Promise<void> {
-    const result = await writeKeys(keys, history);
-    if (result.isErr()) logError(result.error);
+    for (const key of keys) {
+      const result = await writeKeys([key], history);
+      if (result.isErr()) logError(result.error);
+    }
   }
 
   /** Records without `challenges` are unreadable, so that key is written first. */
@@ -70,8 +72,8 @@ export function createHistoryRepository(
       }
 
       const { history, hasOrphanRecords, hasOrphanNotes } = stored.value;
-      if (hasOrphanRecords) await cleanUpKeys([RECORDS_KEY], history);
-      if (hasOrphanNotes) await cleanUpKeys([NOTES_KEY], history);
+      if (hasOrphanRecords) await writeOptionalKeys([RECORDS_KEY], history);
+      if (hasOrphanNotes) await writeOptionalKeys([NOTES_KEY], history);
       return ok(history);
     },
 
@@ -79,9 +81,13 @@ export function createHistoryRepository(
       const initialization = await ensureChallengesKey();
       if (initialization.isErr()) return initialization;
 
-      const { requiredKeys, cleanupKeys } = planWrites(previous, next);
+      const { requiredKeys, cleanupKeys, rollbackKeys } = planWrites(
+        previous,
+        next
+      );
       const commit = await writeKeys(requiredKeys, next);
-      if (commit.isOk()) await cleanUpKeys(cleanupKeys, next);
+      if (commit.isOk()) await writeOptionalKeys(cleanupKeys, next);
+      else await writeOptionalKeys(rollbackKeys, previous);
       return commit;
     },
 
@@ -89,10 +95,13 @@ export function createHistoryRepository(
 
     async readRawValues() {
       const values: Record<string, string | null> = {};
+      let isComplete = true;
       for (const key of COMMIT_ORDER) {
-        values[key] = (await storage.readText(key)).unwrapOr(null);
+        const text = await storage.readText(key);
+        if (text.isOk()) values[key] = text.value;
+        else isComplete = false;
       }
-      return values;
+      return { values, isComplete };
     },
 
     overwrite: (history) => writeKeys(COMMIT_ORDER, history),

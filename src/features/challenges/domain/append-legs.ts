@@ -33,14 +33,16 @@ function createRecords(
   challenge: Challenge,
   { legCount, now, createId }: Arrival
 ): SegmentRecord[] {
-  if (challenge.segmentStartedAt === null) {
+  const { segmentStartedAt } = challenge;
+  if (segmentStartedAt === null) {
     throw new Error(`segmentStartedAt is null for challenge "${challenge.id}"`);
   }
-  const startMs = Date.parse(challenge.segmentStartedAt);
-  const movingSec = calculateMovingMs(challenge, now) / MS_PER_SECOND;
+  const movingMs = calculateMovingMs(challenge, now);
+  // Pauses count toward the first leg, so that no leg is dated on a rest day.
+  const startMs = now - movingMs;
   const legs = listRemainingLegs(challenge).slice(0, legCount);
-  const clockRanges = splitByDistance(now - startMs, legs);
-  const movingRanges = splitByDistance(movingSec, legs);
+  const clockRanges = splitByDistance(movingMs, legs);
+  const movingRanges = splitByDistance(movingMs / MS_PER_SECOND, legs);
 
   return legs.map((leg, index) => {
     const clockRange = getItem(clockRanges, index);
@@ -51,7 +53,10 @@ function createRecords(
       lineId: challenge.lineId,
       fromStationId: leg.from.station.id,
       toStationId: leg.to.station.id,
-      startedAt: toTimestamp(startMs + clockRange.start),
+      startedAt:
+        index === 0
+          ? segmentStartedAt
+          : toTimestamp(startMs + clockRange.start),
       arrivedAt: toTimestamp(startMs + clockRange.end),
       elapsedSec: Math.max(1, movingRange.end - movingRange.start),
       distanceKm: leg.distanceKm,

@@ -17,6 +17,13 @@ export interface PartialHistory extends Pick<
   readonly recordsByChallengeId: ReadonlyMap<string, PartialRecords>;
 }
 
+export interface RawValues {
+  /** Each key's stored text, or `null` if the key is absent. */
+  readonly values: Readonly<Record<string, string | null>>;
+  /** False if a read was rejected, and `values` lacks that key. */
+  readonly isComplete: boolean;
+}
+
 export interface HistoryRepository {
   /** @returns `data_unreadable` or `data_too_new`, and then writes nothing. */
   load(): Promise<AppResult<WalkHistory>>;
@@ -32,9 +39,8 @@ export interface HistoryRepository {
   /** Reads whatever is still valid after `load` failed. Writes nothing. */
   loadPartial(): Promise<PartialHistory>;
 
-  /** Returns each key's stored text, or `null` if it is absent or unreadable. */
-  readRawValues(): Promise<Readonly<Record<string, string | null>>>;
+  readRawValues(): Promise<RawValues>;
 
-  /** Replaces unreadable stored data with `history`. */
+  /** Replaces unreadable stored data. A failure can leave it partly replaced. */
   overwrite(history: WalkHistory): Promise<AppResult<void>>;
 }

@@ -5,7 +5,7 @@ import type { Walk } from './walk';
 
 const ARRIVAL_GUARD_MS = 30 * MS_PER_SECOND;
 const UNDO_WINDOW_MS = 60 * MS_PER_SECOND;
-const LONG_LEG_MS = 6 * MS_PER_HOUR;
+export const LONG_LEG_MS = 6 * MS_PER_HOUR;
 
 /** Returns the current leg's time without its pauses. It is never negative. */
 export function calculateMovingMs(challenge: Challenge, now: number): number {

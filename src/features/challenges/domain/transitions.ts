@@ -66,12 +66,15 @@ export function toResumed(challenge: Challenge, now: number): Challenge {
     return { ...challenge, status: 'ready', pausedAt: null };
   }
 
-  const pauseMs = Math.max(0, now - Date.parse(challenge.pausedAt));
+  const pauseMs = now - Date.parse(challenge.pausedAt);
+  // If the clock was set back, the start moves with it and the timer is kept.
+  const startMs = Date.parse(challenge.segmentStartedAt) + Math.min(0, pauseMs);
   return {
     ...challenge,
     status: 'walking',
     pausedAt: null,
-    pausedMsInSegment: challenge.pausedMsInSegment + pauseMs,
+    segmentStartedAt: toTimestamp(startMs),
+    pausedMsInSegment: challenge.pausedMsInSegment + Math.max(0, pauseMs),
   };
 }
 
@@ -80,6 +83,7 @@ export function toAbandoned(challenge: Challenge): Challenge {
     ...challenge,
     ...CLEARED_TIMER,
     status: 'abandoned',
+    completedAt: null,
     undoableLegCount: 0,
   };
 }

@@ -23,6 +23,7 @@ export function createSettingsStore(
   defaultSettings: Settings
 ): StoreApi<SettingsStore> {
   const enqueueTask = createTaskQueue();
+  let hasReadFailed = false;
 
   return createStore((set, get) => ({
     isLoaded: false,
@@ -31,13 +32,18 @@ export function createSettingsStore(
     loadSettings: () =>
       enqueueTask(async () => {
         const result = await repository.load();
+        hasReadFailed = result.isErr();
         const storedSettings = result.orTee(logError).unwrapOr(null);
         set({ isLoaded: true, settings: storedSettings ?? defaultSettings });
       }),
 
     updateSettings: (changes) =>
       enqueueTask(async () => {
-        const settings = { ...get().settings, ...changes };
+        // The failure may have been transient, with the stored settings intact.
+        const stored = hasReadFailed
+          ? (await repository.load()).unwrapOr(null)
+          : null;
+        const settings = { ...get().settings, ...stored, ...changes };
         const result = await repository.save(settings);
         if (result.isOk()) set({ settings });
         return result;

@@ -4,15 +4,26 @@ import { sumBy } from '@/core/collections/sum-by';
 import type { AppResult } from '@/core/errors/app-error';
 import { mergeBackup } from '@/features/backup/domain/merge-backup';
 import type { Backup } from '@/features/backup/domain/parse-backup';
-import { isChallengeInProgress } from '@/features/challenges/domain/challenge';
+import {
+  type Challenge,
+  isChallengeInProgress,
+  isChallengeOpen,
+} from '@/features/challenges/domain/challenge';
 import type { PartialHistory } from '@/features/challenges/domain/history-repository';
-import { isWalkConsistent, type Walk } from '@/features/challenges/domain/walk';
+import { toAbandoned } from '@/features/challenges/domain/transitions';
+import {
+  isRecordOfLeg,
+  isWalkConsistent,
+  type Walk,
+} from '@/features/challenges/domain/walk';
 import {
   activateChallenge,
   countRecords,
   ensureActiveChallenge,
+  removeOrphanNotes,
   type WalkHistory,
 } from '@/features/challenges/domain/walk-history';
+import { countLegs } from '@/features/rail/domain/route';
 
 import { rebuildWalks } from './rebuild-walks';
 
@@ -30,6 +41,20 @@ interface RecoveredChallenge {
   readonly lostLegCount: number;
 }
 
+/** Only the last part of a challenge that was still open can be resumed. */
+function abandonInterruptedWalks(
+  walks: readonly Walk[],
+  original: Challenge | undefined
+): Walk[] {
+  const resumableWalk =
+    original?.status === 'abandoned' ? undefined : walks.at(-1);
+  return walks.map((walk) =>
+    walk !== resumableWalk && isChallengeOpen(walk.challenge)
+      ? { ...walk, challenge: toAbandoned(walk.challenge) }
+      : walk
+  );
+}
+
 /** Takes each leg from the phone if it is readable, and else from the backup. */
 function recoverChallenge(
   id: string,
@@ -39,18 +64,20 @@ function recoverChallenge(
   const challenge = partial.challenges.find((item) => item.id === id);
   const storedRecords = partial.recordsByChallengeId.get(id) ?? [];
   const savedWalk = backup?.walks.find((walk) => walk.challenge.id === id);
-  const legCount = challenge?.legsDone ?? storedRecords.length;
-  const availableCount = Math.max(
-    storedRecords.length,
-    savedWalk?.records.length ?? 0
-  );
-  const slots = Array.from(
-    { length: Math.min(legCount, availableCount) },
-    (_, index) => storedRecords[index] ?? savedWalk?.records[index] ?? null
-  );
+  const legCount = challenge
+    ? Math.min(challenge.legsDone, countLegs(challenge))
+    : storedRecords.length;
+  const knownChallenge = challenge ?? savedWalk?.challenge;
+  const slots = Array.from({ length: legCount }, (_, legIndex) => {
+    const storedRecord = knownChallenge
+      ? storedRecords.find(
+          (record) => record && isRecordOfLeg(record, knownChallenge, legIndex)
+        )
+      : storedRecords[legIndex];
+    return storedRecord ?? savedWalk?.records[legIndex] ?? null;
+  });
 
   const records = slots.filter((record) => record !== null);
-  const knownChallenge = challenge ?? savedWalk?.challenge;
   if (
     knownChallenge &&
     isWalkConsistent({ challenge: knownChallenge, records })
@@ -58,7 +85,7 @@ function recoverChallenge(
     return { walks: [{ challenge: knownChallenge, records }], lostLegCount: 0 };
   }
 
-  const walks = rebuildWalks(slots);
+  const walks = abandonInterruptedWalks(rebuildWalks(slots), challenge);
   return {
     walks,
     lostLegCount: legCount - sumBy(walks, (walk) => walk.records.length),
@@ -117,6 +144,7 @@ export function planRecovery(
   const merged = backup ? mergeBackup(localHistory, backup) : ok(localHistory);
 
   return merged.map((history) => {
+    const keptNotes = removeOrphanNotes(history).notes;
     const readableLegCount = countReadableLegs(history, partial);
     return {
       history,
@@ -125,7 +153,9 @@ export function planRecovery(
       lostLegCount: partial.hasUnreadableChallenges
         ? null
         : sumBy(recovered, (item) => item.lostLegCount),
-      areNotesLost: partial.areNotesUnreadable,
+      areNotesLost:
+        partial.areNotesUnreadable ||
+        [...partial.notes.keys()].some((id) => !keptNotes.has(id)),
     };
   });
 }

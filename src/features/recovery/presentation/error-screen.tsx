@@ -4,14 +4,20 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, ScreenBody } from '@/core/components/screen';
+import { ScreenHeader } from '@/core/components/screen-header';
 import { StatusMessage } from '@/core/components/status-message';
 
+interface ErrorScreenProps extends ErrorBoundaryProps {
+  readonly header?: ReactNode;
+}
+
 /** Replaces the app after a render error. */
-export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
+export function ErrorScreen({ retry, header }: ErrorScreenProps): ReactNode {
   const { t } = useTranslation();
 
   return (
     <Screen>
+      {header}
       <ScreenBody>
         <StatusMessage
           icon={AlertIcon}
@@ -23,4 +29,9 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
       </ScreenBody>
     </Screen>
   );
+}
+
+/** Replaces one route after a render error, and keeps the way back open. */
+export function RouteErrorScreen(props: ErrorBoundaryProps): ReactNode {
+  return <ErrorScreen {...props} header={<ScreenHeader />} />;
 }

@@ -1,9 +1,13 @@
+import { err } from 'neverthrow';
 import { createStore, type StoreApi } from 'zustand';
 
-import type { AppResult } from '@/core/errors/app-error';
+import { AppError, type AppResult } from '@/core/errors/app-error';
 import { createStoreContext } from '@/core/state/store-context';
 import type { Backup } from '@/features/backup/domain/parse-backup';
-import type { HistoryRepository } from '@/features/challenges/domain/history-repository';
+import type {
+  HistoryRepository,
+  RawValues,
+} from '@/features/challenges/domain/history-repository';
 import type { WalkHistory } from '@/features/challenges/domain/walk-history';
 
 import { planRecovery, type RecoveryPlan } from '../domain/recovery-plan';
@@ -16,7 +20,7 @@ export interface RecoveryStore {
   readonly replaceHistory: (
     history: WalkHistory
   ) => Promise<AppResult<unknown>>;
-  readonly serializeStoredValues: () => Promise<string>;
+  readonly readRawValues: () => Promise<RawValues>;
 }
 
 export function createRecoveryStore(
@@ -37,14 +41,17 @@ export function createRecoveryStore(
 
     async replaceHistory(history) {
       const saved = await repository.overwrite(history);
-      if (saved.isErr()) return saved;
+      if (saved.isErr()) {
+        const cause = saved.error;
+        return err(
+          new AppError('recovery_incomplete', cause.message, { cause })
+        );
+      }
       set({ plan: null });
       return reloadHistory();
     },
 
-    async serializeStoredValues() {
-      return JSON.stringify(await repository.readRawValues(), null, 2);
-    },
+    readRawValues: () => repository.readRawValues(),
   }));
 }
 

@@ -88,9 +88,26 @@ describe('recordArrival', () => {
       { startedAt: getTimestamp(1600), arrivedAt: getTimestamp(2400) },
     ]);
   });
+
+  it('dates several legs after the pause that preceded them', () => {
+    const next = applyCommands(
+      history,
+      [0, pause],
+      [900_000, resume],
+      [902_400, recordArrival(walk.challenge, 3)]
+    );
+
+    expect(next.walks[0].records[0].arrivedAt).toBe(getTimestamp(901_040));
+  });
 });
 
 describe('undoArrival', () => {
+  it('does not ask "Still walking?" again for a long leg', () => {
+    const next = applyCommands(history, [30_000, arrive], [30_010, undo]);
+
+    expect(next.walks[0].challenge.isLongLegConfirmed).toBe(true);
+  });
+
   it('restores the paused time of the leg', () => {
     const next = applyCommands(
       history,

@@ -5,7 +5,7 @@ import {
   runCommand,
 } from '../../../../../tests/support/builders';
 import { HOUR_SEC, START_TIME } from '../../../../../tests/support/clock';
-import { isLongLegUnconfirmed } from '../leg-timer';
+import { calculateMovingMs, isLongLegUnconfirmed } from '../leg-timer';
 import { recordArrival } from './arrival-commands';
 import {
   confirmLongLeg,
@@ -88,4 +88,12 @@ it('applies Keep to one leg only', () => {
   );
 
   expect(next.walks[0].challenge.isLongLegConfirmed).toBe(false);
+});
+
+it('keeps the time already measured when the clock is set back during a pause', () => {
+  const next = applyCommands(walking, [600, pause], [-HOUR_SEC, resume]);
+
+  expect(
+    calculateMovingMs(next.walks[0].challenge, START_TIME - HOUR_SEC * 1000)
+  ).toBe(600_000);
 });

@@ -9,6 +9,7 @@ import { ListRow } from '@/core/components/list-row';
 import { ListSection } from '@/core/components/list-section';
 import { useShare } from '@/core/files/use-share';
 import { ConfirmDialog } from '@/core/overlays/confirm-dialog';
+import { useToastStore } from '@/core/toast/toast-store';
 import { useReportResult } from '@/core/toast/use-report-result';
 import { buildFileName } from '@/features/backup/domain/file-name';
 import { usePickBackup } from '@/features/backup/presentation/use-pick-backup';
@@ -16,22 +17,33 @@ import { createEmptyHistory } from '@/features/challenges/domain/walk-history';
 
 import { useRecoveryStore } from '../recovery-store';
 
-export function RecoveryOptions(): ReactNode {
+interface RecoveryOptionsProps {
+  /** False for the intact data of a newer version. */
+  readonly isRepairable: boolean;
+}
+
+export function RecoveryOptions({
+  isRepairable,
+}: RecoveryOptionsProps): ReactNode {
   const { t } = useTranslation();
   const shareFile = useShare();
+  const showToast = useToastStore((state) => state.showToast);
   const pickBackup = usePickBackup();
   const reportResult = useReportResult();
-  const { preparePlan, replaceHistory, serializeStoredValues } =
-    useRecoveryStore((state) => state);
+  const { preparePlan, replaceHistory, readRawValues } = useRecoveryStore(
+    (state) => state
+  );
   const [isConfirmingErase, setIsConfirmingErase] = useState(false);
 
   async function handleShare(): Promise<void> {
+    const { values, isComplete } = await readRawValues();
     const file = {
       name: buildFileName('unreadable-data', 'json', Date.now()),
       mimeType: 'application/json',
-      text: await serializeStoredValues(),
+      text: JSON.stringify(values, null, 2),
     };
-    await shareFile((files) => files.shareText(file));
+    const isShared = await shareFile((files) => files.shareText(file));
+    if (isShared && !isComplete) showToast('error', 'recovery.copyIncomplete');
   }
 
   async function handleRestore(): Promise<void> {
@@ -46,16 +58,20 @@ export function RecoveryOptions(): ReactNode {
         label={t('recovery.shareData')}
         onPress={handleShare}
       />
-      <ListRow
-        icon={RestoreIcon}
-        label={t('backup.restore')}
-        onPress={handleRestore}
-      />
-      <ListRow
-        icon={RepairIcon}
-        label={t('recovery.keepReadable')}
-        onPress={async () => reportResult(await preparePlan(null))}
-      />
+      {isRepairable && (
+        <>
+          <ListRow
+            icon={RestoreIcon}
+            label={t('backup.restore')}
+            onPress={handleRestore}
+          />
+          <ListRow
+            icon={RepairIcon}
+            label={t('recovery.keepReadable')}
+            onPress={async () => reportResult(await preparePlan(null))}
+          />
+        </>
+      )}
       <ListRow
         icon={TrashIcon}
         label={t('recovery.erase')}

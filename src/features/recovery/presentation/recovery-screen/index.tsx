@@ -34,7 +34,7 @@ export function RecoveryScreen({ error }: RecoveryScreenProps): ReactNode {
             onPress: async () => reportResult(await loadHistory()),
           }}
         />
-        <RecoveryOptions />
+        <RecoveryOptions isRepairable={!isTooNew} />
       </ScreenBody>
       <RecoveryPlanDialog />
     </Screen>
