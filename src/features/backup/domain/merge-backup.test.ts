@@ -95,3 +95,15 @@ it('rejects a challenge that has another route on the phone', () => {
     mergeBackup(phone, buildBackup([buildWalk({ legsDone: 3 })])).error.code
   ).toBe('backup_legs_mismatch');
 });
+
+it('activates the backup’s active challenge on a phone that has none', () => {
+  const walks = [
+    buildWalk({ lineId: 'ginza', status: 'paused', legAgeSec: 900 }),
+    buildWalk({ status: 'paused' }),
+  ];
+  const backup = { ...buildBackup(walks), activeChallengeId: 'ginza' };
+
+  expect(mergeBackup(buildHistory([]), backup).value.activeChallengeId).toBe(
+    'ginza'
+  );
+});

@@ -5,6 +5,7 @@ import {
   getLineTotals,
   isLineComplete,
 } from './line-totals';
+import { countVisitedStations } from './visits';
 
 const firstHalf = buildWalk({
   id: 'first',
@@ -67,4 +68,19 @@ it('marks the closing segment when the loop is walked in reverse', () => {
   );
 
   expect(totals.walkedSegmentIndices).toEqual(new Set([29, 28]));
+});
+
+it('credits the line to a later challenge that covers all of it', () => {
+  const later = buildWalk({
+    id: 'later',
+    lineId: 'ginza',
+    legsDone: 18,
+    legAgeSec: -90_000,
+  });
+
+  expect(hasCompletedLine([firstHalf, secondHalf, later], later)).toBe(true);
+});
+
+it('counts the start station of a full loop once', () => {
+  expect(countVisitedStations(buildWalk({ legsDone: 30 }).records)).toBe(30);
 });

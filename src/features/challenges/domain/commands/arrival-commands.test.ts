@@ -7,6 +7,7 @@ import {
 import { getTimestamp, START_TIME } from '../../../../../tests/support/clock';
 import { calculateMovingMs } from '../leg-timer';
 import { recordArrival, undoArrival } from './arrival-commands';
+import { abandonChallenge } from './challenge-commands';
 import { pauseChallenge, resumeChallenge } from './timer-commands';
 
 const walk = buildWalk({ legAgeSec: 0 });
@@ -27,6 +28,12 @@ describe('recordArrival', () => {
     expect(runCommand(history, arrive, { atSec: 29.999 }).error.code).toBe(
       'command_outdated'
     );
+  });
+
+  it('records a later station within those 30 s', () => {
+    const next = applyCommands(history, [10, recordArrival(walk.challenge, 2)]);
+
+    expect(next.walks[0].records).toHaveLength(2);
   });
 
   it('is rejected while paused', () => {
@@ -139,6 +146,18 @@ describe('undoArrival', () => {
     const arrived = applyCommands(history, [300, arrive]);
 
     expect(runCommand(arrived, undo, { atSec }).error.code).toBe(
+      'command_outdated'
+    );
+  });
+
+  it('is rejected once the challenge is abandoned', () => {
+    const abandoned = applyCommands(
+      history,
+      [300, arrive],
+      [305, abandonChallenge('yamanote')]
+    );
+
+    expect(runCommand(abandoned, undo, { atSec: 310 }).error.code).toBe(
       'command_outdated'
     );
   });
