@@ -1,12 +1,16 @@
 import ChevronIcon from 'lucide-static/icons/chevron-right.svg';
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TextScaleContext } from '../theme/text-scale';
 import { sizes, spacing } from '../theme/tokens';
 import { AppPressable, type PressHandler } from './app-pressable';
 import { AppText } from './app-text';
 import { Column } from './flex';
 import { Icon, type IconSource } from './icon';
+
+/** The accessory wraps below a label that would be narrower than this. */
+const MIN_LABEL_WIDTH = 78;
 
 export interface ListRowProps {
   readonly icon: IconSource;
@@ -28,11 +32,12 @@ export function ListRow({
     <Icon source={ChevronIcon} size="sm" color="textSecondary" />
   ),
 }: ListRowProps): ReactNode {
+  const textScale = use(TextScaleContext);
   const color = isDestructive ? 'danger' : 'text';
   const content = (
     <>
       <Icon source={icon} color={color} />
-      <Column flex={1} style={styles.text}>
+      <Column style={[styles.text, { width: MIN_LABEL_WIDTH * textScale }]}>
         <AppText color={color}>{label}</AppText>
         {hint !== undefined && (
           <AppText variant="footnote" color="textSecondary">
@@ -60,8 +65,10 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: spacing.md,
     minHeight: sizes.button,
   },
-  text: { paddingVertical: spacing.sm },
+  text: { flexGrow: 1, paddingVertical: spacing.sm },
 });

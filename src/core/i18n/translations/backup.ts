@@ -28,7 +28,7 @@ export const ja: typeof en = {
   restore: 'バックアップから復元',
   exportCsv: 'CSVで書き出す',
   nothingToExport: '書き出す記録がまだありません',
-  confirmTitle: 'このバックアップを復元しますか？',
+  confirmTitle: '記録を復元しますか？',
   confirmMessage:
     '{{date}}のバックアップから、次の記録を追加します。この端末の記録は消えません。',
   challenges: 'チャレンジ',

@@ -49,7 +49,7 @@ export const ja: typeof en = {
   minutes: '分',
   seconds: '秒',
   removeArrival: '最後の到着を取り消す',
-  removeTitle: '{{station}}への到着を取り消しますか？',
+  removeTitle: '{{station}}への到着を\n取り消しますか？',
   removeMessage: 'この区間は、メモやスタンプとともに記録から消えます。',
   removeCompletedMessage:
     'この区間は、メモやスタンプとともに記録から消え、チャレンジは一時停止中に戻ります。',

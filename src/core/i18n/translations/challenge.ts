@@ -34,7 +34,7 @@ export const ja: typeof en = {
   nextOnLine: '{{line}}・次の駅',
   startOnLine: '{{line}}・出発駅',
   openWalk: '{{line}}・{{station}}へのチャレンジを開く',
-  switchTitle: 'チャレンジを切り替えますか？',
+  switchTitle: 'チャレンジの切り替え',
   switchMessage:
     '{{line}}のチャレンジは一時停止して残ります。路線の画面や履歴から、いつでも再開できます。',
   switchConfirm: '一時停止して切り替える',

@@ -22,7 +22,7 @@ export const ja: typeof en = {
   showAllLines: 'すべての路線を表示',
   delete: '削除',
   deleteChallenge: 'チャレンジを削除',
-  deleteTitle: 'このチャレンジを削除しますか？',
+  deleteTitle: 'この記録を削除しますか？',
   deleteMessage:
     '{{line}}の{{legs}}・{{km}} kmが、メモやスタンプとともに記録から消えます。元には戻せません。',
   deleted: 'チャレンジを削除しました',

@@ -16,7 +16,7 @@ export const en = {
     '{{count, number}} legs on this phone can’t be recovered. Save the unreadable data first if you want a copy.',
   unknownLost:
     'Anything else on this phone can’t be recovered. Save the unreadable data first if you want a copy.',
-  notesLost: 'The notes on this phone can’t be recovered.',
+  notesLost: 'Some notes on this phone can’t be recovered.',
   readableLegs: 'Legs still readable',
   backupLegs: 'Legs from the backup',
   confirm: 'Replace',
@@ -40,7 +40,7 @@ export const ja: typeof en = {
   otherOptions: 'それでも開けないとき',
   shareData: '読めないデータを保存',
   keepReadable: '読める記録だけ残す',
-  confirmTitle: '読めないデータを置き換えますか？',
+  confirmTitle: '読めないデータを\n置き換えますか？',
   nothingLost: '失われる区間はありません。',
   legsLost_one:
     'この端末の{{count, number}}区間は復旧できません。控えが必要なら、先に読めないデータを保存してください。',
@@ -48,12 +48,12 @@ export const ja: typeof en = {
     'この端末の{{count, number}}区間は復旧できません。控えが必要なら、先に読めないデータを保存してください。',
   unknownLost:
     'これ以外の記録は復旧できません。控えが必要なら、先に読めないデータを保存してください。',
-  notesLost: 'この端末のメモは復旧できません。',
+  notesLost: '復旧できないメモがあります。',
   readableLegs: '読み込める区間',
   backupLegs: 'バックアップの区間',
   confirm: '置き換える',
   erase: '削除してやり直す',
-  eraseTitle: '読めないデータを削除しますか？',
+  eraseTitle: '読めないデータを\n削除しますか？',
   eraseMessage:
     'この端末のチャレンジ、区間、メモがすべて消え、元には戻せません。控えが必要なら、先に読めないデータを保存してください。',
   crashTitle: '問題が発生しました',

@@ -44,7 +44,7 @@ export const ja: typeof en = {
   manageSubscription: 'サブスクリプション',
   records: '記録',
   erase: 'すべての記録を削除',
-  eraseTitle: 'すべての記録を削除しますか？',
+  eraseTitle: '全記録を削除しますか？',
   eraseMessage:
     'チャレンジ、区間、スタンプ、メモがすべて消え、元には戻せません。設定と購入は残ります。',
   eraseField: '確認のため「削除」と入力',

@@ -7,6 +7,7 @@ import { AppText } from '@/core/components/app-text';
 import { Column, Row } from '@/core/components/flex';
 import { Icon } from '@/core/components/icon';
 import { OptionCard } from '@/core/components/option-card';
+import { useScreenSize } from '@/core/theme/use-screen-size';
 
 import type { Offer } from '../../domain/billing';
 import { formatPeriod, formatPrice } from './_format-price';
@@ -23,9 +24,20 @@ export function OfferOption({
   onSelect,
 }: OfferOptionProps): ReactNode {
   const { t } = useTranslation();
+  const { isLargeText } = useScreenSize();
   const name = t(`unlock.${offer.kind}.name`);
   const hint = t(`unlock.${offer.kind}.hint`);
   const period = formatPeriod(offer, t);
+  const price = (
+    <>
+      <AppText variant="heading">{offer.price}</AppText>
+      {period !== '' && (
+        <AppText variant="caption" color="textSecondary">
+          {period}
+        </AppText>
+      )}
+    </>
+  );
 
   return (
     <OptionCard
@@ -43,15 +55,9 @@ export function OfferOption({
           <AppText variant="footnote" color="textSecondary">
             {hint}
           </AppText>
+          {isLargeText && price}
         </Column>
-        <Column align="flex-end">
-          <AppText variant="heading">{offer.price}</AppText>
-          {period !== '' && (
-            <AppText variant="caption" color="textSecondary">
-              {period}
-            </AppText>
-          )}
-        </Column>
+        {!isLargeText && <Column align="flex-end">{price}</Column>}
       </Row>
     </OptionCard>
   );

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
-import { Row } from '@/core/components/flex';
+import { Column, Row } from '@/core/components/flex';
 import { OptionCard } from '@/core/components/option-card';
+import { useScreenSize } from '@/core/theme/use-screen-size';
 import { getLine } from '@/features/rail/domain/line';
 import {
   DIRECTIONS,
@@ -26,6 +27,8 @@ export function DirectionOptions({
 }: DirectionOptionsProps): ReactNode {
   const { t } = useTranslation();
   const { getDirectionName, getStationName } = useRailNames();
+  const { isLargeText } = useScreenSize();
+  const Layout = isLargeText ? Column : Row;
 
   function getHint(option: Route): string {
     const { isLoop } = getLine(option.lineId);
@@ -36,7 +39,7 @@ export function DirectionOptions({
   }
 
   return (
-    <Row
+    <Layout
       gap="sm"
       align="stretch"
       role="radiogroup"
@@ -49,7 +52,7 @@ export function DirectionOptions({
             label={`${getDirectionName(option)}, ${getHint(option)}`}
             isSelected={option.direction === route.direction}
             onSelect={() => onChange(option)}
-            style={styles.option}
+            style={!isLargeText && styles.option}
           >
             <AppText variant="subhead" weight="semibold">
               {getDirectionName(option)}
@@ -60,7 +63,7 @@ export function DirectionOptions({
           </OptionCard>
         )
       )}
-    </Row>
+    </Layout>
   );
 }
 

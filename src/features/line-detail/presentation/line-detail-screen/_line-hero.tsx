@@ -23,9 +23,9 @@ interface LineHeroProps {
 export function LineHero({ totals }: LineHeroProps): ReactNode {
   const { t } = useTranslation();
   const { getLineName } = useRailNames();
-  const { isNarrow } = useScreenSize();
+  const { isNarrow, isLargeText } = useScreenSize();
   const line = getLine(totals.lineId);
-  const isStacked = isWideLine(line);
+  const isStacked = isLargeText || isWideLine(line);
 
   return (
     <View style={!isStacked && styles.sideBySide}>

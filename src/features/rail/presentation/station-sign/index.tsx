@@ -68,12 +68,7 @@ export function StationSign({ route, legCount }: StationSignProps): ReactNode {
       </Animated.View>
 
       <SignBand color={stop.line.colorHex} height={isShort ? 10 : 16} />
-      <Row
-        gap="md"
-        align="flex-start"
-        justify="space-between"
-        style={styles.neighbors}
-      >
+      <Row style={styles.neighbors}>
         <AppText
           variant={neighborVariant}
           weight="semibold"
@@ -97,6 +92,10 @@ export function StationSign({ route, legCount }: StationSignProps): ReactNode {
 const styles = StyleSheet.create({
   sign: { gap: spacing.sm, paddingHorizontal: 0 },
   shortSign: { gap: spacing.xxs, paddingVertical: spacing.sm },
-  neighbors: { paddingHorizontal: spacing.lg },
-  neighbor: { flexShrink: 1 },
+  neighbors: {
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  neighbor: { flexGrow: 1, flexShrink: 1 },
 });

@@ -57,8 +57,8 @@ export function LanguageSwitch(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  track: { borderRadius: radii.pill },
-  target: { height: sizes.touchTarget, padding: spacing.xs },
+  track: { paddingHorizontal: spacing.xs, borderRadius: radii.pill },
+  target: { height: sizes.touchTarget, paddingVertical: spacing.xs },
   segment: {
     flex: 1,
     justifyContent: 'center',
