@@ -1,7 +1,7 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ScreenFooter } from '../components/screen';
 import { spacing } from '../theme/tokens';
@@ -23,14 +23,18 @@ interface ListSheetProps<Item>
 
 function SheetList<Item>(listProps: SheetListProps<Item>): ReactNode {
   const renderScrollComponent = useBottomSheetScrollableCreator();
+  // The sheet has no height at first, and an unbounded list renders every row.
+  const maxHeight = useWindowDimensions().height;
 
   return (
-    <FlashList
-      {...listProps}
-      renderScrollComponent={renderScrollComponent}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.list}
-    />
+    <View style={{ flex: 1, maxHeight }}>
+      <FlashList
+        {...listProps}
+        renderScrollComponent={renderScrollComponent}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+      />
+    </View>
   );
 }
 

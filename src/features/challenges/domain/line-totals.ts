@@ -44,10 +44,9 @@ function collectFirstVisits(walks: readonly Walk[]): Map<StationId, Visit> {
 }
 
 function calculateLineTotals(
-  allWalks: readonly Walk[],
-  lineId: LineId
+  lineId: LineId,
+  walks: readonly Walk[]
 ): LineTotals {
-  const walks = allWalks.filter((walk) => walk.challenge.lineId === lineId);
   const completedWalks = walks.filter(
     (walk) => walk.challenge.status === 'completed'
   );
@@ -63,17 +62,26 @@ function calculateLineTotals(
   };
 }
 
-/** Returns the totals of all 12 lines, in the order of `LINE_IDS`. */
-export const listLineTotals = memoizeByReference(
-  (walks: readonly Walk[]): readonly LineTotals[] =>
-    LINE_IDS.map((lineId) => calculateLineTotals(walks, lineId))
+/** One cache per line, so that an arrival waits only for its own line's totals. */
+const LINE_CALCULATORS = LINE_IDS.map((lineId) =>
+  memoizeByReference((walks: readonly Walk[]) =>
+    calculateLineTotals(
+      lineId,
+      walks.filter((walk) => walk.challenge.lineId === lineId)
+    )
+  )
 );
 
 export function getLineTotals(
   walks: readonly Walk[],
   lineId: LineId
 ): LineTotals {
-  return getItem(listLineTotals(walks), LINE_IDS.indexOf(lineId));
+  const calculateTotals = getItem(LINE_CALCULATORS, LINE_IDS.indexOf(lineId));
+  return calculateTotals(walks);
+}
+
+export function listLineTotals(walks: readonly Walk[]): LineTotals[] {
+  return LINE_IDS.map((lineId) => getLineTotals(walks, lineId));
 }
 
 /** Counts a shared station once for each line on which it is walked. */
