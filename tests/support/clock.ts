@@ -1,7 +1,7 @@
 /** Saturday 9 January 2027, 12:00 in Tokyo. Every test starts at this time. */
 export const START_TIME = Date.parse('2027-01-09T03:00:00.000Z');
 
-export const MINUTE_SEC = 60;
+const MINUTE_SEC = 60;
 export const HOUR_SEC = 60 * MINUTE_SEC;
 export const DAY_SEC = 24 * HOUR_SEC;
 

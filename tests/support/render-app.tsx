@@ -10,7 +10,7 @@ import { advanceTime } from './actions';
 import { buildHistory } from './builders';
 import { getTimestamp } from './clock';
 
-export function createServices(billing = createFakeBilling()) {
+function createServices(billing = createFakeBilling()) {
   const files = {
     shareText: jest.fn(async () => {}),
     shareViewImage: jest.fn(async () => {}),

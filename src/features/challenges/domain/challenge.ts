@@ -36,7 +36,6 @@ export const ChallengeSchema = v.object({
 });
 
 export type Challenge = Readonly<v.InferOutput<typeof ChallengeSchema>>;
-export type ChallengeStatus = Challenge['status'];
 
 export function isChallengeOpen({ status }: Challenge): boolean {
   return status !== 'completed' && status !== 'abandoned';
