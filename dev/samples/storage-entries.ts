@@ -1,8 +1,8 @@
 import { SCHEMA_VERSION } from '@/core/storage/read-collection';
 import {
-  encodeChallenges,
-  encodeNotes,
-  encodeRecords,
+  serializeChallenges,
+  serializeNotes,
+  serializeRecords,
 } from '@/features/challenges/data/stored-format';
 import type { WalkHistory } from '@/features/challenges/domain/walk-history';
 import {
@@ -16,9 +16,9 @@ export function buildStorageEntries(
   settings: Partial<Settings> = {}
 ): Record<string, string> {
   return {
-    challenges: JSON.stringify(encodeChallenges(history)),
-    segmentRecords: JSON.stringify(encodeRecords(history)),
-    arrivalNotes: JSON.stringify(encodeNotes(history)),
+    challenges: serializeChallenges(history),
+    segmentRecords: serializeRecords(history),
+    arrivalNotes: serializeNotes(history),
     settings: JSON.stringify({
       schemaVersion: SCHEMA_VERSION,
       ...createDefaultSettings('en'),

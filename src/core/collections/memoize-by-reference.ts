@@ -1,5 +1,5 @@
 /** Caches `compute` per argument. The argument must be immutable. */
-export function memoizeByReference<Input extends object, Output extends object>(
+export function memoizeByReference<Input extends object, Output>(
   compute: (input: Input) => Output
 ): (input: Input) => Output {
   const cache = new WeakMap<Input, Output>();

@@ -19,7 +19,7 @@ export interface JsonStorage {
   /** @returns the stored text, `null` for an absent key, or `data_unreadable`. */
   readText(key: string): Promise<AppResult<string | null>>;
   /** @returns `storage_full` or `save_failed` if nothing was written. */
-  writeJson(key: string, value: object): Promise<AppResult<void>>;
+  writeJson(key: string, json: string): Promise<AppResult<void>>;
 }
 
 export function createJsonStorage(storage: KeyValueStorage): JsonStorage {
@@ -44,8 +44,8 @@ export function createJsonStorage(storage: KeyValueStorage): JsonStorage {
       return result;
     },
 
-    async writeJson(key, value) {
-      const text = JSON.stringify(value).padEnd(MIN_VALUE_LENGTH);
+    async writeJson(key, json) {
+      const text = json.padEnd(MIN_VALUE_LENGTH);
       const { written } = new TextEncoder().encodeInto(text, sizingBuffer);
       if (written > MAX_VALUE_BYTES) {
         const message = `"${key}" exceeds ${MAX_VALUE_BYTES} bytes`;

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { memoizeByReference } from '@/core/collections/memoize-by-reference';
 import { SCHEMA_VERSION } from '@/core/storage/read-collection';
 
 import { ChallengeSchema, IdSchema } from '../domain/challenge';
@@ -7,6 +8,7 @@ import {
   type SegmentRecord,
   SegmentRecordSchema,
 } from '../domain/segment-record';
+import type { Walk } from '../domain/walk';
 import type { WalkHistory } from '../domain/walk-history';
 
 export const CHALLENGES_KEY = 'challenges';
@@ -86,28 +88,34 @@ function encodeRecord(record: SegmentRecord): RecordTuple {
   ];
 }
 
-export function encodeChallenges(history: WalkHistory): StoredChallenges {
-  return {
-    schemaVersion: SCHEMA_VERSION,
-    activeChallengeId: history.activeChallengeId,
-    challenges: history.walks.map((walk) => walk.challenge),
-  };
-}
-
-export function encodeRecords(history: WalkHistory): StoredRecords {
-  const groups = history.walks
-    .filter((walk) => walk.records.length > 0)
-    .map(({ challenge, records }) => ({
+/** Cached, so that an arrival serializes only its own challenge again. */
+const serializeGroup = memoizeByReference(
+  ({ challenge, records }: Walk): string =>
+    JSON.stringify({
       challengeId: challenge.id,
       lineId: challenge.lineId,
       records: records.map(encodeRecord),
-    }));
-  return { schemaVersion: SCHEMA_VERSION, groups };
+    } satisfies RecordGroup)
+);
+
+export function serializeRecords(history: WalkHistory): string {
+  const groups = history.walks
+    .filter((walk) => walk.records.length > 0)
+    .map(serializeGroup);
+  return `{"schemaVersion":${SCHEMA_VERSION},"groups":[${groups.join(',')}]}`;
 }
 
-export function encodeNotes(history: WalkHistory): StoredNotes {
-  return {
+export function serializeChallenges(history: WalkHistory): string {
+  return JSON.stringify({
+    schemaVersion: SCHEMA_VERSION,
+    activeChallengeId: history.activeChallengeId,
+    challenges: history.walks.map((walk) => walk.challenge),
+  } satisfies StoredChallenges);
+}
+
+export function serializeNotes(history: WalkHistory): string {
+  return JSON.stringify({
     schemaVersion: SCHEMA_VERSION,
     notes: Object.fromEntries(history.notes),
-  };
+  } satisfies StoredNotes);
 }

@@ -11,17 +11,17 @@ import { readHistory } from './read-history';
 import { readPartialHistory } from './read-partial-history';
 import {
   CHALLENGES_KEY,
-  encodeChallenges,
-  encodeNotes,
-  encodeRecords,
   NOTES_KEY,
   RECORDS_KEY,
+  serializeChallenges,
+  serializeNotes,
+  serializeRecords,
 } from './stored-format';
 
-const ENCODERS = {
-  [CHALLENGES_KEY]: encodeChallenges,
-  [RECORDS_KEY]: encodeRecords,
-  [NOTES_KEY]: encodeNotes,
+const SERIALIZERS = {
+  [CHALLENGES_KEY]: serializeChallenges,
+  [RECORDS_KEY]: serializeRecords,
+  [NOTES_KEY]: serializeNotes,
 };
 
 export function createHistoryRepository(
@@ -34,7 +34,7 @@ export function createHistoryRepository(
     history: WalkHistory
   ): Promise<AppResult<void>> {
     for (const key of keys) {
-      const result = await storage.writeJson(key, ENCODERS[key](history));
+      const result = await storage.writeJson(key, SERIALIZERS[key](history));
       if (result.isErr()) return result;
     }
     return ok();

@@ -11,9 +11,12 @@ export function createSettingsRepository(
   return {
     load: () => readCollection(storage, SETTINGS_KEY, SettingsSchema),
     save: (settings) =>
-      storage.writeJson(SETTINGS_KEY, {
-        schemaVersion: SCHEMA_VERSION,
-        ...settings,
-      }),
+      storage.writeJson(
+        SETTINGS_KEY,
+        JSON.stringify({
+          schemaVersion: SCHEMA_VERSION,
+          ...settings,
+        })
+      ),
   };
 }

@@ -47,8 +47,7 @@ export function HistoryRow({
   ]);
 
   return (
-    // The key closes an open row when the list recycles it for another challenge.
-    <SwipeToDelete key={challenge.id} onDelete={onDelete}>
+    <SwipeToDelete itemId={challenge.id} onDelete={onDelete}>
       {(isRevealed) => (
         <AppPressable
           disabled={isRevealed}

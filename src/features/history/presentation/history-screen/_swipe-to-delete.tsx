@@ -1,8 +1,11 @@
+import { useRecyclingState } from '@shopify/flash-list';
 import TrashIcon from 'lucide-static/icons/trash-2.svg';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { AppPressable } from '@/core/components/app-pressable';
 import { AppText } from '@/core/components/app-text';
@@ -11,21 +14,28 @@ import { radii, spacing } from '@/core/theme/tokens';
 import { useTheme } from '@/core/theme/use-theme';
 
 interface SwipeToDeleteProps {
+  /** The row closes when the list recycles it for another item. */
+  readonly itemId: string;
   readonly onDelete: () => void;
   /** `isRevealed` is true from the start of a swipe until the row closes. */
   readonly children: (isRevealed: boolean) => ReactNode;
 }
 
 export function SwipeToDelete({
+  itemId,
   onDelete,
   children,
 }: SwipeToDeleteProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const [isRevealed, setIsRevealed] = useState(false);
+  const [isRevealed, setIsRevealed] = useRecyclingState(false, [itemId]);
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  useEffect(() => swipeableRef.current?.reset(), [itemId]);
 
   return (
     <Swipeable
+      ref={swipeableRef}
       overshootRight={false}
       onSwipeableOpenStartDrag={() => setIsRevealed(true)}
       onSwipeableClose={() => setIsRevealed(false)}
