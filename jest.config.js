@@ -44,5 +44,5 @@ process.env.TZ = 'America/Los_Angeles';
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // The first test of a file compiles every route when the cache is cold.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
 };
