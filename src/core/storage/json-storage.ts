@@ -9,6 +9,9 @@ const MAX_VALUE_BYTES = 2_000_000;
 /** On iOS a kill can lose a value that shrinks to 1,024 characters or fewer. */
 const MIN_VALUE_LENGTH = 1025;
 
+/** Reused to count bytes. It has room for one character beyond the limit. */
+const sizingBuffer = new Uint8Array(MAX_VALUE_BYTES + 4);
+
 /** The subset of AsyncStorage that the app uses. */
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -25,8 +28,6 @@ export interface JsonStorage {
 export function createJsonStorage(storage: KeyValueStorage): JsonStorage {
   // iOS rejects the read of an unreadable value once, and then reads null.
   const rejectedKeys = new Set<string>();
-  // Reused to count bytes. It has room for one character beyond the limit.
-  const sizingBuffer = new Uint8Array(MAX_VALUE_BYTES + 4);
 
   return {
     async readText(key) {
