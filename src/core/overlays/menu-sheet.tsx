@@ -9,7 +9,7 @@ interface MenuItem extends Omit<ListRowProps, 'accessory' | 'onPress'> {
   readonly onSelect: () => unknown;
 }
 
-interface MenuSheetProps {
+export interface MenuSheetProps {
   readonly title: string;
   readonly items: readonly MenuItem[];
   /** Also called before the selected item's `onSelect`. */

@@ -6,6 +6,7 @@ import {
   IdSchema,
 } from '@/features/challenges/domain/challenge';
 import { SegmentRecordSchema } from '@/features/challenges/domain/segment-record';
+import { listRecords } from '@/features/challenges/domain/walk';
 import type { WalkHistory } from '@/features/challenges/domain/walk-history';
 
 export const BACKUP_APP_ID = 'hitoeki';
@@ -55,7 +56,7 @@ export function serializeBackup(history: WalkHistory, now: number): string {
     exportedAt: toTimestamp(now),
     activeChallengeId: history.activeChallengeId,
     challenges: history.walks.map((walk) => walk.challenge),
-    segmentRecords: history.walks.flatMap((walk) => walk.records),
+    segmentRecords: listRecords(history.walks),
     arrivalNotes: Object.fromEntries(history.notes),
   };
   return JSON.stringify(file, null, 2);

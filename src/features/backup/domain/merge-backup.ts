@@ -6,7 +6,11 @@ import {
   setLegsDone,
   toAbandoned,
 } from '@/features/challenges/domain/transitions';
-import { isWalkConsistent, type Walk } from '@/features/challenges/domain/walk';
+import {
+  isWalkConsistent,
+  listRecords,
+  type Walk,
+} from '@/features/challenges/domain/walk';
 import {
   countRecords,
   ensureActiveChallenge,
@@ -82,9 +86,7 @@ export function mergeBackup(
   );
 
   const ownerIds = new Map(
-    history.walks
-      .flatMap((walk) => walk.records)
-      .map((record) => [record.id, record.challengeId])
+    listRecords(history.walks).map((record) => [record.id, record.challengeId])
   );
   const savedWalks = backup.walks.flatMap(
     (walk) => removeMovedLegs(walk, ownerIds) ?? []

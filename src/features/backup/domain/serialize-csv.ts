@@ -3,6 +3,7 @@ import { unparse } from 'papaparse';
 import { formatJapanDateTime } from '@/core/time/japan-time';
 import { compareTimestamps } from '@/core/time/timestamp';
 import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
+import { listRecords } from '@/features/challenges/domain/walk';
 import type { WalkHistory } from '@/features/challenges/domain/walk-history';
 import { getLine } from '@/features/rail/domain/line';
 import { getStation } from '@/features/rail/domain/station';
@@ -39,8 +40,7 @@ function toRow(
 
 /** Writes one row per leg, oldest arrival first. */
 export function serializeCsv({ walks, notes }: WalkHistory): string {
-  const rows = walks
-    .flatMap((walk) => walk.records)
+  const rows = listRecords(walks)
     .sort((a, b) => compareTimestamps(a.arrivedAt, b.arrivedAt))
     .map((record) => toRow(record, notes.get(record.id)));
   return BYTE_ORDER_MARK + unparse(rows, { escapeFormulae: FORMULA_PATTERN });

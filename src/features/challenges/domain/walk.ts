@@ -15,6 +15,10 @@ export interface Walk {
   readonly records: readonly SegmentRecord[];
 }
 
+export function listRecords(walks: readonly Walk[]): SegmentRecord[] {
+  return walks.flatMap((walk) => walk.records);
+}
+
 export function pauseIfInProgress(walk: Walk, now: number): Walk {
   if (!isChallengeInProgress(walk.challenge)) return walk;
   return { ...walk, challenge: toPaused(walk.challenge, now) };

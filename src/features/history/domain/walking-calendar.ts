@@ -3,7 +3,7 @@ import { memoizeByReference } from '@/core/collections/memoize-by-reference';
 import { type DayNumber, toDayNumber } from '@/core/time/japan-time';
 import { MS_PER_DAY } from '@/core/time/timestamp';
 import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
-import type { Walk } from '@/features/challenges/domain/walk';
+import { listRecords, type Walk } from '@/features/challenges/domain/walk';
 import { sumLegKm } from '@/features/rail/domain/route';
 
 export const DAYS_PER_WEEK = 7;
@@ -21,10 +21,7 @@ interface PeriodSummary {
 
 export const buildWalkingCalendar = memoizeByReference(
   (walks: readonly Walk[]): WalkingCalendar =>
-    groupBy(
-      walks.flatMap((walk) => walk.records),
-      (record) => toDayNumber(record.arrivedAt)
-    )
+    groupBy(listRecords(walks), (record) => toDayNumber(record.arrivedAt))
 );
 
 /** Returns the Monday on or before `day`. */

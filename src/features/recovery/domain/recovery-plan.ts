@@ -14,6 +14,7 @@ import { toAbandoned } from '@/features/challenges/domain/transitions';
 import {
   isRecordOfLeg,
   isWalkConsistent,
+  listRecords,
   type Walk,
 } from '@/features/challenges/domain/walk';
 import {
@@ -120,9 +121,8 @@ function countReadableLegs(
       .flat()
       .map((record) => record?.id)
   );
-  return history.walks
-    .flatMap((walk) => walk.records)
-    .filter((record) => storedIds.has(record.id)).length;
+  return listRecords(history.walks).filter((record) => storedIds.has(record.id))
+    .length;
 }
 
 /** Keeps every readable leg, and adds what `backup` has beyond them. */

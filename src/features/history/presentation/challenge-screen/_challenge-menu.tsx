@@ -1,12 +1,10 @@
-import MoreIcon from 'lucide-static/icons/ellipsis.svg';
 import ShareIcon from 'lucide-static/icons/share.svg';
 import TrashIcon from 'lucide-static/icons/trash-2.svg';
 import UndoIcon from 'lucide-static/icons/undo-2.svg';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/core/components/icon-button';
-import { MenuSheet } from '@/core/overlays/menu-sheet';
+import { MenuButton } from '@/core/overlays/menu-button';
 import type { Walk } from '@/features/challenges/domain/walk';
 import { getLine } from '@/features/rail/domain/line';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
@@ -15,7 +13,7 @@ import { ShareSheet } from '@/features/sharing/presentation/share-sheet';
 import { DeleteChallengeDialog } from '../delete-challenge-dialog';
 import { RemoveArrivalDialog } from './_remove-arrival-dialog';
 
-type OverlayName = 'menu' | 'share' | 'removeArrival' | 'delete';
+type OverlayName = 'share' | 'removeArrival' | 'delete';
 
 interface ChallengeMenuProps {
   readonly walk: Walk;
@@ -54,18 +52,10 @@ export function ChallengeMenu({
 
   return (
     <>
-      <IconButton
-        icon={MoreIcon}
-        label={t('common.more')}
-        onPress={() => setOverlay('menu')}
+      <MenuButton
+        title={getLineName(getLine(walk.challenge.lineId))}
+        items={items}
       />
-      {overlay === 'menu' && (
-        <MenuSheet
-          title={getLineName(getLine(walk.challenge.lineId))}
-          items={items}
-          onClose={closeOverlay}
-        />
-      )}
       {overlay === 'share' && <ShareSheet walk={walk} onClose={closeOverlay} />}
       {overlay === 'removeArrival' && (
         <RemoveArrivalDialog walk={walk} onClose={closeOverlay} />

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import MoreIcon from 'lucide-static/icons/ellipsis.svg';
 import ForwardIcon from 'lucide-static/icons/fast-forward.svg';
 import AbandonIcon from 'lucide-static/icons/flag-off.svg';
 import ListIcon from 'lucide-static/icons/list.svg';
@@ -7,8 +6,7 @@ import NoteIcon from 'lucide-static/icons/square-pen.svg';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/core/components/icon-button';
-import { MenuSheet } from '@/core/overlays/menu-sheet';
+import { MenuButton } from '@/core/overlays/menu-button';
 import type { Walk } from '@/features/challenges/domain/walk';
 import { NoteEditor } from '@/features/notes/presentation/note-editor';
 import { useNote } from '@/features/notes/presentation/use-note';
@@ -21,7 +19,7 @@ import {
   MIN_FURTHER_LEG_COUNT,
 } from './_further-along-sheet';
 
-type OverlayName = 'menu' | 'note' | 'furtherAlong' | 'abandon';
+type OverlayName = 'note' | 'furtherAlong' | 'abandon';
 
 interface WalkMenuProps {
   readonly walk: Walk;
@@ -70,18 +68,7 @@ export function WalkMenu({ walk }: WalkMenuProps): ReactNode {
 
   return (
     <>
-      <IconButton
-        icon={MoreIcon}
-        label={t('common.more')}
-        onPress={() => setOverlay('menu')}
-      />
-      {overlay === 'menu' && (
-        <MenuSheet
-          title={getLineName(lastStop.line)}
-          items={items}
-          onClose={closeOverlay}
-        />
-      )}
+      <MenuButton title={getLineName(lastStop.line)} items={items} />
       {overlay === 'note' && lastRecord && (
         <NoteEditor record={lastRecord} onClose={closeOverlay} />
       )}
