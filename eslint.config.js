@@ -14,7 +14,8 @@ const LAYERS = [
   toFeaturePaths(
     'home',
     'line-detail',
-    'walk',
+    'active-walk',
+    'planner',
     'history',
     'stamps',
     'settings',
@@ -22,10 +23,14 @@ const LAYERS = [
     'recovery'
   ),
   toFeaturePaths('backup'),
-  toFeaturePaths('notes', 'sharing'),
+  toFeaturePaths('stations'),
+  toFeaturePaths('sharing'),
+  toFeaturePaths('corrections'),
+  toFeaturePaths('reminders'),
+  toFeaturePaths('attachments'),
   toFeaturePaths('challenges'),
   toFeaturePaths('billing'),
-  toFeaturePaths('preferences'),
+  toFeaturePaths('stored-settings'),
   toFeaturePaths('rail'),
   ['src/core'],
 ];

@@ -1,10 +1,10 @@
 import { registerApp } from '@/bootstrap/register-app';
 import { deviceFileService } from '@/core/files/device-file-service';
-import { createStoreBilling } from '@/features/billing/data/store-billing';
+import { createNativeBilling } from '@/features/billing/data/native-billing';
 
 import { storeBillingModule } from './modules/store-billing';
 
 registerApp({
-  billing: createStoreBilling(storeBillingModule),
+  billing: createNativeBilling(storeBillingModule),
   files: deviceFileService,
 });

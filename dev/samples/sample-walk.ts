@@ -3,9 +3,9 @@ import { appendLegs } from '@/features/challenges/domain/append-legs';
 import type { Challenge } from '@/features/challenges/domain/challenge';
 import {
   createChallenge,
-  toAbandoned,
-  toNextLeg,
-  toPaused,
+  markChallengeAbandoned,
+  markChallengePaused,
+  startNextLeg,
 } from '@/features/challenges/domain/transitions';
 import type { Walk } from '@/features/challenges/domain/walk';
 import type { LineId } from '@/features/rail/domain/line-definition';
@@ -30,8 +30,8 @@ function applyStatus(
   now: number
 ): Challenge {
   if (challenge.status === 'completed') return challenge;
-  if (status === 'abandoned') return toAbandoned(challenge);
-  return status === 'paused' ? toPaused(challenge, now) : challenge;
+  if (status === 'abandoned') return markChallengeAbandoned(challenge);
+  return status === 'paused' ? markChallengePaused(challenge, now) : challenge;
 }
 
 /** Builds a walk with the app's own transitions. A leg takes 600 s by default. */
@@ -49,7 +49,7 @@ export function buildSampleWalk({
   const created = createChallenge(id, { lineId, direction, startIndex }, now);
   if (status === 'ready') return { challenge: created, records: [] };
 
-  let walk: Walk = { challenge: toNextLeg(created, now), records: [] };
+  let walk: Walk = { challenge: startNextLeg(created, now), records: [] };
   for (let legIndex = 0; legIndex < legsDone; legIndex += 1) {
     now +=
       Math.round(getLegSec(getLeg(created, legIndex), legIndex)) *

@@ -8,7 +8,7 @@ import type { WalkHistory } from '@/features/challenges/domain/walk-history';
 import {
   createDefaultSettings,
   type Settings,
-} from '@/features/preferences/domain/settings';
+} from '@/features/stored-settings/domain/settings';
 
 /** Returns the stored text of each key. The tutorial is done unless `settings` says otherwise. */
 export function buildStorageEntries(

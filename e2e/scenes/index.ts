@@ -1,19 +1,25 @@
-import { createI18n } from '@/core/i18n/create-i18n';
+import { readdirSync } from 'node:fs';
+
+import { createI18n } from '@/bootstrap/create-i18n';
 
 import { pressButton } from '../support/actions';
 import { openApp } from '../support/open-app';
-import { REVIEW_SCENES } from './review-scenes';
-import { SETUP_SCENES } from './setup-scenes';
-import { WALK_SCENES } from './walk-scenes';
 
 /** Covers the longest animation and the double-tap guard. */
 const SETTLE_MS = 800;
 
 /**
- * Every screen and state. A scene has the options of `openApp`, then `presses`
- * (buttons by translation key or pattern), then a `prepare` function.
+ * Every screen and state, from the `*-scenes.ts` files. A scene has the options
+ * of `openApp`, then `presses` (buttons by translation key or pattern), then a
+ * `prepare` function.
  */
-export const SCENES = { ...WALK_SCENES, ...REVIEW_SCENES, ...SETUP_SCENES };
+export const SCENES = Object.fromEntries(
+  readdirSync(__dirname)
+    .filter((fileName) => fileName.endsWith('-scenes.ts'))
+    .flatMap((fileName) =>
+      Object.entries(module.require(`./${fileName}`).SCENES)
+    )
+);
 
 export async function openScene(page, scene, language) {
   const { t } = createI18n(language);

@@ -8,19 +8,20 @@ import { I18nextProvider } from 'react-i18next';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 
 import { FileServiceContext } from '@/core/files/file-service';
-import { createI18n } from '@/core/i18n/create-i18n';
+import { TapGuardStoreContext } from '@/core/tap-guard/tap-guard-store';
 import { TextScaleContext } from '@/core/theme/text-scale';
 import { darkTheme, lightTheme, ThemeContext } from '@/core/theme/use-theme';
 import { ToastStoreContext } from '@/core/toast/toast-store';
 import { BillingStoreContext } from '@/features/billing/presentation/billing-store';
-import { HistoryStoreContext } from '@/features/challenges/presentation/history-store';
+import { ChallengeStoreContext } from '@/features/challenges/presentation/challenge-store';
+import { RecoveryStoreContext } from '@/features/recovery/presentation/recovery-store';
 import {
   SettingsStoreContext,
   useSettingsStore,
-} from '@/features/preferences/presentation/settings-store';
-import { RecoveryStoreContext } from '@/features/recovery/presentation/recovery-store';
+} from '@/features/stored-settings/presentation/settings-store';
 
 import { type AppServices, createAppStores } from './create-app-stores';
+import { createI18n } from './create-i18n';
 
 interface AppProvidersProps {
   readonly services: AppServices;
@@ -50,17 +51,19 @@ export function AppProviders({
 
   return (
     <FileServiceContext value={services.files}>
-      <ToastStoreContext value={stores.toastStore}>
-        <SettingsStoreContext value={stores.settingsStore}>
-          <BillingStoreContext value={stores.billingStore}>
-            <HistoryStoreContext value={stores.historyStore}>
-              <RecoveryStoreContext value={stores.recoveryStore}>
-                <AppearanceProviders>{children}</AppearanceProviders>
-              </RecoveryStoreContext>
-            </HistoryStoreContext>
-          </BillingStoreContext>
-        </SettingsStoreContext>
-      </ToastStoreContext>
+      <TapGuardStoreContext value={stores.tapGuardStore}>
+        <ToastStoreContext value={stores.toastStore}>
+          <SettingsStoreContext value={stores.settingsStore}>
+            <BillingStoreContext value={stores.billingStore}>
+              <ChallengeStoreContext value={stores.challengeStore}>
+                <RecoveryStoreContext value={stores.recoveryStore}>
+                  <AppearanceProviders>{children}</AppearanceProviders>
+                </RecoveryStoreContext>
+              </ChallengeStoreContext>
+            </BillingStoreContext>
+          </SettingsStoreContext>
+        </ToastStoreContext>
+      </TapGuardStoreContext>
     </FileServiceContext>
   );
 }

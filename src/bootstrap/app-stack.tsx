@@ -13,7 +13,7 @@ import { useTheme } from '@/core/theme/use-theme';
 import { useToastStore } from '@/core/toast/toast-store';
 import { useEntitlementSync } from '@/features/billing/presentation/use-entitlement-sync';
 import { findActiveWalk } from '@/features/challenges/domain/walk-history';
-import { HistoryStoreContext } from '@/features/challenges/presentation/history-store';
+import { ChallengeStoreContext } from '@/features/challenges/presentation/challenge-store';
 
 const SCREEN_OPTIONS = {
   headerShown: false,
@@ -23,12 +23,12 @@ const SCREEN_OPTIONS = {
 
 /** Runs once: reports unreadable notes, and reopens a walk that is under way. */
 function useLaunchEffects(): void {
-  const historyStore = useRequiredContext(HistoryStoreContext);
+  const challengeStore = useRequiredContext(ChallengeStoreContext);
   const showToast = useToastStore((state) => state.showToast);
   const pathname = usePathname();
 
   const handleLaunch = useEffectEvent(() => {
-    const { history } = historyStore.getState();
+    const { history } = challengeStore.getState();
     if (history.areNotesUnreadable)
       showToast('error', 'errors.notes_unreadable');
 

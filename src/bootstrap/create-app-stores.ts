@@ -6,6 +6,10 @@ import type { StoreApi } from 'zustand';
 import type { FileService } from '@/core/files/file-service';
 import { toLanguage } from '@/core/i18n/language';
 import { createJsonStorage } from '@/core/storage/json-storage';
+import {
+  createTapGuardStore,
+  type TapGuardStore,
+} from '@/core/tap-guard/tap-guard-store';
 import { createToastStore, type ToastStore } from '@/core/toast/toast-store';
 import type { Billing } from '@/features/billing/domain/billing';
 import { isLineLocked } from '@/features/billing/domain/entitlement-cache';
@@ -13,22 +17,22 @@ import {
   type BillingStore,
   createBillingStore,
 } from '@/features/billing/presentation/billing-store';
-import { createHistoryRepository } from '@/features/challenges/data/stored-history-repository';
+import { createChallengeRepository } from '@/features/challenges/data/stored-challenge-repository';
 import {
-  createHistoryStore,
-  type HistoryStore,
-} from '@/features/challenges/presentation/history-store';
-import { createSettingsRepository } from '@/features/preferences/data/stored-settings-repository';
-import { createDefaultSettings } from '@/features/preferences/domain/settings';
-import {
-  createSettingsStore,
-  type SettingsStore,
-} from '@/features/preferences/presentation/settings-store';
+  type ChallengeStore,
+  createChallengeStore,
+} from '@/features/challenges/presentation/challenge-store';
 import { getLine } from '@/features/rail/domain/line';
 import {
   createRecoveryStore,
   type RecoveryStore,
 } from '@/features/recovery/presentation/recovery-store';
+import { createSettingsRepository } from '@/features/stored-settings/data/stored-settings-repository';
+import { createDefaultSettings } from '@/features/stored-settings/domain/settings';
+import {
+  createSettingsStore,
+  type SettingsStore,
+} from '@/features/stored-settings/presentation/settings-store';
 
 /** What differs between the production entry and the dev entry. */
 export interface AppServices {
@@ -37,16 +41,17 @@ export interface AppServices {
 }
 
 export interface AppStores {
+  readonly tapGuardStore: StoreApi<TapGuardStore>;
   readonly toastStore: StoreApi<ToastStore>;
   readonly settingsStore: StoreApi<SettingsStore>;
   readonly billingStore: StoreApi<BillingStore>;
-  readonly historyStore: StoreApi<HistoryStore>;
+  readonly challengeStore: StoreApi<ChallengeStore>;
   readonly recoveryStore: StoreApi<RecoveryStore>;
 }
 
 export function createAppStores(billing: Billing): AppStores {
   const storage = createJsonStorage(AsyncStorage);
-  const historyRepository = createHistoryRepository(storage);
+  const challengeRepository = createChallengeRepository(storage);
   const deviceLanguage = toLanguage(getLocales()[0].languageCode);
 
   const settingsStore = createSettingsStore(
@@ -54,14 +59,9 @@ export function createAppStores(billing: Billing): AppStores {
     createDefaultSettings(deviceLanguage)
   );
 
-  const billingStore = createBillingStore(billing, ({ active, checkedAt }) =>
-    settingsStore.getState().updateSettings({
-      entitlementActive: active,
-      entitlementCheckedAt: checkedAt,
-    })
-  );
+  const billingStore = createBillingStore(billing, settingsStore);
 
-  const historyStore = createHistoryStore(historyRepository, () => {
+  const challengeStore = createChallengeStore(challengeRepository, () => {
     const now = Date.now();
     const { settings } = settingsStore.getState();
     return {
@@ -72,13 +72,14 @@ export function createAppStores(billing: Billing): AppStores {
   });
 
   return {
+    tapGuardStore: createTapGuardStore(),
     toastStore: createToastStore(),
     settingsStore,
     billingStore,
-    historyStore,
+    challengeStore,
     recoveryStore: createRecoveryStore(
-      historyRepository,
-      historyStore.getState().loadHistory
+      challengeRepository,
+      challengeStore.getState().loadHistory
     ),
   };
 }

@@ -7,12 +7,13 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { logError } from '@/core/errors/log-error';
 import { OverlayHost } from '@/core/overlays/overlay-host';
+import { TapBlocker } from '@/core/tap-guard/tap-blocker';
 import { fontAssets } from '@/core/theme/font-assets';
 import { useTheme } from '@/core/theme/use-theme';
 import { Toast } from '@/core/toast/toast';
-import { useHistoryStore } from '@/features/challenges/presentation/history-store';
-import { useSettingsStore } from '@/features/preferences/presentation/settings-store';
+import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
 import { RecoveryScreen } from '@/features/recovery/presentation/recovery-screen';
+import { useSettingsStore } from '@/features/stored-settings/presentation/settings-store';
 
 import { AppStack } from './app-stack';
 
@@ -20,9 +21,9 @@ import { AppStack } from './app-stack';
 function useIsAppLoaded(): boolean {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const loadSettings = useSettingsStore((state) => state.loadSettings);
-  const loadHistory = useHistoryStore((state) => state.loadHistory);
+  const loadHistory = useChallengeStore((state) => state.loadHistory);
   const areSettingsLoaded = useSettingsStore((state) => state.isLoaded);
-  const isHistoryLoading = useHistoryStore(
+  const isHistoryLoading = useChallengeStore(
     (state) => state.loadState.status === 'loading'
   );
   // After a font error, text falls back to the system font.
@@ -45,7 +46,7 @@ function useIsAppLoaded(): boolean {
 
 export function RootLayout(): ReactNode {
   const { colors } = useTheme();
-  const loadState = useHistoryStore((state) => state.loadState);
+  const loadState = useChallengeStore((state) => state.loadState);
   const isLoaded = useIsAppLoaded();
 
   useEffect(() => {
@@ -65,6 +66,7 @@ export function RootLayout(): ReactNode {
         )}
       </OverlayHost>
       <Toast />
+      <TapBlocker />
     </GestureHandlerRootView>
   );
 }

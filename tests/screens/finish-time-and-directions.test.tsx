@@ -26,7 +26,7 @@ describe('the finish time', () => {
     });
 
     expect(
-      screen.getByText('About 16 h 14 m to go at 5 km/h')
+      screen.getByText('About 16 h 14 min to go at 5 km/h')
     ).toBeOnTheScreen();
   });
 

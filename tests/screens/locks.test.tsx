@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { createStoreBilling } from '@/features/billing/data/store-billing';
+import { createNativeBilling } from '@/features/billing/data/native-billing';
 
 import { createFakeBilling } from '../../dev/fakeBilling';
 import {
@@ -183,7 +183,7 @@ describe('offline', () => {
 });
 
 it('grants nothing in a build without the native module', async () => {
-  await renderApp({ isUnlocked: false, billing: createStoreBilling(null) });
+  await renderApp({ isUnlocked: false, billing: createNativeBilling(null) });
 
   expect(countLockedLines()).toBe(11);
 });

@@ -1,3 +1,7 @@
+import {
+  eraseUnreadableNotes,
+  saveNote,
+} from '@/features/attachments/domain/note-commands';
 import { serializeBackup } from '@/features/backup/domain/backup-format';
 import { mergeBackup } from '@/features/backup/domain/merge-backup';
 import { parseBackup } from '@/features/backup/domain/parse-backup';
@@ -22,10 +26,6 @@ import {
   resumeChallenge,
   startFirstLeg,
 } from '@/features/challenges/domain/commands/timer-commands';
-import {
-  eraseUnreadableNotes,
-  saveNote,
-} from '@/features/notes/domain/note-commands';
 import { planRecovery } from '@/features/recovery/domain/recovery-plan';
 
 import { buildStorageEntries } from '../../dev/samples/storage-entries';

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { saveNote } from '@/features/attachments/domain/note-commands';
 import {
   recordArrival,
   undoArrival,
@@ -20,8 +21,7 @@ import {
   startFirstLeg,
 } from '@/features/challenges/domain/commands/timer-commands';
 import { findActiveWalk } from '@/features/challenges/domain/walk-history';
-import { createHistoryStore } from '@/features/challenges/presentation/history-store';
-import { saveNote } from '@/features/notes/domain/note-commands';
+import { createChallengeStore } from '@/features/challenges/presentation/challenge-store';
 
 import { buildStorageEntries } from '../../dev/samples/storage-entries';
 import { buildHistory, buildWalk } from '../support/builders';
@@ -114,7 +114,7 @@ export async function* runSequence(steps) {
   let lastId = 0;
 
   async function launchStore() {
-    const store = createHistoryStore(openRepository(storage), () => ({
+    const store = createChallengeStore(openRepository(storage), () => ({
       now,
       createId: () => `id-${(lastId += 1)}`,
       isLineLocked: () => false,

@@ -1,8 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
-const DOUBLE_TAP_WINDOW_SEC = 0.4;
-
 export async function advanceTime(seconds) {
   await act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 }
@@ -34,18 +32,24 @@ export function queryButton(name) {
   return screen.queryByRole('button', { name });
 }
 
-/** Presses at once, whether or not the element is enabled. */
+/** Runs the timers until taps are accepted, and leaves the clock unchanged. */
+export async function waitForTapGuard() {
+  const now = Date.now();
+  while (screen.queryByTestId('tap-blocker')) await advanceTime(0.2);
+  jest.setSystemTime(now);
+}
+
+/** Presses at once, also if the element is disabled or taps are blocked. */
 export async function pressElement(element) {
   fireEvent.press(element);
   await advanceTime(0);
 }
 
-/** Waits out the double-tap guard of a button that has just appeared. */
 export async function pressButton(name) {
-  if (getButton(name).props.accessibilityState?.disabled)
-    await advanceTime(DOUBLE_TAP_WINDOW_SEC);
-  expect(getButton(name)).toBeEnabled();
-  await pressElement(getButton(name));
+  await waitForTapGuard();
+  const button = getButton(name);
+  expect(button).toBeEnabled();
+  await pressElement(button);
 }
 
 export async function pressButtons(...names) {
@@ -53,6 +57,7 @@ export async function pressButtons(...names) {
 }
 
 export async function selectOption(name) {
+  await waitForTapGuard();
   await pressElement(screen.getByRole('radio', { name }));
 }
 

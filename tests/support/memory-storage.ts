@@ -1,5 +1,5 @@
 import { createJsonStorage } from '@/core/storage/json-storage';
-import { createHistoryRepository } from '@/features/challenges/data/stored-history-repository';
+import { createChallengeRepository } from '@/features/challenges/data/stored-challenge-repository';
 
 /** An in-memory key-value storage whose writes can be interrupted. */
 export function createMemoryStorage(entries = {}) {
@@ -34,7 +34,7 @@ export function createMemoryStorage(entries = {}) {
 
 /** Creates a new repository on `storage`, as a launch does. */
 export function openRepository(storage) {
-  return createHistoryRepository(createJsonStorage(storage));
+  return createChallengeRepository(createJsonStorage(storage));
 }
 
 export async function loadHistory(storage) {

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -6,6 +6,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useGuardedPress } from '../tap-guard/use-guarded-press';
 import { opacities } from '../theme/tokens';
 
 /** While a returned promise is pending, the control ignores further presses. */
@@ -15,33 +16,27 @@ interface AppPressableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   /** What a screen reader announces. */
   readonly label: string;
   readonly onPress: PressHandler;
+  /** The press opens nothing, so the next tap is accepted at once. */
+  readonly isRepeatable?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
 
 export function AppPressable({
   label,
   onPress,
+  role = 'button',
+  isRepeatable = role === 'radio' || role === 'checkbox',
   style,
   ...pressableProps
 }: AppPressableProps): ReactNode {
-  const isPendingRef = useRef(false);
-
-  async function handlePress(): Promise<void> {
-    if (isPendingRef.current) return;
-    isPendingRef.current = true;
-    try {
-      await onPress();
-    } finally {
-      isPendingRef.current = false;
-    }
-  }
+  const handlePress = useGuardedPress(onPress, isRepeatable);
 
   return (
     <Pressable
-      role="button"
+      role={role}
       aria-label={label}
       {...pressableProps}
-      onPress={() => void handlePress()}
+      onPress={handlePress}
       style={({ pressed }) => [
         style,
         pressed && { opacity: opacities.pressed },

@@ -11,7 +11,6 @@ import { useTheme } from '../theme/use-theme';
 import { AppPressable, type PressHandler } from './app-pressable';
 import { AppText } from './app-text';
 import { Icon, type IconSource } from './icon';
-import { useDoubleTapGuard } from './use-double-tap-guard';
 
 const VARIANTS = {
   primary: { background: 'primary', foreground: 'onPrimary' },
@@ -78,7 +77,6 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
-  const isGuarded = useDoubleTapGuard(label);
   const metrics = SIZES[size];
   const { background, foreground } = VARIANTS[variant];
   const contentColor = isDisabled ? 'textSecondary' : foreground;
@@ -87,7 +85,7 @@ export function Button({
     <AppPressable
       label={label}
       onPress={onPress}
-      disabled={isDisabled || isBusy || isGuarded}
+      disabled={isDisabled || isBusy}
       aria-busy={isBusy}
       style={[
         styles.button,

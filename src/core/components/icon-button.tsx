@@ -12,6 +12,8 @@ interface IconButtonProps {
   readonly onPress: PressHandler;
   readonly variant?: 'floating' | 'plain';
   readonly isDisabled?: boolean;
+  /** For a stepper: the next tap is accepted at once. */
+  readonly isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -20,6 +22,7 @@ export function IconButton({
   onPress,
   variant = 'floating',
   isDisabled = false,
+  isRepeatable,
 }: IconButtonProps): ReactNode {
   const { colors } = useTheme();
 
@@ -28,6 +31,7 @@ export function IconButton({
       label={label}
       onPress={onPress}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       style={[
         styles.button,
         variant === 'floating' && {

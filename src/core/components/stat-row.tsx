@@ -1,27 +1,16 @@
-import { type ReactNode, use } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { sumBy } from '../collections/sum-by';
 import { formatQuantities, type Quantity } from '../format/durations';
-import { TextScaleContext } from '../theme/text-scale';
-import { estimateTextWidth } from '../theme/text-width';
 import { spacing } from '../theme/tokens';
-import { textVariants } from '../theme/typography';
+import { useScreenSize } from '../theme/use-screen-size';
 import { AppText } from './app-text';
 import { Row } from './flex';
 
-/** The screen's padding and the card's padding, on both sides. */
-const DEFAULT_INSET = 4 * spacing.lg;
-
-/** From the largest to the smallest. */
-const FIGURE_SIZES = [
-  { variant: 'heading', unitVariant: 'caption' },
-  { variant: 'body', unitVariant: 'caption' },
-  { variant: 'subhead', unitVariant: 'smallUnit' },
-  { variant: 'footnote', unitVariant: 'smallUnit' },
-] as const;
-
-type FigureSize = (typeof FIGURE_SIZES)[number];
+const FIGURE_VARIANTS = {
+  regular: { variant: 'heading', unitVariant: 'caption' },
+  compact: { variant: 'subhead', unitVariant: 'smallUnit' },
+} as const;
 
 export interface Stat {
   readonly label: string;
@@ -30,33 +19,15 @@ export interface Stat {
 
 interface StatRowProps {
   readonly stats: readonly Stat[];
-  /** The available width, if the row is not in a full-width card. */
-  readonly width?: number;
+  /** Smaller figures. A narrow screen always has them. */
+  readonly isCompact?: boolean;
 }
 
-function estimateStatWidth(stat: Stat, size: FigureSize): number {
-  const captionSize = textVariants.caption.fontSize;
-  const valueWidth = sumBy(
-    stat.quantities,
-    ({ value, unit = '' }) =>
-      estimateTextWidth(value, textVariants[size.variant].fontSize) +
-      estimateTextWidth(unit, textVariants[size.unitVariant].fontSize) +
-      spacing.xxs
-  );
-  return Math.max(valueWidth, estimateTextWidth(stat.label, captionSize));
-}
-
-/** Shows figures side by side, or in two columns if one row cannot hold them. */
-export function StatRow({ stats, width }: StatRowProps): ReactNode {
-  const windowWidth = useWindowDimensions().width;
-  const textScale = use(TextScaleContext);
-  const gapWidth = (stats.length - 1) * spacing.sm;
-  const availableWidth = (width ?? windowWidth - DEFAULT_INSET) - gapWidth;
-  const fittingSize = FIGURE_SIZES.find((size) => {
-    const rowWidth = sumBy(stats, (stat) => estimateStatWidth(stat, size));
-    return rowWidth * textScale <= availableWidth;
-  });
-  const { variant, unitVariant } = fittingSize ?? FIGURE_SIZES[1];
+/** Shows figures side by side. They wrap, and form two columns at large text. */
+export function StatRow({ stats, isCompact = false }: StatRowProps): ReactNode {
+  const { isNarrow, isLargeText } = useScreenSize();
+  const { variant, unitVariant } =
+    FIGURE_VARIANTS[isCompact || isNarrow ? 'compact' : 'regular'];
 
   return (
     <View style={styles.row}>
@@ -66,7 +37,7 @@ export function StatRow({ stats, width }: StatRowProps): ReactNode {
           accessible
           role="group"
           aria-label={`${label}: ${formatQuantities(quantities)}`}
-          style={!fittingSize && styles.halfWidth}
+          style={isLargeText && styles.halfWidth}
         >
           <Row align="baseline" gap="xs">
             {quantities.map(({ value, unit }) => (
@@ -101,6 +72,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     rowGap: spacing.sm,
+    columnGap: spacing.xs,
   },
-  halfWidth: { minWidth: '50%' },
+  halfWidth: { minWidth: '48%' },
 });

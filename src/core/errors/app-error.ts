@@ -1,8 +1,23 @@
 import type { Result } from 'neverthrow';
 
-import type { en } from '../i18n/translations/errors';
+export type CoreErrorCode =
+  | 'save_failed'
+  | 'storage_full'
+  | 'data_unreadable'
+  | 'data_too_new'
+  | 'notes_unreadable'
+  | 'command_outdated'
+  | 'invalid_input'
+  | 'share_failed'
+  | 'file_unreadable'
+  | 'maps_unavailable';
 
-export type AppErrorCode = keyof typeof en;
+/** A feature adds its own codes in its `domain/error-codes.ts`. */
+export interface ErrorCodesByFeature {
+  core: CoreErrorCode;
+}
+
+export type AppErrorCode = ErrorCodesByFeature[keyof ErrorCodesByFeature];
 
 interface AppErrorOptions {
   readonly cause?: unknown;

@@ -1,4 +1,5 @@
-import { createI18n } from '../i18n/create-i18n';
+import { createI18n } from '@/bootstrap/create-i18n';
+
 import { formatDuration, formatTimer } from './durations';
 
 it.each([
@@ -13,7 +14,7 @@ it.each([
 it.each([
   [0, 'en', '0 min'],
   [45, 'en', '45 s'],
-  [8340, 'en', '2 h 19 m'],
+  [8340, 'en', '2 h 19 min'],
   [8340, 'ja', '2時間19分'],
 ])('formats %i s in %s as %s', (totalSec, language, expectedText) => {
   expect(formatDuration(totalSec, createI18n(language).t)).toBe(expectedText);

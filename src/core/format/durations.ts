@@ -34,15 +34,16 @@ export function formatTimer(totalSec: number): string {
 }
 
 /** Returns `45 s`, `27 min` or `2 h 19 m` as values with units. */
-export function toDurationQuantities(
+export function listDurationQuantities(
   totalSec: number,
-  t: TFunction
+  t: TFunction,
+  unitAfterHours: string = t('units.minuteShort')
 ): Quantity[] {
   const { hours, minutes, seconds } = splitDuration(totalSec);
   if (hours > 0) {
     return [
       { value: formatInteger(hours), unit: t('units.hour') },
-      { value: String(minutes), unit: t('units.minuteShort') },
+      { value: String(minutes), unit: unitAfterHours },
     ];
   }
   return minutes === 0 && seconds > 0
@@ -57,6 +58,9 @@ export function formatQuantities(quantities: readonly Quantity[]): string {
   return words.join(words.some(containsJapanese) ? '' : ' ');
 }
 
+/** Returns `45 s`, `27 min` or `2 h 19 min`. */
 export function formatDuration(totalSec: number, t: TFunction): string {
-  return formatQuantities(toDurationQuantities(totalSec, t));
+  return formatQuantities(
+    listDurationQuantities(totalSec, t, t('units.minute'))
+  );
 }

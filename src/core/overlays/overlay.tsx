@@ -3,10 +3,10 @@ import { type ReactNode, useEffect, useId } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
-import { useDoubleTapGuard } from '../components/use-double-tap-guard';
 import { announceText } from '../device/announce-text';
 import { useAndroidBack } from '../device/use-android-back';
 import { useRequiredContext } from '../state/use-required-context';
+import { useGuardedPress } from '../tap-guard/use-guarded-press';
 import { durationsMs } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
 import { SetOverlayCountContext } from './overlay-host';
@@ -28,7 +28,7 @@ export function Overlay({
   const setOverlayCount = useRequiredContext(SetOverlayCountContext);
   // The portal host renders overlays as an array without keys.
   const overlayKey = useId();
-  const isGuarded = useDoubleTapGuard(label);
+  const handleScrimPress = useGuardedPress(onDismiss);
 
   useEffect(() => {
     setOverlayCount((count) => count + 1);
@@ -57,7 +57,7 @@ export function Overlay({
           aria-hidden
           accessible={false}
           tabIndex={-1}
-          onPress={isGuarded ? undefined : onDismiss}
+          onPress={handleScrimPress}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
         />
         {children}

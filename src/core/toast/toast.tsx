@@ -12,7 +12,7 @@ import { AppText } from '../components/app-text';
 import { Icon } from '../components/icon';
 import { IconButton } from '../components/icon-button';
 import { announceText } from '../device/announce-text';
-import { durationsMs, radii, shadows, spacing } from '../theme/tokens';
+import { durationsMs, radii, shadows, sizes, spacing } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
 import { useToastStore } from './toast-store';
 
@@ -47,7 +47,8 @@ export function Toast(): ReactNode {
       style={[
         styles.card,
         {
-          top: insets.top + spacing.xs,
+          // Below the header, so that Back and the header's buttons stay usable.
+          top: insets.top + sizes.touchTarget + spacing.lg,
           backgroundColor: colors.surface,
           borderColor: colors.outline,
         },

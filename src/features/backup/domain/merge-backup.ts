@@ -3,8 +3,8 @@ import { err, ok } from 'neverthrow';
 import { AppError, type AppResult } from '@/core/errors/app-error';
 import { isChallengeOpen } from '@/features/challenges/domain/challenge';
 import {
+  markChallengeAbandoned,
   setLegsDone,
-  toAbandoned,
 } from '@/features/challenges/domain/transitions';
 import {
   isWalkConsistent,
@@ -42,7 +42,7 @@ function removeMovedLegs(
   if (legCount === 0) return null;
 
   return {
-    challenge: toAbandoned(setLegsDone(challenge, legCount)),
+    challenge: markChallengeAbandoned(setLegsDone(challenge, legCount)),
     records: records.slice(0, legCount),
   };
 }
@@ -55,7 +55,9 @@ function mergeWalk(local: Walk | undefined, saved: Walk): Walk {
   const staysAbandoned =
     local.challenge.status === 'abandoned' && isChallengeOpen(saved.challenge);
   return {
-    challenge: staysAbandoned ? toAbandoned(saved.challenge) : saved.challenge,
+    challenge: staysAbandoned
+      ? markChallengeAbandoned(saved.challenge)
+      : saved.challenge,
     records: [...local.records, ...saved.records.slice(local.records.length)],
   };
 }

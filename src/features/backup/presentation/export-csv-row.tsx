@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/core/components/list-row';
 import { useToastStore } from '@/core/toast/toast-store';
 import { countRecords } from '@/features/challenges/domain/walk-history';
-import { useHistoryStore } from '@/features/challenges/presentation/history-store';
+import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
 
 import { buildFileName } from '../domain/file-name';
 import { serializeCsv } from '../domain/serialize-csv';
@@ -15,7 +15,7 @@ export function ExportCsvRow(): ReactNode {
   const { t } = useTranslation();
   const shareExport = useShareExport();
   const showToast = useToastStore((state) => state.showToast);
-  const history = useHistoryStore((state) => state.history);
+  const history = useChallengeStore((state) => state.history);
 
   async function handlePress(): Promise<void> {
     if (countRecords(history) === 0)

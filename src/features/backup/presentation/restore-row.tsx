@@ -10,7 +10,7 @@ import { useLanguage } from '@/core/i18n/use-language';
 import { ConfirmDialog } from '@/core/overlays/confirm-dialog';
 import { useToastStore } from '@/core/toast/toast-store';
 import { useReportResult } from '@/core/toast/use-report-result';
-import { useHistoryStore } from '@/features/challenges/presentation/history-store';
+import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
 import { useRunCommand } from '@/features/challenges/presentation/use-run-command';
 
 import {
@@ -39,7 +39,7 @@ function RestoreDialog({
   const language = useLanguage();
   const runCommand = useRunCommand();
   const showToast = useToastStore((state) => state.showToast);
-  const areNotesUnreadable = useHistoryStore(
+  const areNotesUnreadable = useChallengeStore(
     (state) => state.history.areNotesUnreadable
   );
 
@@ -86,7 +86,7 @@ export function RestoreRow(): ReactNode {
   const pickBackup = usePickBackup();
   const reportResult = useReportResult();
   const showToast = useToastStore((state) => state.showToast);
-  const history = useHistoryStore((state) => state.history);
+  const history = useChallengeStore((state) => state.history);
   const [preview, setPreview] = useState<RestorePreview | null>(null);
 
   async function handlePress(): Promise<void> {

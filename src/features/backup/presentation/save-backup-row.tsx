@@ -7,9 +7,9 @@ import { formatDate } from '@/core/format/dates';
 import { useLanguage } from '@/core/i18n/use-language';
 import { toTimestamp } from '@/core/time/timestamp';
 import { useToastStore } from '@/core/toast/toast-store';
-import { useHistoryStore } from '@/features/challenges/presentation/history-store';
-import { useSettingsStore } from '@/features/preferences/presentation/settings-store';
-import { useUpdateSettings } from '@/features/preferences/presentation/use-update-settings';
+import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
+import { useSettingsStore } from '@/features/stored-settings/presentation/settings-store';
+import { useUpdateSettings } from '@/features/stored-settings/presentation/use-update-settings';
 
 import { serializeBackup } from '../domain/backup-format';
 import { buildFileName } from '../domain/file-name';
@@ -21,7 +21,7 @@ export function SaveBackupRow(): ReactNode {
   const shareExport = useShareExport();
   const updateSettings = useUpdateSettings();
   const showToast = useToastStore((state) => state.showToast);
-  const history = useHistoryStore((state) => state.history);
+  const history = useChallengeStore((state) => state.history);
   const lastBackupAt = useSettingsStore((state) => state.settings.lastBackupAt);
 
   async function handlePress(): Promise<void> {

@@ -1,6 +1,6 @@
 import { MS_PER_DAY } from '@/core/time/timestamp';
-import type { Settings } from '@/features/preferences/domain/settings';
 import type { Line } from '@/features/rail/domain/line';
+import type { Settings } from '@/features/stored-settings/domain/settings';
 
 const ENTITLEMENT_CACHE_TTL_MS = 7 * MS_PER_DAY;
 

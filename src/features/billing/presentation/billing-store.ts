@@ -5,6 +5,7 @@ import { AppError, type AppResult } from '@/core/errors/app-error';
 import { logError } from '@/core/errors/log-error';
 import { toAppResult } from '@/core/errors/to-app-result';
 import { createStoreContext } from '@/core/state/store-context';
+import type { SettingsStore } from '@/features/stored-settings/presentation/settings-store';
 
 import type { Billing, Entitlement, Offer } from '../domain/billing';
 
@@ -30,7 +31,7 @@ export interface BillingStore {
 
 export function createBillingStore(
   billing: Billing,
-  saveEntitlement: (entitlement: Entitlement) => Promise<AppResult<void>>
+  settingsStore: StoreApi<SettingsStore>
 ): StoreApi<BillingStore> {
   let appliedEntitlementCount = 0;
 
@@ -39,7 +40,10 @@ export function createBillingStore(
       entitlement: Entitlement
     ): Promise<AppResult<void>> {
       appliedEntitlementCount += 1;
-      const saved = await saveEntitlement(entitlement);
+      const saved = await settingsStore.getState().updateSettings({
+        entitlementActive: entitlement.active,
+        entitlementCheckedAt: entitlement.checkedAt,
+      });
       if (!entitlement.active) return saved;
 
       set({ isPaymentPending: false });

@@ -1,6 +1,6 @@
 import { useClockValue } from '@/core/time/use-clock-value';
-import { useSettingsStore } from '@/features/preferences/presentation/settings-store';
 import type { Line } from '@/features/rail/domain/line';
+import { useSettingsStore } from '@/features/stored-settings/presentation/settings-store';
 
 import { isEntitled, isLineLocked } from '../domain/entitlement-cache';
 

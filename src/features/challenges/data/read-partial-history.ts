@@ -4,7 +4,7 @@ import type { JsonStorage } from '@/core/storage/json-storage';
 import { readCollection } from '@/core/storage/read-collection';
 
 import { ChallengeSchema } from '../domain/challenge';
-import type { PartialHistory } from '../domain/history-repository';
+import type { PartialHistory } from '../domain/challenge-repository';
 import { readNotes } from './read-history';
 import {
   CHALLENGES_KEY,

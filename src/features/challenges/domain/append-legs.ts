@@ -6,7 +6,7 @@ import { type Leg, sumLegKm } from '@/features/rail/domain/route';
 import { type Challenge, listRemainingLegs } from './challenge';
 import { calculateMovingMs } from './leg-timer';
 import type { SegmentRecord } from './segment-record';
-import { setLegsDone, toNextLeg } from './transitions';
+import { setLegsDone, startNextLeg } from './transitions';
 import type { Walk } from './walk';
 
 interface Arrival {
@@ -71,7 +71,7 @@ export function appendLegs(walk: Walk, arrival: Arrival): Walk {
   const advanced = setLegsDone(walk.challenge, records.length);
   return {
     challenge: {
-      ...toNextLeg(advanced, arrival.now),
+      ...startNextLeg(advanced, arrival.now),
       undoableLegCount: arrival.legCount,
     },
     records,

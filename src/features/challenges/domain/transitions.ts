@@ -42,25 +42,34 @@ export function setLegsDone(challenge: Challenge, legsDone: number): Challenge {
 }
 
 /** Starts the timer of the next leg, or completes the challenge after its last. */
-export function toNextLeg(challenge: Challenge, now: number): Challenge {
+export function startNextLeg(challenge: Challenge, now: number): Challenge {
   const cleared = { ...challenge, ...CLEARED_TIMER };
   return challenge.legsDone === challenge.legsTotal
     ? { ...cleared, status: 'completed', completedAt: toTimestamp(now) }
     : { ...cleared, status: 'walking', segmentStartedAt: toTimestamp(now) };
 }
 
-export function toPaused(challenge: Challenge, now: number): Challenge {
+export function markChallengePaused(
+  challenge: Challenge,
+  now: number
+): Challenge {
   return { ...challenge, status: 'paused', pausedAt: toTimestamp(now) };
 }
 
 /** Pauses, and counts all of the current leg's time so far as a pause. */
-export function toPausedAtZero(challenge: Challenge, now: number): Challenge {
+export function markChallengePausedAtZero(
+  challenge: Challenge,
+  now: number
+): Challenge {
   const pausedMsInSegment =
     challenge.pausedMsInSegment + calculateMovingMs(challenge, now);
-  return { ...toPaused(challenge, now), pausedMsInSegment };
+  return { ...markChallengePaused(challenge, now), pausedMsInSegment };
 }
 
-export function toResumed(challenge: Challenge, now: number): Challenge {
+export function markChallengeResumed(
+  challenge: Challenge,
+  now: number
+): Challenge {
   if (challenge.pausedAt === null) return challenge;
   if (challenge.segmentStartedAt === null) {
     return { ...challenge, status: 'ready', pausedAt: null };
@@ -78,7 +87,7 @@ export function toResumed(challenge: Challenge, now: number): Challenge {
   };
 }
 
-export function toAbandoned(challenge: Challenge): Challenge {
+export function markChallengeAbandoned(challenge: Challenge): Challenge {
   return {
     ...challenge,
     ...CLEARED_TIMER,

@@ -7,7 +7,7 @@ import {
 
 import { type Challenge, isChallengeInProgress } from './challenge';
 import type { SegmentRecord } from './segment-record';
-import { toPaused } from './transitions';
+import { markChallengePaused } from './transitions';
 
 /** A challenge with its `legsDone` records, in walking order. */
 export interface Walk {
@@ -21,7 +21,7 @@ export function listRecords(walks: readonly Walk[]): SegmentRecord[] {
 
 export function pauseIfInProgress(walk: Walk, now: number): Walk {
   if (!isChallengeInProgress(walk.challenge)) return walk;
-  return { ...walk, challenge: toPaused(walk.challenge, now) };
+  return { ...walk, challenge: markChallengePaused(walk.challenge, now) };
 }
 
 export function isRecordOfLeg(

@@ -6,7 +6,7 @@ import { StationStamp } from '@/features/rail/presentation/stamp';
 
 import { getLineTotals } from '../domain/line-totals';
 import type { SegmentRecord } from '../domain/segment-record';
-import { useHistoryStore } from './history-store';
+import { useChallengeStore } from './challenge-store';
 import { StampAnimation } from './stamp-animation';
 
 interface ArrivalStampProps {
@@ -23,7 +23,7 @@ export function ArrivalStamp({
   isAnimated = false,
 }: ArrivalStampProps): ReactNode {
   const { lineId, toStationId, arrivedAt } = record;
-  const walks = useHistoryStore((state) => state.history.walks);
+  const walks = useChallengeStore((state) => state.history.walks);
   const firstVisit = getLineTotals(walks, lineId).firstVisits.get(toStationId);
   const earnedAt = firstVisit?.visitedAt ?? arrivedAt;
 

@@ -1,7 +1,10 @@
 import type { TFunction } from 'i18next';
 
 import type { Stat } from '@/core/components/stat-row';
-import { formatDuration, toDurationQuantities } from '@/core/format/durations';
+import {
+  formatDuration,
+  listDurationQuantities,
+} from '@/core/format/durations';
 import { joinPhrases } from '@/core/format/join-phrases';
 import { formatInteger, formatKm } from '@/core/format/numbers';
 
@@ -31,7 +34,7 @@ export function buildTotalsStats(totals: Totals, t: TFunction): Stat[] {
     buildCountStat(t('stats.estimate'), totals.kcal, t('units.kcal')),
     {
       label: t('stats.moving'),
-      quantities: toDurationQuantities(totals.sec, t),
+      quantities: listDurationQuantities(totals.sec, t),
     },
   ];
 }

@@ -11,7 +11,7 @@ import { startChallenge } from '../domain/commands/challenge-commands';
 import type { Command } from '../domain/commands/command';
 import { resumeChallenge } from '../domain/commands/timer-commands';
 import { findActiveWalk } from '../domain/walk-history';
-import { useHistoryStore } from './history-store';
+import { useChallengeStore } from './challenge-store';
 import { useNavigateToWalk } from './use-navigate-to-walk';
 import { useRunCommand } from './use-run-command';
 
@@ -29,7 +29,7 @@ export function useChallengeSwitch(line: Line): ChallengeSwitch {
   const navigateToWalk = useNavigateToWalk();
   const runCommand = useRunCommand();
   const isLocked = useIsLineLocked(line);
-  const activeChallenge = useHistoryStore(
+  const activeChallenge = useChallengeStore(
     (state) => findActiveWalk(state.history)?.challenge
   );
   const [pendingSwitch, setPendingSwitch] = useState<{

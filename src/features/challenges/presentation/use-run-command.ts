@@ -4,7 +4,7 @@ import { useReportResult } from '@/core/toast/use-report-result';
 
 import type { Command } from '../domain/commands/command';
 import type { WalkHistory } from '../domain/walk-history';
-import { useHistoryStore } from './history-store';
+import { useChallengeStore } from './challenge-store';
 
 /**
  * The returned function resolves to the saved history, or to `null` after it has
@@ -14,7 +14,7 @@ import { useHistoryStore } from './history-store';
 export function useRunCommand(): (
   command: Command
 ) => Promise<WalkHistory | null> {
-  const executeCommand = useHistoryStore((state) => state.executeCommand);
+  const executeCommand = useChallengeStore((state) => state.executeCommand);
   const reportResult = useReportResult();
 
   return async (command) => {

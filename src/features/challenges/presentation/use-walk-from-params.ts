@@ -2,10 +2,10 @@ import { useLocalSearchParams } from 'expo-router';
 
 import type { Walk } from '../domain/walk';
 import { findWalk } from '../domain/walk-history';
-import { useHistoryStore } from './history-store';
+import { useChallengeStore } from './challenge-store';
 
 /** Returns the walk that the route's `challengeId` parameter names. */
 export function useWalkFromParams(): Walk | undefined {
   const { challengeId } = useLocalSearchParams<{ challengeId: string }>();
-  return useHistoryStore((state) => findWalk(state.history, challengeId));
+  return useChallengeStore((state) => findWalk(state.history, challengeId));
 }

@@ -11,7 +11,7 @@ import { findSealVisit, hasCompletedLine } from '../domain/earned-stamps';
 import { collectWalkedSegments, getLineTotals } from '../domain/line-totals';
 import type { Walk } from '../domain/walk';
 import { ArrivalStamp } from './arrival-stamp';
-import { useHistoryStore } from './history-store';
+import { useChallengeStore } from './challenge-store';
 
 interface WalkArtworkProps {
   readonly walk: Walk;
@@ -28,7 +28,7 @@ export function WalkArtwork({
   isAnimated,
   style,
 }: WalkArtworkProps): ReactNode {
-  const walks = useHistoryStore((state) => state.history.walks);
+  const walks = useChallengeStore((state) => state.history.walks);
   const line = getLine(walk.challenge.lineId);
   const lastRecord = walk.records.at(-1);
   const sealVisit =

@@ -1,10 +1,10 @@
-import type { PartialRecords } from '@/features/challenges/domain/history-repository';
+import type { PartialRecords } from '@/features/challenges/domain/challenge-repository';
 import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
 import {
   createChallenge,
+  markChallengePaused,
   setLegsDone,
-  toNextLeg,
-  toPaused,
+  startNextLeg,
 } from '@/features/challenges/domain/transitions';
 import { isRecordOfLeg, type Walk } from '@/features/challenges/domain/walk';
 import { getLine } from '@/features/rail/domain/line';
@@ -29,13 +29,13 @@ function appendRecord(walk: Walk, record: SegmentRecord): Walk {
   const challengeId = walk.challenge.id;
   const records = [...walk.records, { ...record, challengeId }];
   const arrivalMs = Date.parse(record.arrivedAt);
-  const challenge = toNextLeg(
+  const challenge = startNextLeg(
     setLegsDone(walk.challenge, records.length),
     arrivalMs
   );
   return challenge.status === 'completed'
     ? { challenge, records }
-    : { challenge: toPaused(challenge, arrivalMs), records };
+    : { challenge: markChallengePaused(challenge, arrivalMs), records };
 }
 
 function isNextRecord({ challenge }: Walk, record: SegmentRecord): boolean {

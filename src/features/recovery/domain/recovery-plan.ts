@@ -9,8 +9,8 @@ import {
   isChallengeInProgress,
   isChallengeOpen,
 } from '@/features/challenges/domain/challenge';
-import type { PartialHistory } from '@/features/challenges/domain/history-repository';
-import { toAbandoned } from '@/features/challenges/domain/transitions';
+import type { PartialHistory } from '@/features/challenges/domain/challenge-repository';
+import { markChallengeAbandoned } from '@/features/challenges/domain/transitions';
 import {
   isRecordOfLeg,
   isWalkConsistent,
@@ -51,7 +51,7 @@ function abandonInterruptedWalks(
     original?.status === 'abandoned' ? undefined : walks.at(-1);
   return walks.map((walk) =>
     walk !== resumableWalk && isChallengeOpen(walk.challenge)
-      ? { ...walk, challenge: toAbandoned(walk.challenge) }
+      ? { ...walk, challenge: markChallengeAbandoned(walk.challenge) }
       : walk
   );
 }

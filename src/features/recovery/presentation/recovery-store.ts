@@ -5,9 +5,9 @@ import { AppError, type AppResult } from '@/core/errors/app-error';
 import { createStoreContext } from '@/core/state/store-context';
 import type { Backup } from '@/features/backup/domain/parse-backup';
 import type {
-  HistoryRepository,
+  ChallengeRepository,
   RawValues,
-} from '@/features/challenges/domain/history-repository';
+} from '@/features/challenges/domain/challenge-repository';
 import type { WalkHistory } from '@/features/challenges/domain/walk-history';
 
 import { planRecovery, type RecoveryPlan } from '../domain/recovery-plan';
@@ -24,7 +24,7 @@ export interface RecoveryStore {
 }
 
 export function createRecoveryStore(
-  repository: HistoryRepository,
+  repository: ChallengeRepository,
   reloadHistory: () => Promise<AppResult<unknown>>
 ): StoreApi<RecoveryStore> {
   return createStore((set) => ({

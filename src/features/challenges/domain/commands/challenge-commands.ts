@@ -5,7 +5,7 @@ import { getLine } from '@/features/rail/domain/line';
 import { listStartStops, type Route } from '@/features/rail/domain/route';
 
 import { isChallengeOpen } from '../challenge';
-import { createChallenge, toAbandoned } from '../transitions';
+import { createChallenge, markChallengeAbandoned } from '../transitions';
 import {
   activateChallenge,
   createEmptyHistory,
@@ -40,7 +40,7 @@ export function startChallenge(route: Route): Command {
 export function abandonChallenge(challengeId: string): Command {
   return createWalkCommand(challengeId, ({ challenge, records }) =>
     isChallengeOpen(challenge)
-      ? ok({ challenge: toAbandoned(challenge), records })
+      ? ok({ challenge: markChallengeAbandoned(challenge), records })
       : rejectOutdated('abandonChallenge', challenge)
   );
 }

@@ -5,7 +5,7 @@ import { MS_PER_SECOND } from '@/core/time/timestamp';
 
 import { removeLegs } from '../remove-legs';
 import type { SegmentRecord } from '../segment-record';
-import { toPaused } from '../transitions';
+import { markChallengePaused } from '../transitions';
 import { type Command, createWalkCommand, rejectOutdated } from './command';
 
 /** Returns the time between the leg's start and its arrival, at least 1 s. */
@@ -55,6 +55,9 @@ export function removeLastArrival(lastRecord: SegmentRecord): Command {
       return ok({ challenge, records });
 
     const arrivalMs = Date.parse(lastRecord.arrivedAt);
-    return ok({ challenge: toPaused(challenge, arrivalMs), records });
+    return ok({
+      challenge: markChallengePaused(challenge, arrivalMs),
+      records,
+    });
   });
 }

@@ -1,7 +1,12 @@
 import { ok } from 'neverthrow';
 
 import { isChallengeInProgress, isChallengeOpen } from '../challenge';
-import { toNextLeg, toPaused, toPausedAtZero, toResumed } from '../transitions';
+import {
+  markChallengePaused,
+  markChallengePausedAtZero,
+  markChallengeResumed,
+  startNextLeg,
+} from '../transitions';
 import {
   type Command,
   createWalkCommand,
@@ -17,14 +22,14 @@ export function startFirstLeg(challengeId: string): Command {
     if (context.isLineLocked(challenge.lineId)) {
       return rejectLockedLine(challenge.lineId);
     }
-    return ok({ challenge: toNextLeg(challenge, context.now), records });
+    return ok({ challenge: startNextLeg(challenge, context.now), records });
   });
 }
 
 export function pauseChallenge(challengeId: string): Command {
   return createWalkCommand(challengeId, ({ challenge, records }, { now }) =>
     isChallengeInProgress(challenge)
-      ? ok({ challenge: toPaused(challenge, now), records })
+      ? ok({ challenge: markChallengePaused(challenge, now), records })
       : rejectOutdated('pauseChallenge', challenge)
   );
 }
@@ -38,7 +43,10 @@ export function resumeChallenge(challengeId: string): Command {
     if (context.isLineLocked(challenge.lineId)) {
       return rejectLockedLine(challenge.lineId);
     }
-    return ok({ challenge: toResumed(challenge, context.now), records });
+    return ok({
+      challenge: markChallengeResumed(challenge, context.now),
+      records,
+    });
   });
 }
 
@@ -55,7 +63,7 @@ export function confirmLongLeg(challengeId: string): Command {
 export function pauseAtLegStart(challengeId: string): Command {
   return createWalkCommand(challengeId, ({ challenge, records }, { now }) =>
     challenge.status === 'walking'
-      ? ok({ challenge: toPausedAtZero(challenge, now), records })
+      ? ok({ challenge: markChallengePausedAtZero(challenge, now), records })
       : rejectOutdated('pauseAtLegStart', challenge)
   );
 }

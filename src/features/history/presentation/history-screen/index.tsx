@@ -12,7 +12,7 @@ import { spacing } from '@/core/theme/tokens';
 import { useBottomPadding } from '@/core/theme/use-bottom-padding';
 import { compareTimestamps } from '@/core/time/timestamp';
 import type { Walk } from '@/features/challenges/domain/walk';
-import { useHistoryStore } from '@/features/challenges/presentation/history-store';
+import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
 import type { Line } from '@/features/rail/domain/line';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
@@ -25,7 +25,7 @@ function HistoryList(): ReactNode {
   const { t } = useTranslation();
   const { getLineName } = useRailNames();
   const paddingBottom = useBottomPadding();
-  const walks = useHistoryStore((state) => state.history.walks);
+  const walks = useChallengeStore((state) => state.history.walks);
   const [selectedLine, setSelectedLine] = useState<Line | null>(null);
   const [walkToDelete, setWalkToDelete] = useState<Walk | null>(null);
   const visibleWalks = walks
@@ -84,7 +84,7 @@ function HistoryList(): ReactNode {
 
 export function HistoryScreen(): ReactNode {
   const { t } = useTranslation();
-  const hasWalks = useHistoryStore((state) => state.history.walks.length > 0);
+  const hasWalks = useChallengeStore((state) => state.history.walks.length > 0);
 
   return (
     <Screen>

@@ -19,7 +19,7 @@ import {
   findActiveWalk,
   type WalkHistory,
 } from '@/features/challenges/domain/walk-history';
-import { useHistoryStore } from '@/features/challenges/presentation/history-store';
+import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
 import { OpenChallengeCard } from '@/features/challenges/presentation/open-challenge-card';
 import {
   buildCountStat,
@@ -89,7 +89,7 @@ const HomeContent = memo(function HomeContent({
 });
 
 export function HomeScreen(): ReactNode {
-  const history = useHistoryStore((state) => state.history);
+  const history = useChallengeStore((state) => state.history);
   // Home stays mounted beneath Active Walk, and must not delay an arrival.
   return <HomeContent history={useDeferredValue(history)} />;
 }

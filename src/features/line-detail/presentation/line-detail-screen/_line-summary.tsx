@@ -13,7 +13,7 @@ import { StatRow } from '@/core/components/stat-row';
 import { useTheme } from '@/core/theme/use-theme';
 import { isChallengeOpen } from '@/features/challenges/domain/challenge';
 import type { LineTotals } from '@/features/challenges/domain/line-totals';
-import { useHistoryStore } from '@/features/challenges/presentation/history-store';
+import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
 import { OpenChallengeCard } from '@/features/challenges/presentation/open-challenge-card';
 import {
   buildCountStat,
@@ -27,7 +27,7 @@ interface LineSummaryProps {
 export function LineSummary({ totals }: LineSummaryProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const openChallenges = useHistoryStore((state) => state.history.walks)
+  const openChallenges = useChallengeStore((state) => state.history.walks)
     .map((walk) => walk.challenge)
     .filter((challenge) => challenge.lineId === totals.lineId)
     .filter(isChallengeOpen)

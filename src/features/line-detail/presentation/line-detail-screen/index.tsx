@@ -7,7 +7,7 @@ import { spacing } from '@/core/theme/tokens';
 import { useTheme } from '@/core/theme/use-theme';
 import { getLineTotals } from '@/features/challenges/domain/line-totals';
 import type { Walk } from '@/features/challenges/domain/walk';
-import { useHistoryStore } from '@/features/challenges/presentation/history-store';
+import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
 import { findLine, type Line } from '@/features/rail/domain/line';
 
 import { FloatingHeader } from './_floating-header';
@@ -53,7 +53,7 @@ export function LineDetailScreen(): ReactNode {
   const { lineId } = useLocalSearchParams<{ lineId: string }>();
   // The screen stays mounted beneath Active Walk, and must not delay an arrival.
   const walks = useDeferredValue(
-    useHistoryStore((state) => state.history.walks)
+    useChallengeStore((state) => state.history.walks)
   );
   const line = findLine(lineId);
   if (!line) return <NotFoundScreen />;

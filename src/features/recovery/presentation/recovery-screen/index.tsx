@@ -6,7 +6,7 @@ import { Screen, ScreenBody } from '@/core/components/screen';
 import { StatusMessage } from '@/core/components/status-message';
 import type { AppError } from '@/core/errors/app-error';
 import { useReportResult } from '@/core/toast/use-report-result';
-import { useHistoryStore } from '@/features/challenges/presentation/history-store';
+import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
 
 import { RecoveryOptions } from './_recovery-options';
 import { RecoveryPlanDialog } from './_recovery-plan-dialog';
@@ -18,7 +18,7 @@ interface RecoveryScreenProps {
 export function RecoveryScreen({ error }: RecoveryScreenProps): ReactNode {
   const { t } = useTranslation();
   const reportResult = useReportResult();
-  const loadHistory = useHistoryStore((state) => state.loadHistory);
+  const loadHistory = useChallengeStore((state) => state.loadHistory);
   const isTooNew = error.code === 'data_too_new';
 
   return (

@@ -4,19 +4,18 @@ import LanguageIcon from 'lucide-static/icons/languages.svg';
 import SunIcon from 'lucide-static/icons/sun.svg';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Switch } from 'react-native';
 
+import { AppSwitch } from '@/core/components/app-switch';
 import { ListRow } from '@/core/components/list-row';
 import { ListSection } from '@/core/components/list-section';
-import { useTheme } from '@/core/theme/use-theme';
-import { useSettingsStore } from '@/features/preferences/presentation/settings-store';
-import { useUpdateSettings } from '@/features/preferences/presentation/use-update-settings';
-
-import { LanguageSwitch } from './_language-switch';
+import { SegmentedControl } from '@/core/components/segmented-control';
+import { LANGUAGES } from '@/core/i18n/language';
+import { useSettingsStore } from '@/features/stored-settings/presentation/settings-store';
+import { useUpdateSettings } from '@/features/stored-settings/presentation/use-update-settings';
 
 export function GeneralSection(): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const language = useSettingsStore((state) => state.settings.language);
   const keepAwake = useSettingsStore((state) => state.settings.keepAwake);
   const updateSettings = useUpdateSettings();
 
@@ -25,20 +24,27 @@ export function GeneralSection(): ReactNode {
       <ListRow
         icon={LanguageIcon}
         label={t('settings.language')}
-        accessory={<LanguageSwitch />}
+        accessory={
+          <SegmentedControl
+            label={t('settings.language')}
+            options={LANGUAGES.map((value) => ({
+              value,
+              label: t(`settings.languageName.${value}`),
+            }))}
+            value={language}
+            onChange={(value) => updateSettings({ language: value })}
+          />
+        }
       />
       <ListRow
         icon={SunIcon}
         label={t('settings.keepAwake')}
         hint={t('settings.keepAwakeHint')}
         accessory={
-          <Switch
-            accessibilityLabel={t('settings.keepAwake')}
+          <AppSwitch
+            label={t('settings.keepAwake')}
             value={keepAwake}
-            onValueChange={(value) => void updateSettings({ keepAwake: value })}
-            trackColor={{ true: colors.primary, false: colors.outline }}
-            thumbColor={colors.badge}
-            style={{ alignSelf: 'center' }}
+            onChange={(value) => updateSettings({ keepAwake: value })}
           />
         }
       />

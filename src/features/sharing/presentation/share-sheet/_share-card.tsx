@@ -1,6 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { Column, Row } from '@/core/components/flex';
@@ -10,16 +10,13 @@ import { useScreenSize } from '@/core/theme/use-screen-size';
 import { useTheme } from '@/core/theme/use-theme';
 import { hasCompletedLine } from '@/features/challenges/domain/earned-stamps';
 import type { Walk } from '@/features/challenges/domain/walk';
-import { useHistoryStore } from '@/features/challenges/presentation/history-store';
+import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
 import { buildSummaryStats } from '@/features/challenges/presentation/stats';
 import { useWalkCaption } from '@/features/challenges/presentation/use-walk-caption';
 import { WalkArtwork } from '@/features/challenges/presentation/walk-artwork';
 import { getLine } from '@/features/rail/domain/line';
 import { LineBadge } from '@/features/rail/presentation/line-badge';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
-
-/** The sheet's padding, the frame and the card's padding, on both sides. */
-const CONTENT_INSET = 2 * (spacing.lg + spacing.sm + spacing.md);
 
 interface ShareCardProps {
   readonly walk: Walk;
@@ -30,9 +27,8 @@ export function ShareCard({ walk, ref }: ShareCardProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { getLineName } = useRailNames();
-  const { width } = useWindowDimensions();
   const { isShort } = useScreenSize();
-  const walks = useHistoryStore((state) => state.history.walks);
+  const walks = useChallengeStore((state) => state.history.walks);
   const caption = useWalkCaption(walk.records);
   const line = getLine(walk.challenge.lineId);
 
@@ -72,10 +68,7 @@ export function ShareCard({ walk, ref }: ShareCardProps): ReactNode {
           stampSize={isShort ? 68 : 104}
           style={{ height: isShort ? 150 : 250 }}
         />
-        <StatRow
-          stats={buildSummaryStats(walk.records, t)}
-          width={width - CONTENT_INSET}
-        />
+        <StatRow stats={buildSummaryStats(walk.records, t)} isCompact />
         <View style={[styles.signature, { borderColor: colors.fill }]}>
           <AppText
             variant="footnote"

@@ -13,7 +13,7 @@ import { ListSheet } from '@/core/overlays/list-sheet';
 import { radii, sizes, spacing } from '@/core/theme/tokens';
 import { useTheme } from '@/core/theme/use-theme';
 import { getLineTotals } from '@/features/challenges/domain/line-totals';
-import { useHistoryStore } from '@/features/challenges/presentation/history-store';
+import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
 import { listStopsAtStation, type Stop } from '@/features/rail/domain/line';
 import { StopBadge } from '@/features/rail/presentation/line-badge';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
@@ -32,7 +32,7 @@ export function StationSheet({ stop, onClose }: StationSheetProps): ReactNode {
   const { colors } = useTheme();
   const { getLineName, getShortLineName, getStationName, getSecondaryName } =
     useRailNames();
-  const walks = useHistoryStore((state) => state.history.walks);
+  const walks = useChallengeStore((state) => state.history.walks);
   const { id, nameKana } = stop.station;
   const firstVisit = getLineTotals(walks, stop.line.id).firstVisits.get(id);
 

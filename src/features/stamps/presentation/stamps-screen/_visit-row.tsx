@@ -7,9 +7,9 @@ import { Column, Row } from '@/core/components/flex';
 import { formatClockTime, formatDate } from '@/core/format/dates';
 import { useLanguage } from '@/core/i18n/use-language';
 import { spacing } from '@/core/theme/tokens';
+import { NoteText } from '@/features/attachments/presentation/note-text';
+import { useNote } from '@/features/attachments/presentation/use-note';
 import type { Visit } from '@/features/challenges/domain/visits';
-import { NoteText } from '@/features/notes/presentation/note-text';
-import { useNote } from '@/features/notes/presentation/use-note';
 import { getLine } from '@/features/rail/domain/line';
 import { LineBadge } from '@/features/rail/presentation/line-badge';
 

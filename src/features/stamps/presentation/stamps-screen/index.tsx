@@ -13,7 +13,7 @@ import {
   type LineTotals,
   listLineTotals,
 } from '@/features/challenges/domain/line-totals';
-import { useHistoryStore } from '@/features/challenges/presentation/history-store';
+import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
 import { LineProgress } from '@/features/challenges/presentation/line-progress';
 import { type Stop, TOTAL_STOP_COUNT } from '@/features/rail/domain/line';
 
@@ -41,7 +41,7 @@ export function StampsScreen(): ReactNode {
   const { t } = useTranslation();
   const paddingBottom = useBottomPadding();
   const lineTotals = listLineTotals(
-    useHistoryStore((state) => state.history.walks)
+    useChallengeStore((state) => state.history.walks)
   );
   const [selectedStop, setSelectedStop] = useState<Stop | null>(null);
 

@@ -59,7 +59,7 @@ export function StartIllustration(): ReactNode {
       </Column>
       <Card style={[styles.pill, { backgroundColor: colors.primary }]}>
         <AppText weight="bold" color="onPrimary">
-          {t('walk.atStart')}
+          {t('activeWalk.atStart')}
         </AppText>
       </Card>
     </>
@@ -105,7 +105,7 @@ export function ArrivalIllustration(): ReactNode {
       <Card style={[styles.pill, { backgroundColor: colors.primary }]}>
         <Icon source={ArrivalIcon} color="onPrimary" />
         <AppText variant="heading" color="onPrimary">
-          {t('walk.arrived')}
+          {t('activeWalk.arrived')}
         </AppText>
       </Card>
     </Layout>

@@ -11,8 +11,8 @@ import { useAndroidBack } from '@/core/device/use-android-back';
 import { navigateBack } from '@/core/navigation/navigate';
 import { spacing } from '@/core/theme/tokens';
 import { useTheme } from '@/core/theme/use-theme';
-import { useSettingsStore } from '@/features/preferences/presentation/settings-store';
-import { useUpdateSettings } from '@/features/preferences/presentation/use-update-settings';
+import { useSettingsStore } from '@/features/stored-settings/presentation/settings-store';
+import { useUpdateSettings } from '@/features/stored-settings/presentation/use-update-settings';
 
 import { PageDots } from './_page-dots';
 import { TUTORIAL_STEPS, TutorialCard } from './_tutorial-card';

@@ -4,9 +4,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MenuSheet } from '@/core/overlays/menu-sheet';
+import { NoteEditor } from '@/features/attachments/presentation/note-editor';
+import { useNote } from '@/features/attachments/presentation/use-note';
 import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
-import { NoteEditor } from '@/features/notes/presentation/note-editor';
-import { useNote } from '@/features/notes/presentation/use-note';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
 import { EditTimeDialog } from './_edit-time-dialog';

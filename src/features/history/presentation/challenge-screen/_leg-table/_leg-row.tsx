@@ -9,9 +9,9 @@ import { formatInteger, formatKm } from '@/core/format/numbers';
 import { applyOpacity } from '@/core/theme/colors';
 import { opacities, radii, spacing } from '@/core/theme/tokens';
 import { useScreenSize } from '@/core/theme/use-screen-size';
+import { NoteText } from '@/features/attachments/presentation/note-text';
+import { useNote } from '@/features/attachments/presentation/use-note';
 import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
-import { NoteText } from '@/features/notes/presentation/note-text';
-import { useNote } from '@/features/notes/presentation/use-note';
 import { getLine } from '@/features/rail/domain/line';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 

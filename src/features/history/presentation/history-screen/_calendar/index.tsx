@@ -6,7 +6,7 @@ import { Card } from '@/core/components/card';
 import { StatRow } from '@/core/components/stat-row';
 import { formatKm } from '@/core/format/numbers';
 import { useToday } from '@/core/time/use-today';
-import { useHistoryStore } from '@/features/challenges/presentation/history-store';
+import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
 import {
   buildCountStat,
   buildDistanceStat,
@@ -26,7 +26,7 @@ import { MonthSheet } from './_month-sheet';
 export function CalendarCard(): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const walks = useHistoryStore((state) => state.history.walks);
+  const walks = useChallengeStore((state) => state.history.walks);
   const [isMonthOpen, setIsMonthOpen] = useState(false);
 
   const calendar = buildWalkingCalendar(walks);

@@ -1,0 +1,32 @@
+import { buildHistory } from '../../dev/samples/sample-history';
+import {
+  buildPacedWalk,
+  buildTypicalHistory,
+} from '../../dev/samples/sample-records';
+import { TEN_YEAR_HISTORY } from '../support/ten-year-history';
+
+const typical = buildTypicalHistory();
+
+const walking = buildTypicalHistory({ status: 'walking' });
+
+function buildCurrentWalk(options) {
+  const walk = buildPacedWalk({
+    id: 'current',
+    status: 'walking',
+    startedAt: '2027-01-09T11:15+09:00',
+    ...options,
+  });
+  return { path: '/walk/current', history: buildHistory([walk]) };
+}
+
+export const SCENES = {
+  'home-first': { isUnlocked: false },
+  'home-active': { history: typical },
+  'home-walking': { history: walking, presses: ['common.back'] },
+  'home-ten-years': { history: TEN_YEAR_HISTORY },
+  'home-locked-challenge': {
+    ...buildCurrentWalk({ lineId: 'ginza', status: 'paused' }),
+    path: '/',
+    isUnlocked: false,
+  },
+};

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/core/components/app-text';
+import { formatClockTime } from '@/core/format/dates';
+import { formatDuration } from '@/core/format/durations';
+import { spacing } from '@/core/theme/tokens';
+import { MS_PER_SECOND } from '@/core/time/timestamp';
+import type { Walk } from '@/features/challenges/domain/walk';
+
+import { estimateRemainingSec } from '../../../domain/finish-estimate';
+import { useWalkClock } from '../../use-walk-clock';
+
+/** Beyond this, a clock time would not say which day it means. */
+const MAX_CLOCK_TIME_SEC = 12 * 3600;
+
+interface FinishEstimateProps {
+  readonly walk: Walk;
+}
+
+export function FinishEstimate({ walk }: FinishEstimateProps): ReactNode {
+  const { t } = useTranslation();
+  const pace = walk.records.length > 0 ? 'ownPace' : 'standardPace';
+
+  const text = useWalkClock(walk.challenge, (now) => {
+    const remainingSec = estimateRemainingSec(walk, now);
+    if (
+      walk.challenge.status === 'paused' ||
+      remainingSec > MAX_CLOCK_TIME_SEC
+    ) {
+      const duration = formatDuration(
+        Math.max(60, Math.round(remainingSec)),
+        t
+      );
+      return t(`activeWalk.finishIn.${pace}`, { duration });
+    }
+    const finishMs = now + Math.round(remainingSec * MS_PER_SECOND);
+    return t(`activeWalk.finishAt.${pace}`, {
+      time: formatClockTime(finishMs),
+    });
+  });
+
+  return (
+    <AppText variant="footnote" color="textSecondary" style={styles.text}>
+      {text}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1, paddingLeft: spacing.xs },
+});

@@ -1,0 +1,65 @@
+import MoonIcon from 'lucide-static/icons/moon.svg';
+import PauseIcon from 'lucide-static/icons/pause.svg';
+import PlayIcon from 'lucide-static/icons/play.svg';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/core/components/button';
+import { Row } from '@/core/components/flex';
+import { playImpactHaptic } from '@/core/device/haptics';
+import { navigateHome } from '@/core/navigation/navigate';
+import type { Challenge } from '@/features/challenges/domain/challenge';
+import { pauseChallenge } from '@/features/challenges/domain/commands/timer-commands';
+import { useChallengeSwitch } from '@/features/challenges/presentation/use-challenge-switch';
+import { useRunCommand } from '@/features/challenges/presentation/use-run-command';
+import { getLine } from '@/features/rail/domain/line';
+
+interface PauseControlsProps {
+  readonly challenge: Challenge;
+}
+
+export function PauseControls({ challenge }: PauseControlsProps): ReactNode {
+  const { t } = useTranslation();
+  const runCommand = useRunCommand();
+  const { requestResume, switchDialog } = useChallengeSwitch(
+    getLine(challenge.lineId)
+  );
+  const isPaused = challenge.status === 'paused';
+
+  async function handlePause(): Promise<void> {
+    if (await runCommand(pauseChallenge(challenge.id))) playImpactHaptic();
+  }
+
+  async function handleStopForToday(): Promise<void> {
+    if (isPaused || (await runCommand(pauseChallenge(challenge.id))))
+      navigateHome();
+  }
+
+  return (
+    <Row gap="sm" align="stretch">
+      <Button
+        label={t(isPaused ? 'challenge.resume' : 'activeWalk.pause')}
+        icon={isPaused ? PlayIcon : PauseIcon}
+        variant={isPaused ? 'primary' : 'secondary'}
+        size="regular"
+        onPress={isPaused ? () => requestResume(challenge.id) : handlePause}
+        style={styles.pause}
+      />
+      <Button
+        label={t('activeWalk.stopForToday')}
+        icon={MoonIcon}
+        variant="secondary"
+        size="regular"
+        onPress={handleStopForToday}
+        style={styles.stop}
+      />
+      {switchDialog}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  pause: { flex: 4 },
+  stop: { flex: 5 },
+});

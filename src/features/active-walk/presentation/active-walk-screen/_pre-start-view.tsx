@@ -1,0 +1,94 @@
+import NavigationIcon from 'lucide-static/icons/navigation.svg';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/core/components/button';
+import { Card } from '@/core/components/card';
+import { ScreenBody, ScreenFooter } from '@/core/components/screen';
+import { StatRow } from '@/core/components/stat-row';
+import { spacing } from '@/core/theme/tokens';
+import { startFirstLeg } from '@/features/challenges/domain/commands/timer-commands';
+import type { Walk } from '@/features/challenges/domain/walk';
+import { ResumeButton } from '@/features/challenges/presentation/resume-button';
+import {
+  buildCountStat,
+  buildDistanceStat,
+} from '@/features/challenges/presentation/stats';
+import { useRunCommand } from '@/features/challenges/presentation/use-run-command';
+import { estimateMinutes } from '@/features/rail/domain/estimates';
+import { getStopAfter, listLegs, sumLegKm } from '@/features/rail/domain/route';
+import { RouteDiagram } from '@/features/rail/presentation/diagram/route-diagram';
+import { StationSign } from '@/features/rail/presentation/station-sign';
+import { useRailNames } from '@/features/rail/presentation/use-rail-names';
+
+import { useOpenDirections } from '../use-open-directions';
+import { LockNotice } from './_lock-notice';
+import { WalkHeader } from './_walk-header';
+
+interface PreStartViewProps {
+  readonly walk: Walk;
+}
+
+export function PreStartView({ walk }: PreStartViewProps): ReactNode {
+  const { t } = useTranslation();
+  const { getStationName } = useRailNames();
+  const runCommand = useRunCommand();
+  const openDirections = useOpenDirections();
+  const { challenge } = walk;
+  const startStop = getStopAfter(challenge, 0);
+  const distanceKm = sumLegKm(listLegs(challenge));
+  const stats = [
+    buildCountStat(t('stats.legs'), challenge.legsTotal),
+    buildDistanceStat(t('activeWalk.trackDistance'), distanceKm, t),
+    buildCountStat(
+      t('activeWalk.atWalkingSpeed'),
+      estimateMinutes(distanceKm),
+      t('units.minute')
+    ),
+  ];
+
+  return (
+    <>
+      <WalkHeader walk={walk} />
+      <ScreenBody hasFooter style={styles.body}>
+        <LockNotice lineId={challenge.lineId} />
+        <StationSign route={challenge} legCount={0} />
+        <RouteDiagram
+          line={startStop.line}
+          walkedSegmentIndices={new Set()}
+          markedStop={startStop}
+          style={styles.diagram}
+        />
+        <Card>
+          <StatRow stats={stats} />
+        </Card>
+      </ScreenBody>
+      <ScreenFooter>
+        <Button
+          label={t('activeWalk.directionsTo', {
+            station: getStationName(startStop.station.id),
+          })}
+          icon={NavigationIcon}
+          variant="secondary"
+          size="regular"
+          onPress={() => openDirections(startStop.station)}
+        />
+        {challenge.status === 'ready' ? (
+          <Button
+            label={t('activeWalk.atStart')}
+            size="huge"
+            onPress={() => runCommand(startFirstLeg(challenge.id))}
+          />
+        ) : (
+          <ResumeButton challenge={challenge} size="huge" />
+        )}
+      </ScreenFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: spacing.xs },
+  diagram: { flexGrow: 1, minHeight: 116 },
+});

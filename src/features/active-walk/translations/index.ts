@@ -1,0 +1,9 @@
+import * as activeWalk from './active-walk';
+
+export const en = {
+  activeWalk: activeWalk.en,
+};
+
+export const ja: typeof en = {
+  activeWalk: activeWalk.ja,
+};

@@ -1,0 +1,9 @@
+import * as lineDetail from './line-detail';
+
+export const en = {
+  lineDetail: lineDetail.en,
+};
+
+export const ja: typeof en = {
+  lineDetail: lineDetail.ja,
+};

@@ -1,0 +1,9 @@
+import * as rail from './rail';
+
+export const en = {
+  rail: rail.en,
+};
+
+export const ja: typeof en = {
+  rail: rail.ja,
+};

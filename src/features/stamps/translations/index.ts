@@ -1,0 +1,9 @@
+import * as stamps from './stamps';
+
+export const en = {
+  stamps: stamps.en,
+};
+
+export const ja: typeof en = {
+  stamps: stamps.ja,
+};

@@ -1,0 +1,9 @@
+import * as tutorial from './tutorial';
+
+export const en = {
+  tutorial: tutorial.en,
+};
+
+export const ja: typeof en = {
+  tutorial: tutorial.ja,
+};
