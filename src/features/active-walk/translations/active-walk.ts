@@ -14,7 +14,6 @@ export const en = {
   arrivalAnnouncement: 'Arrived at {{station}}.',
   nextAnnouncement: 'Next is {{station}}.',
   undoAnnouncement: 'Arrival undone.',
-  lockedNotice: 'This line is locked. Your walk is kept until you unlock it.',
   finishAt: {
     ownPace: 'Finish around {{time}} at your pace',
     standardPace: 'Finish around {{time}} at 5 km/h',
@@ -67,7 +66,6 @@ export const ja: typeof en = {
   arrivalAnnouncement: '{{station}}に到着しました。',
   nextAnnouncement: '次は{{station}}です。',
   undoAnnouncement: '到着を取り消しました。',
-  lockedNotice: 'この路線はロック中です。解除すると続きから歩けます。',
   finishAt: {
     ownPace: '今のペースなら{{time}}ごろゴール',
     standardPace: '時速5 kmなら{{time}}ごろゴール',

@@ -2,7 +2,17 @@ import { useClockValue } from '@/core/time/use-clock-value';
 import type { Line } from '@/features/rail/domain/line';
 import { useSettingsStore } from '@/features/stored-settings/presentation/settings-store';
 
-import { isEntitled, isLineLocked } from '../domain/entitlement-cache';
+import {
+  type EntitlementStatus,
+  getEntitlementStatus,
+  isEntitled,
+  isLineLocked,
+} from '../domain/entitlement-cache';
+
+export function useEntitlementStatus(): EntitlementStatus {
+  const settings = useSettingsStore((state) => state.settings);
+  return useClockValue((now) => getEntitlementStatus(settings, now), 0);
+}
 
 export function useIsEntitled(): boolean {
   const settings = useSettingsStore((state) => state.settings);

@@ -8,6 +8,7 @@ import { Card } from '@/core/components/card';
 import { ScreenBody, ScreenFooter } from '@/core/components/screen';
 import { StatRow } from '@/core/components/stat-row';
 import { spacing } from '@/core/theme/tokens';
+import { LockNotice } from '@/features/billing/presentation/lock-notice';
 import { startFirstLeg } from '@/features/challenges/domain/commands/timer-commands';
 import type { Walk } from '@/features/challenges/domain/walk';
 import { ResumeButton } from '@/features/challenges/presentation/resume-button';
@@ -23,7 +24,6 @@ import { StationSign } from '@/features/rail/presentation/station-sign';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
 import { useOpenDirections } from '../use-open-directions';
-import { LockNotice } from './_lock-notice';
 import { WalkHeader } from './_walk-header';
 
 interface PreStartViewProps {

@@ -9,6 +9,7 @@ import { SheetPage } from '@/core/components/sheet-page';
 import { StatRow } from '@/core/components/stat-row';
 import { spacing } from '@/core/theme/tokens';
 import { useScreenSize } from '@/core/theme/use-screen-size';
+import { EntitlementNotice } from '@/features/billing/presentation/entitlement-notice';
 import { getTargetStop } from '@/features/challenges/domain/challenge';
 import {
   isLineComplete,
@@ -66,6 +67,7 @@ const HomeContent = memo(function HomeContent({
   return (
     <Screen>
       <SheetPage hero={hero}>
+        <EntitlementNotice />
         {activeChallenge ? (
           <OpenChallengeCard challenge={activeChallenge} />
         ) : (

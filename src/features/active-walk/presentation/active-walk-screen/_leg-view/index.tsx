@@ -5,12 +5,12 @@ import { Row } from '@/core/components/flex';
 import { ScreenBody, ScreenFooter } from '@/core/components/screen';
 import { spacing } from '@/core/theme/tokens';
 import { NoteEditor } from '@/features/attachments/presentation/note-editor';
+import { LockNotice } from '@/features/billing/presentation/lock-notice';
 import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
 import type { Walk } from '@/features/challenges/domain/walk';
 import { StationSign } from '@/features/rail/presentation/station-sign';
 
 import { useCanUndo } from '../../use-walk-clock';
-import { LockNotice } from '../_lock-notice';
 import { WalkHeader } from '../_walk-header';
 import { ArrivedButton } from './_arrived-button';
 import { ChallengeProgress } from './_challenge-progress';

@@ -1,29 +1,33 @@
 import { router } from 'expo-router';
 import LockIcon from 'lucide-static/icons/lock.svg';
+import ConnectIcon from 'lucide-static/icons/wifi.svg';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppPressable } from '@/core/components/app-pressable';
-import { Notice } from '@/core/components/notice';
-import { useIsLineLocked } from '@/features/billing/presentation/use-entitlement';
 import { getLine } from '@/features/rail/domain/line';
 import type { LineId } from '@/features/rail/domain/line-definition';
+
+import { NoticeButton } from './notice-button';
+import { useEntitlementStatus, useIsLineLocked } from './use-entitlement';
 
 interface LockNoticeProps {
   readonly lineId: LineId;
 }
 
+/** Says why a walk cannot advance. Renders nothing unless `lineId` is locked. */
 export function LockNotice({ lineId }: LockNoticeProps): ReactNode {
   const { t } = useTranslation();
   const isLocked = useIsLineLocked(getLine(lineId));
+  const isExpired = useEntitlementStatus() === 'expired';
   if (!isLocked) return null;
 
+  const reason = isExpired ? 'expired' : 'locked';
   return (
-    <AppPressable
-      label={t('activeWalk.lockedNotice')}
+    <NoticeButton
+      icon={isExpired ? ConnectIcon : LockIcon}
+      title={t(`entitlement.${reason}.title`)}
+      message={t(`entitlement.${reason}.hint`)}
       onPress={() => router.navigate('/unlock')}
-    >
-      <Notice icon={LockIcon} message={t('activeWalk.lockedNotice')} />
-    </AppPressable>
+    />
   );
 }
