@@ -4,7 +4,7 @@ export const SIGHTS_A_TO_G = {
     nameJa: '静勝寺（稲付城跡）',
     nameEn: 'Joshoji Temple (Inatsuke Castle Site)',
     storyJa:
-      '太田道灌が築いたとされる、丘の上の城跡に建つお寺です。道灌の像は、月命日にあたる毎月26日に開帳されます。',
+      'お寺の建つ丘は、太田道灌が築いたとされる城の跡です。道灌の像は、月命日にあたる毎月26日に開帳されます。',
     storyEn:
       'This hilltop held a fort, thought to be the work of the warrior Ota Dokan. The 26th is his memorial day, and the temple shows his statue on that date every month.',
   },
@@ -13,7 +13,7 @@ export const SIGHTS_A_TO_G = {
     nameJa: '旧岩淵水門（赤水門）',
     nameEn: 'Old Iwabuchi Sluice Gate (Red Gate)',
     storyJa:
-      '1924年にできたこの水門から東京湾まで、荒川は人がつくった川です。1910年の大洪水を受けて、約22キロが掘られました。',
+      '1924年にできたこの水門から東京湾までの荒川は、実は人工の川です。1910年の大洪水を受けて、約22キロにわたって掘られました。',
     storyEn:
       'After the great flood of 1910, people dug a river about 22 km long. It is the Arakawa that you see, all the way from this gate of 1924 down to Tokyo Bay.',
   },
@@ -40,7 +40,7 @@ export const SIGHTS_A_TO_G = {
     nameJa: '柳森神社',
     nameEn: 'Yanagimori Shrine',
     storyJa:
-      '八百屋の娘だったと伝わる将軍の母が、大切に信仰した狸をまつります。「他を抜く」にかけて、出世を願う人が訪れます。',
+      '八百屋の娘から将軍の母になったと伝わる女性が、信仰していた狸をまつります。「たぬき」を「他を抜く」にかけて、出世を願う人が訪れます。',
     storyEn:
       'A shogun’s mother, reputedly born to a greengrocer, revered the tanuki (raccoon dog) honoured here. Its name puns on outdoing others, so people ask it for success.',
   },
@@ -67,7 +67,7 @@ export const SIGHTS_A_TO_G = {
     nameJa: '浅草寺 雷門',
     nameEn: 'Senso-ji Kaminarimon Gate',
     storyJa:
-      '1865年に焼け、再建はようやく1960年のこと。祈祷で関節の痛みが和らいだというパナソニックの創業者が、お礼に寄進しました。',
+      '1865年に焼失し、ようやく再建されたのは1960年のこと。寺の祈祷で関節の痛みが和らいだというパナソニックの創業者が、お礼に寄進しました。',
     storyEn:
       'Lost to fire in 1865, this gate was gone until 1960. Panasonic’s founder paid for it in gratitude, after the temple’s prayers reputedly eased his aching joints.',
   },
@@ -130,7 +130,7 @@ export const SIGHTS_A_TO_G = {
     nameJa: '恵比寿ガーデンプレイス',
     nameEn: 'Yebisu Garden Place',
     storyJa:
-      'ここはヱビスビールの工場跡です。ビールの名が、1901年に出荷用として開業した駅の名になり、やがて街の名になりました。',
+      'ここはヱビスビールの工場跡です。1901年にできた出荷用の駅にビールの名がつき、やがて街の名前にもなりました。',
     storyEn:
       'The beer came first, and this is where it was brewed. The station opened in 1901 to ship Yebisu and took its name, and then the district did the same.',
   },
@@ -166,7 +166,7 @@ export const SIGHTS_A_TO_G = {
     nameJa: '奥野ビル',
     nameEn: 'Okuno Building',
     storyJa:
-      '1932年に建った高級アパートに、今はギャラリーが集まっています。エレベーターの扉は、いまだに手で開ける方式です。',
+      '1932年に建った高級アパートに、今はギャラリーが集まっています。エレベーターの扉は、昔のまま手で開けます。',
     storyEn:
       'You still open the lift doors by hand in this building. Its rooms were luxury flats in 1932, and art galleries have since moved in.',
   },
@@ -177,7 +177,7 @@ export const SIGHTS_A_TO_G = {
     storyJa:
       '将軍・綱吉が、母の願いを受けて建てたお寺です。1697年にわずか半年ほどで完成した本堂が、今も立っています。',
     storyEn:
-      'The shogun Tsunayoshi founded this temple because his mother wished it. Its main hall took only about half a year to build in 1697, and is standing still.',
+      'The shogun Tsunayoshi founded this temple because his mother wished it. Its main hall took only about half a year to build in 1697, and is still here.',
   },
   gotanda: {
     kind: 'shrine',

@@ -13,7 +13,7 @@ export const SIGHTS_H_TO_J = {
     nameJa: '旧芝離宮恩賜庭園',
     nameEn: 'Kyu-Shiba-rikyu Garden',
     storyJa:
-      '今は淡水の池も昔は海水を引き入れていて、取り入れ口の跡が残ります。小さな堤は、中国・杭州の西湖の堤を模したものです。',
+      '今は淡水の池ですが、昔は海水を引き入れていて、取り入れ口の跡が残ります。小さな堤は、中国・杭州の西湖の堤を模したものです。',
     storyEn:
       'The sea once flowed into this freshwater pond, and there are still traces of where it came in. The little causeway is modelled on one at China’s West Lake.',
   },
@@ -22,7 +22,7 @@ export const SIGHTS_H_TO_J = {
     nameJa: '半蔵門',
     nameEn: 'Hanzomon Gate',
     storyJa:
-      '伊賀者を率いて門を守った服部半蔵が、名前の由来といわれます。城の裏門にあたり、甲府方面への逃げ道だったとも伝わります。',
+      '伊賀者を率いて門を守った、服部半蔵にちなむ名といわれます。城の裏門にあたり、甲府方面への逃げ道だったとも伝わります。',
     storyEn:
       'Hattori Hanzo’s men from Iga guarded this back gate, and it is said to bear his name. It was reputedly the way to escape from the castle towards Kofu.',
   },
@@ -31,7 +31,7 @@ export const SIGHTS_H_TO_J = {
     nameJa: 'ブラームスの小径',
     nameEn: 'Brahms Path',
     storyJa:
-      '竹下通りのすぐ裏にある、静かな小道です。明治神宮の清正井から流れ出し、今は暗渠になった小川の上をたどっています。',
+      '竹下通りのすぐ裏にある、静かな小道です。足もとには、明治神宮の清正井を源とする小川が、暗渠になって隠れています。',
     storyEn:
       'Just behind Takeshita Street, things turn quiet. The lane traces a hidden stream that begins at Kiyomasa’s Well, in the grounds of Meiji Shrine.',
   },
@@ -42,7 +42,7 @@ export const SIGHTS_H_TO_J = {
     storyJa:
       '毎年1月、ふんどしや白装束の参拝者が、氷の浮かぶ水槽に入って一年の無病息災を祈ります。',
     storyEn:
-      'Each January, people in loincloths or white robes pray for a year of good health here, in a pool afloat with blocks of ice.',
+      'Each January, people in loincloths or white robes pray for a year of good health here, in a pool with blocks of ice floating in it.',
   },
   heiwadai: {
     kind: 'park',
@@ -105,7 +105,7 @@ export const SIGHTS_H_TO_J = {
     storyJa:
       '1911年にできた、蚕を研究する国の試験場の跡です。れんがの門が今も残り、昔の守衛所は公園の事務所として使われています。',
     storyEn:
-      'A national research station for silkworms opened here in 1911. Its brick gate still stands, and the park office has moved into the old guardhouse.',
+      'This was once a national station for silkworm research, set up in 1911. Its brick gate still stands, and the park office has moved into the old guardhouse.',
   },
   'higashi-koganei': {
     kind: 'shrine',
@@ -139,7 +139,7 @@ export const SIGHTS_H_TO_J = {
     nameJa: '日野宿本陣',
     nameEn: 'Hino-juku Honjin',
     storyJa:
-      '都内でただ一つ残る本陣です。敷地にあった道場では、のちに新選組となる近藤勇、土方歳三、沖田総司が稽古に励みました。',
+      '都内にただ一つ残る本陣です。敷地にあった道場では、のちに新選組に名を連ねる近藤勇、土方歳三、沖田総司が稽古に励みました。',
     storyEn:
       'Tokyo has no other honjin, or official inn for lords, left standing. Kondo Isami, Hijikata Toshizo and Okita Soji trained at its dojo before their Shinsengumi days.',
   },
@@ -148,7 +148,7 @@ export const SIGHTS_H_TO_J = {
     nameJa: '有栖川宮記念公園',
     nameEn: 'Arisugawa-no-miya Memorial Park',
     storyJa:
-      '馬上の銅像は熾仁親王です。婚約者だった和宮は将軍に嫁ぎ、親王はのちに、江戸へ進む軍を率いることになりました。',
+      '馬にまたがる銅像の主は、熾仁親王です。婚約者だった和宮は将軍に嫁ぎ、親王はのちに、江戸へ進む軍を率いることになりました。',
     storyEn:
       'Prince Taruhito, seen here on horseback, was engaged to Princess Kazunomiya, but she became the shogun’s bride. Later he led an army against Edo.',
   },
@@ -157,7 +157,7 @@ export const SIGHTS_H_TO_J = {
     nameJa: '吉祥寺',
     nameEn: 'Kichijo-ji Temple',
     storyJa:
-      '吉祥寺の街にはない「吉祥寺」が、ここにあります。1657年の火事で、移転前の門前を焼け出された人々が、その名を西へ運びました。',
+      '吉祥寺の街にはない「吉祥寺」が、ここにあります。移転前の門前に住んでいた人々が1657年の火事で焼け出され、その名を西へ伝えました。',
     storyEn:
       'There is no Kichijo-ji temple in Kichijoji, because it is here. Neighbours of its earlier site lost their homes to fire in 1657 and took the name west with them.',
   },
@@ -231,7 +231,7 @@ export const SIGHTS_H_TO_J = {
     storyJa:
       '渥美清がここで、たばこを断つ代わりに仕事をくださいと願をかけたとか。そのあとに舞い込んだのが、あの寅さんの役だったそうです。',
     storyEn:
-      'The actor Atsumi Kiyoshi vowed here to give up smoking if only he could get work, the story goes. Then along came his famous role as Tora-san.',
+      'As the story goes, the actor Atsumi Kiyoshi vowed here to give up smoking if only he could get work, and along came his famous role as Tora-san.',
   },
   ishikawacho: {
     kind: 'garden',
@@ -247,7 +247,7 @@ export const SIGHTS_H_TO_J = {
     nameJa: '旧東伏見邦英伯爵別邸（貴賓館）',
     nameEn: 'Former Count Higashifushimi Villa',
     storyJa:
-      '昭和天皇の義弟の別邸で、1937年築。三島由紀夫『春の雪』に登場する宮家の別荘のモデルといわれます。城のような姿は、外から眺めましょう。',
+      '昭和天皇の義弟の別邸で、三島由紀夫『春の雪』に出てくる宮家の別荘のモデルといわれます。1937年築の城のような姿は、外からご覧ください。',
     storyEn:
       'Emperor Showa’s brother-in-law had this castle-like villa of 1937, said to have inspired a prince’s villa in Mishima Yukio’s Spring Snow. View it from outside.',
   },

@@ -33,7 +33,7 @@ export const SIGHTS_K = {
     storyJa:
       '関係者の話では、塔の上のほうの鉄の一部は、アメリカ軍の戦車のスクラップを再利用したもの。質のよさが買われたのだそうです。',
     storyEn:
-      'Some of the steel high up in the tower came from scrapped American tanks, say people who were involved. The tanks were prized for their good metal.',
+      'People who were involved say that scrapped American tanks, prized for their good metal, went into some of the steel high up in the tower.',
   },
   kanamecho: {
     kind: 'temple',
@@ -51,7 +51,7 @@ export const SIGHTS_K = {
     storyJa:
       '今川焼の名は、この橋のたもとで売られていたことに由来するといわれます。橋は1950年、堀の埋め立てとともに姿を消しました。',
     storyEn:
-      'Imagawayaki cakes are said to take their name from the bridge they were sold beside. The bridge itself went in 1950, when its canal was filled in.',
+      'Imagawayaki cakes are said to have got their name from being sold beside this bridge. The bridge itself went in 1950, when its canal was filled in.',
   },
   kannai: {
     kind: 'bridge',
@@ -67,7 +67,7 @@ export const SIGHTS_K = {
     nameJa: '地下鉄博物館',
     nameEn: 'Tokyo Metro Museum',
     storyJa:
-      '高架下に、1927年に上野と浅草を結んだ地下鉄の1001号車が保存されています。木の車両に慣れた乗客のため、鋼板には木目が印刷されました。',
+      '1927年に上野・浅草間を走った地下鉄の1001号車が、高架下に保存されています。木造車に慣れた乗客のため、鋼板には木目が印刷されました。',
     storyEn:
       'Car 1001 of the 1927 Ueno–Asakusa subway rests beneath the elevated tracks. Passengers were used to wooden carriages, so its steel was printed to look like wood.',
   },
@@ -85,7 +85,7 @@ export const SIGHTS_K = {
     nameJa: '「働く歓び」像（キュポ・ラ広場）',
     nameEn: 'Joy of Work Statue (Cupola Square)',
     storyJa:
-      '溶けた鉄をひしゃくで扱う職人の像が、鋳物の街・川口をたたえています。広場の名前も、鋳物工場の炉「キューポラ」から来ています。',
+      '溶けた鉄をひしゃくでくむ職人の像が、川口の鋳物づくりをたたえています。広場の名前も、鋳物工場の炉「キューポラ」から来ています。',
     storyEn:
       'A foundryman ladles molten iron, in tribute to Kawaguchi’s casting trade. Even the square takes its name from the foundries’ cupola furnaces.',
   },
@@ -121,7 +121,7 @@ export const SIGHTS_K = {
     nameJa: '井の頭恩賜公園',
     nameEn: 'Inokashira Park',
     storyJa:
-      'この池の水は、神田上水を通って江戸の人々ののどを潤しました。湧き水が減った今は、地下水をくみ上げて池を満たしています。',
+      'この池の水は神田上水を通り、江戸の町の飲み水になっていました。湧き水が減った今は、地下水をくみ上げて池を満たしています。',
     storyEn:
       'Edo once drank from this pond, by way of the Kanda aqueduct. Its springs have since dwindled, so pumped groundwater keeps it full.',
   },
@@ -159,7 +159,7 @@ export const SIGHTS_K = {
     storyJa:
       '江戸時代の再生紙問屋で、見学は外観のみ。戸口が旧街道より一段低いのは、お客を下からお迎えするためだったといわれます。',
     storyEn:
-      'This Edo dealer in recycled paper has its door a step below the old highway, reputedly to welcome customers humbly. It can be seen from outside only.',
+      'An Edo dealer in recycled paper set this doorway a step below the old highway, reputedly to welcome customers humbly. The house can be seen from outside only.',
   },
   'kita-urawa': {
     kind: 'park',
@@ -184,7 +184,7 @@ export const SIGHTS_K = {
     nameJa: '十思公園',
     nameEn: 'Jisshi Park',
     storyJa:
-      '江戸に時を告げた鐘が残っています。もとの鐘楼の近くにオランダ商人の宿があったため、「オランダまで聞こえる」と川柳に詠まれました。',
+      '江戸に時を告げた鐘が残っています。もとの鐘楼の近くにオランダ商人の宿があったため、鐘の音はオランダまで届くと川柳に詠まれました。',
     storyEn:
       'The bell that told Edo the time is kept here. Dutch traders lodged near its first tower, so a comic verse joked that it could be heard as far as Holland.',
   },
@@ -193,7 +193,7 @@ export const SIGHTS_K = {
     nameJa: '気象神社',
     nameEn: 'Kisho (Weather) Shrine',
     storyJa:
-      '絵馬が下駄の形をしています。もとは陸軍気象部の神社で、部員が予報の的中を祈ったとか。1948年にこの地へ移りました。',
+      'もとは陸軍気象部の神社で、予報が当たるよう部員が祈ったとか。1948年にこの地へ移り、今は下駄の形の絵馬が並びます。',
     storyEn:
       'Army weather staff reputedly prayed to this shrine that their forecasts would come true. It moved here in 1948, and its prayer plaques are shaped like geta clogs.',
   },
@@ -229,7 +229,7 @@ export const SIGHTS_K = {
     nameJa: '六義園',
     nameEn: 'Rikugien Garden',
     storyJa:
-      '1702年に完成した和歌の庭で、かつては88の見どころに石柱が立っていました。のちに三菱の創業者が買い取っています。',
+      '和歌をテーマに1702年に完成し、のちに三菱の創業者が買い取った庭です。かつては88の見どころに、目印の石柱が立っていました。',
     storyEn:
       'Waka poetry inspired this garden of 1702, where stone posts once marked 88 scenic spots. It later belonged to the founder of Mitsubishi.',
   },
@@ -265,7 +265,7 @@ export const SIGHTS_K = {
     nameJa: '九段の高燈籠（常燈明台）',
     nameEn: 'Kudan Lantern Tower',
     storyJa:
-      '1871年に、神社の灯籠として建てられました。坂の上にともる明かりは、品川沖を行く船の灯台代わりにもなったのです。',
+      '1871年に、神社の灯籠として建てられたものです。坂の上にともる明かりは、品川沖を行く船の灯台代わりにもなりました。',
     storyEn:
       'Ships off Shinagawa once used this hilltop tower as a lighthouse. It was put up in 1871 as a lantern for a shrine.',
   },
@@ -274,7 +274,7 @@ export const SIGHTS_K = {
     nameJa: '旧国立駅舎',
     nameEn: 'Former Kunitachi Station Building',
     storyJa:
-      '1926年生まれの赤い屋根の駅舎は、高架化のため2006年に解体されました。保管していた骨組みの約7割を使い、2020年によみがえっています。',
+      '1926年築の赤い屋根の駅舎は、高架化のため2006年に解体され、保管されていました。もとの骨組みの約7割を使い、2020年によみがえりました。',
     storyEn:
       'Taken down in 2006 so the tracks could be raised, the red-roofed station of 1926 waited in storage. It came back in 2020 with about 70% of its old frame.',
   },

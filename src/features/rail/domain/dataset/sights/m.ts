@@ -51,14 +51,14 @@ export const SIGHTS_M = {
     storyJa:
       '学校のわきの小さな水路は、江戸時代初めの用水路の名残です。このあたりは昔、舟が通れるほどの深さがありました。',
     storyEn:
-      'Boats once passed where this little channel runs beside a school. It follows an irrigation canal from the early Edo period.',
+      'An irrigation canal ran this way in the early Edo period, and here it was deep enough for boats. The little channel by the school follows its course.',
   },
   'minami-senju': {
     kind: 'shrine',
     nameJa: '素盞雄神社',
     nameEn: 'Susanoo Shrine',
     storyJa:
-      '1689年、芭蕉は千住から『おくのほそ道』の旅へ歩き出しました。境内には、芭蕉を慕う人々が1820年に旅立ちの句を刻んだ碑があります。',
+      '1689年、芭蕉は千住から『おくのほそ道』の旅へ歩き出しました。1820年には、芭蕉を慕う人々が旅立ちの句をこの境内に刻んでいます。',
     storyEn:
       'In 1689, Basho set out from Senju to walk the Narrow Road to the Deep North. His admirers had his farewell haiku inscribed here in 1820.',
   },
@@ -112,7 +112,7 @@ export const SIGHTS_M = {
     nameJa: '富岡八幡宮',
     nameEn: 'Tomioka Hachimangu Shrine',
     storyJa:
-      '近くに住んでいた伊能忠敬は、長い測量の旅へ歩き出す前に、一行とここへお参りしました。参道にはその像が立っています。',
+      '近くに住んでいた伊能忠敬は、長い測量の旅に出る前に、一行そろってここへお参りしました。参道には忠敬の像が立っています。',
     storyEn:
       'Before setting out on foot to survey Japan, the mapmaker Ino Tadataka came from his home nearby to pray here with his team. His statue is on the approach.',
   },
@@ -121,7 +121,7 @@ export const SIGHTS_M = {
     nameJa: '美術の森緑地',
     nameEn: 'Bijutsu-no-Mori Garden',
     storyJa:
-      '画家・中村研一が愛した、泉の湧く庭です。自分の庭に泉があるのは人生最高の幸せだと語ったそうです。',
+      '泉の湧くこの緑地は、画家・中村研一の庭でした。自分の庭に泉があるのは人生最高の幸せだと語ったそうです。',
     storyEn:
       'The painter Nakamura Ken’ichi reportedly said that life’s greatest happiness was a spring in one’s own garden. This was his garden, spring and all.',
   },
@@ -139,7 +139,7 @@ export const SIGHTS_M = {
     nameJa: '徳願寺',
     nameEn: 'Tokugan-ji Temple',
     storyJa:
-      '寺の名の「徳」は、後ろ盾だった徳川家康から。宮本武蔵がここで盗賊を追い払ったという言い伝えがあり、境内には武蔵をしのぶ碑が立ちます。',
+      '寺の名の「徳」は、後ろ盾だった徳川家康から。宮本武蔵がここで盗賊を追い払ったという言い伝えがあり、境内では武蔵が供養されています。',
     storyEn:
       'The swordsman Miyamoto Musashi has a memorial here, where legend says he saw off some robbers. The Toku in the name is from the temple’s patron, Tokugawa Ieyasu.',
   },
@@ -148,7 +148,7 @@ export const SIGHTS_M = {
     nameJa: '林泉寺（しばられ地蔵）',
     nameEn: 'Rinsen-ji Temple (Bound Jizo)',
     storyJa:
-      'お地蔵さまが、縄でぐるぐる巻きです。盗難や失せ物にあった人が縄をかけ、願いがかなったらほどく習わしがあります。',
+      'お地蔵さまが、縄でぐるぐる巻きです。物を盗まれたりなくしたりした人が縄をかけ、願いがかなったらほどく習わしがあります。',
     storyEn:
       'This Jizo is bound in rope. By custom, people who have lost something or been robbed tie him up, and set him free once their wish comes true.',
   },

@@ -4,7 +4,7 @@ export const SIGHTS_N = {
     nameJa: '国立国会図書館',
     nameEn: 'National Diet Library',
     storyJa:
-      '書庫は地下8階まで続き、漫画雑誌も収めています。見学は予約制のツアーのみ。地下で働く人には、吹き抜けから日の光が届きます。',
+      '漫画雑誌まで収める書庫は地下8階まで続き、働く人のもとへ吹き抜けから日の光が届きます。書庫の見学は、予約制のツアーに限られます。',
     storyEn:
       'The stacks go eight floors down and even hold manga magazines, while a light well carries daylight to the staff. Only booked tours get to see them.',
   },
@@ -22,7 +22,7 @@ export const SIGHTS_N = {
     nameJa: '佐竹商店街',
     nameEn: 'Satake Shopping Street',
     storyJa:
-      '「日本で二番目に古い商店街」と、胸を張って名乗ります。佐竹家の屋敷跡に並んだ見世物小屋が、その始まりです。',
+      '「日本で二番目に古い商店街」が、自慢のうたい文句。佐竹家の屋敷跡に並んだ見世物小屋から始まりました。',
     storyEn:
       'Sideshow booths on the cleared site of the Satake lords’ mansion grew into this arcade. It is proud to call itself the second-oldest shopping street in Japan.',
   },
@@ -76,9 +76,9 @@ export const SIGHTS_N = {
     nameJa: '根津神社',
     nameEn: 'Nezu Shrine',
     storyJa:
-      '夏目漱石や森鴎外が、よく散歩に訪れました。二人が腰を下ろして休んだといわれる石が、今も境内にあります。',
+      '夏目漱石や森鴎外が、よく散歩に訪れました。文豪たちが腰を下ろして休んだといわれる石が、今も境内にあります。',
     storyEn:
-      'Natsume Soseki and Mori Ogai both liked a stroll here. The grounds still have the stone where the two novelists are said to have sat for a rest.',
+      'Natsume Soseki and Mori Ogai each came here often for a stroll. The grounds still have the stone where the novelists are said to have sat for a rest.',
   },
   nihombashi: {
     kind: 'bridge',
@@ -96,14 +96,14 @@ export const SIGHTS_N = {
     storyJa:
       '写真映えする二連アーチの石橋ではなく、正しくは奥の鉄の橋が二重橋です。木の橋だったころ、橋げたが上下二段になっていました。',
     storyEn:
-      'The twin stone arches get the photographs, but the true Double Bridge is the iron one behind. The wooden bridge before it had its girders in two tiers.',
+      'The twin stone arches get the photographs, but the true Double Bridge is the iron one behind. It replaced a wooden bridge that had its girders in two tiers.',
   },
   ningyocho: {
     kind: 'monument',
     nameJa: '鯨と海と人形町の碑',
     nameEn: 'Ningyocho Whale Monument',
     storyJa:
-      '人形師にちなむ名の町に、なぜ鯨がいるのでしょう。文楽人形の首の細やかな動きは、しなやかな鯨のひげから生まれるからです。',
+      '人形師ゆかりの町に、なぜ鯨がいるのでしょう。実は文楽人形の首の細やかな動きは、しなやかな鯨のひげから生まれるのです。',
     storyEn:
       'Why a whale in Doll Town, the old home of puppet makers? Its springy baleen is what lets a bunraku puppet move its head so delicately.',
   },
@@ -112,7 +112,7 @@ export const SIGHTS_N = {
     nameJa: '経王寺',
     nameEn: 'Kyooji Temple',
     storyJa:
-      '山門の穴は、1868年の弾の跡です。上野戦争から逃れてきた旧幕府方をかくまったため、新政府軍の攻撃を受けました。',
+      '山門には、1868年の弾痕が今も残ります。上野戦争から逃れてきた旧幕府方をかくまい、新政府軍に攻撃されたときのものです。',
     storyEn:
       'The holes in the gate were made by bullets in 1868. The temple had taken in the shogun’s men fleeing the Battle of Ueno, and the new government’s troops attacked.',
   },
@@ -132,7 +132,7 @@ export const SIGHTS_N = {
     storyJa:
       '武田信玄の娘・松姫が眠ります。信長の嫡男の元婚約者でありながら織田軍に追われて八王子へ逃れ、この地の絹織物を育てたといわれます。',
     storyEn:
-      'Matsuhime, daughter of Takeda Shingen, was to marry Oda Nobunaga’s heir, yet ended up fleeing his army. She lies here, and is said to have nurtured Hachioji silk.',
+      'Takeda Shingen’s daughter Matsuhime was to marry Oda Nobunaga’s heir, yet had to flee the Oda army. She lies here, and reputedly nurtured Hachioji’s silk weaving.',
   },
   'nishi-kasai': {
     kind: 'park',
@@ -148,7 +148,7 @@ export const SIGHTS_N = {
     nameJa: '青木町公園の聖火台',
     nameEn: 'Aokicho Park Olympic Cauldron',
     storyJa:
-      '1964年の五輪で使われた聖火台の、第一作です。川口の鋳物職人が挑んだものの鋳型が破れ、のちに修復して展示されました。',
+      '1964年の五輪で使われた聖火台には、鋳型が破れてしまった第一作がありました。川口の鋳物職人が手がけたもので、修復してここに展示されています。',
     storyEn:
       'This was the Kawaguchi foundrymen’s first try at the cauldron used for the 1964 Olympics. The mould burst, but the casting was repaired and put on show.',
   },
@@ -157,7 +157,7 @@ export const SIGHTS_N = {
     nameJa: '東山道武蔵路跡',
     nameEn: 'Tosando Musashi Road Site',
     storyJa:
-      'この歩道の下には、幅12メートルもある7世紀の道が眠っています。路面の黄色い帯は、その側溝の位置を示すしるしです。',
+      'この歩道の下には、幅12メートルもある7世紀の道が眠っています。路面の黄色い帯が、当時の側溝の位置を教えてくれます。',
     storyEn:
       'Under this pavement lies a highway from the seventh century, 12 metres wide. The yellow bands underfoot show where its ditches ran.',
   },
@@ -175,7 +175,7 @@ export const SIGHTS_N = {
     nameJa: '坂の上のけやき公園',
     nameEn: 'Sakanoue-no-Keyaki Park',
     storyJa:
-      '「トトロの樹」と呼ばれる、一本の大けやきのための公園です。2008年、8,000を超える署名が、マンション建設による伐採から木を守りました。',
+      '「トトロの樹」と呼ばれる、一本の大けやきのための公園です。2008年、マンション建設で切られかけましたが、8,000を超える署名で救われました。',
     storyEn:
       'This park was made for a single giant zelkova, known as Totoro’s Tree. In 2008 it was to be felled for flats, until more than 8,000 signatures saved it.',
   },
@@ -184,7 +184,7 @@ export const SIGHTS_N = {
     nameJa: '成子天神社',
     nameEn: 'Naruko Tenjin Shrine',
     storyJa:
-      'オフィスビルの谷間に、高さ約12メートルの登れる富士塚があります。1920年に、本物の富士山の溶岩を使って築かれました。',
+      'オフィスビルの谷間に高さ約12メートルの富士塚があり、登ることもできます。1920年に、本物の富士山の溶岩を使って築かれました。',
     storyEn:
       'You can climb Mount Fuji here among the office towers. This one is about 12 metres high, and was made in 1920 with lava from the real thing.',
   },

@@ -13,7 +13,7 @@ export const SIGHTS_O_TO_R = {
     nameJa: '月見岡八幡神社',
     nameEn: 'Tsukimigaoka Hachiman Shrine',
     storyJa:
-      '以前は、この近くの別の場所にありました。そこの湧き井戸に月の光が映ったことから、「月見岡」の名がついたといわれます。',
+      'この近くの旧社地には、月の光を映す湧き井戸があったといいます。「月見岡」の名は、そこから来ているそうです。',
     storyEn:
       'The name means Moon-Viewing Hill. It is said to recall the moon shining in a spring-fed well at the shrine’s earlier home nearby.',
   },
@@ -31,9 +31,9 @@ export const SIGHTS_O_TO_R = {
     nameJa: '光明院',
     nameEn: 'Komyoin Temple',
     storyJa:
-      '旅の僧が、重くて運べなくなった観音像を、荻でつくったお堂に納めたといいます。これが「荻窪」の名の起こりと伝わります。',
+      '旅の僧の観音像がここで重くなって運べず、荻でお堂をつくって納めたといいます。これが「荻窪」の名の起こりだそうです。',
     storyEn:
-      'Ogikubo owes its name to a hut of ogi grass, the legend says. A travelling monk put it up here for his statue of Kannon, which had become too heavy to carry.',
+      'Legend tells of a travelling monk whose Kannon statue became too heavy to carry. He sheltered it here in a hut of ogi grass, they say, and so Ogikubo got its name.',
   },
   oimachi: {
     kind: 'slope',
@@ -121,7 +121,7 @@ export const SIGHTS_O_TO_R = {
     nameJa: '将門塚',
     nameEn: 'Masakado’s Mound',
     storyJa:
-      'オフィスビルの谷間で、10世紀の武将・平将門をまつっています。神田明神も、もとはこの場所にありました。',
+      'オフィスビルに囲まれたこの塚は、10世紀の武将・平将門をまつっています。神田明神も、もとはこの場所にありました。',
     storyEn:
       'Office towers surround this memorial to Taira no Masakado, a warrior of the tenth century. Kanda Myojin Shrine first stood on this spot.',
   },

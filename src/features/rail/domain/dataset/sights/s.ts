@@ -6,16 +6,16 @@ export const SIGHTS_S = {
     storyJa:
       'ここに出る火の玉に男が斬りつけたところ、誤って石のお不動さまを斬ってしまったとか。そんな言い伝えが、名前の由来です。',
     storyEn:
-      'A ghostly fireball once haunted this spot, the legend goes. A man swung at it and cut the stone Fudo instead, which is how the statue got its name.',
+      'The name comes from a legend in which a ghostly fireball haunted this spot, and a man who took a swing at it cut the stone Fudo instead.',
   },
   sakuradamon: {
     kind: 'building',
     nameJa: '桜田門',
     nameEn: 'Sakuradamon Gate',
     storyJa:
-      '四角い広場をはさんで、二つの門からなる江戸城の門です。「桜田門」は、向かいに建つ警視庁の通称にもなっています。',
+      'この江戸城の門は、実は四角い広場をはさんだ二つの門でできています。「桜田門」は、向かいに建つ警視庁の通称でもあります。',
     storyEn:
-      'What sounds like one gate of Edo Castle is two, with a square court between them. Its name is also slang for the Tokyo police headquarters across the road.',
+      'What sounds like one gate of Edo Castle is two, with a square court between them. Its name is also slang for the Tokyo police headquarters opposite.',
   },
   sakuragicho: {
     kind: 'museum',
@@ -40,7 +40,7 @@ export const SIGHTS_S = {
     nameJa: '豊島区立熊谷守一美術館',
     nameEn: 'Kumagai Morikazu Museum of Art',
     storyJa:
-      '来客が増えては困ると文化勲章を辞退したという画家が、ひっそり暮らした家の跡に建ちます。壁には、守一の描いた蟻が大きく刻まれています。',
+      '画家がひっそり暮らした家の跡に建ち、壁には守一の描いた蟻が大きく刻まれています。来客が増えては困ると、文化勲章も辞退したそうです。',
     storyEn:
       'The reclusive painter lived on this spot, and reportedly turned down the Order of Culture for fear of more callers. His ants are carved large on the wall.',
   },
@@ -76,7 +76,7 @@ export const SIGHTS_S = {
     nameJa: '夢の島公園',
     nameEn: 'Yumenoshima Park',
     storyJa:
-      '巨大な空港のために埋め立てられたものの、空港は未完成のまま。その後しばらくは、「東京のハワイ」とうたう海水浴場でした。',
+      '巨大な空港をつくるための埋め立て地でしたが、空港は完成しませんでした。のちに一時期、「東京のハワイ」とうたう海水浴場にもなっています。',
     storyEn:
       'For a short while, Dream Island was a bathing beach that called itself Tokyo’s Hawaii. The land had been made for a giant airport, which was never completed.',
   },
@@ -85,7 +85,7 @@ export const SIGHTS_S = {
     nameJa: '妙法寺',
     nameEn: 'Myoho-ji Temple',
     storyJa:
-      '色鮮やかな鳳凰をのせた、1878年の鉄門がある古いお寺です。門は、鹿鳴館の建築家ジョサイア・コンドルが設計しました。',
+      '古いお寺の鉄門の上に、色鮮やかな鳳凰がとまっています。1878年にできた門で、鹿鳴館の建築家ジョサイア・コンドルが設計しました。',
     storyEn:
       'A brightly coloured phoenix perches on this old temple’s iron gate of 1878. The gate is by Josiah Conder, who also designed the Rokumeikan.',
   },
@@ -112,7 +112,7 @@ export const SIGHTS_S = {
     nameJa: 'ニコライ堂',
     nameEn: 'Nikolai-do (Holy Resurrection Cathedral)',
     storyJa:
-      '正教会の大聖堂です。関東大震災でれんがの鐘楼が倒れてドームを壊し、再建の際に鐘楼は以前より低くなりました。',
+      'この正教会の大聖堂は、関東大震災でれんがの鐘楼が倒れ、ドームも崩れました。建て直された鐘楼は、以前より低くなっています。',
     storyEn:
       'This Orthodox cathedral’s bell tower used to be taller. The old brick one fell and crushed the dome in the 1923 earthquake, and was rebuilt lower.',
   },
@@ -121,7 +121,7 @@ export const SIGHTS_S = {
     nameJa: '皆中稲荷神社',
     nameEn: 'Kaichu Inari Shrine',
     storyJa:
-      '「皆中」は、みな当たるという意味。腕の上がらない幕府の鉄砲隊士が、祈ると的を外さなくなったと伝わり、今は宝くじの当選を願う人が訪れます。',
+      '「皆中」は、みな当たるという意味。射撃に悩む幕府の鉄砲隊士が、ここで祈ると外さなくなったと伝わり、今は宝くじの当選を願う人が訪れます。',
     storyEn:
       'One of the shogun’s musketeers kept missing until he prayed here, or so the legend goes. The name means “every shot hits”, and today’s prayers are for the lottery.',
   },
@@ -157,9 +157,9 @@ export const SIGHTS_S = {
     nameJa: '思い出横丁',
     nameEn: 'Omoide Yokocho',
     storyJa:
-      '戦後の焼け跡の市場から育った横丁です。牛や豚のもつは厳しい統制の対象外だったため、もつ焼きの店が次々に増えました。',
+      '戦後の焼け跡にできた市場が、この横丁の始まりです。牛や豚のもつは厳しい物資統制の対象外だったため、もつ焼きの店が次々に増えました。',
     storyEn:
-      'These lanes started as a market among the ruins after the war. Beef and pork offal slipped past the strict controls on goods, so stalls grilling it sprang up.',
+      'These lanes started as a market among the ruins after the war. The strict controls on goods left out beef and pork offal, so stalls grilling it sprang up.',
   },
   'shinjuku-gyoemmae': {
     kind: 'garden',
@@ -220,7 +220,7 @@ export const SIGHTS_S = {
     nameJa: '高岩寺（とげぬき地蔵）',
     nameEn: 'Koganji Temple (Togenuki Jizo)',
     storyJa:
-      '針を飲んでしまった女中がお地蔵さまのお札を飲むと、針の刺さったお札を吐き出したとか。「とげぬき」の名は、この言い伝えから来ています。',
+      '針を飲み込んだ女中にお地蔵さまのお札を飲ませると、針がお札に刺さって出てきたとか。「とげぬき」の名は、この言い伝えから来ています。',
     storyEn:
       'Legend has it that a maid swallowed a needle, then a paper image of Jizo, which came back up with the needle through it. And so he is the Thorn-Pulling Jizo.',
   },

@@ -49,7 +49,7 @@ export const SIGHTS_T = {
     nameJa: '平川門',
     nameEn: 'Hirakawa Gate',
     storyJa:
-      '大奥の女性たちが出入りした門です。橋の欄干を飾る擬宝珠は、昔の二重橋から譲り受けました。',
+      '大奥の女性たちが出入りした門です。橋の欄干を飾る擬宝珠は、かつての二重橋からのお下がりです。',
     storyEn:
       'This was the way in and out for the women of the shogun’s inner palace. The ornamental caps on the bridge posts were passed down from the old Nijubashi Bridge.',
   },
@@ -76,7 +76,7 @@ export const SIGHTS_T = {
     nameJa: '辰巳の森海浜公園',
     nameEn: 'Tatsumi-no-Mori Seaside Park',
     storyJa:
-      '「辰巳」は、十二支で南東を表す言葉。皇居から見てその方角にあることが、地名になりました。',
+      '「辰巳」は、十二支で南東を表す言葉。皇居から見てその方角にあたるため、この地名がつきました。',
     storyEn:
       'Seen from the Imperial Palace, this district lies to the south-east. In the zodiac that direction is tatsumi, the dragon and the snake.',
   },

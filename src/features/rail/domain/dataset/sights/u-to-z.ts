@@ -13,7 +13,7 @@ export const SIGHTS_U_TO_Z = {
     nameJa: '上野広小路',
     nameEn: 'Ueno Hirokoji Avenue',
     storyJa:
-      '明暦の大火のあと、将軍が寛永寺へ向かう道を広げて火よけにした場所です。やがて屋台や見世物小屋が立ち並ぶようになりました。',
+      '将軍の寛永寺への通り道でしたが、明暦の大火のあと、火よけのために広げられました。そこへ次第に、屋台や見世物小屋が立ち並んでいきました。',
     storyEn:
       'After the great fire of 1657, the shoguns’ road to Kan’ei-ji temple was widened here to stop flames spreading. Little by little, stalls and sideshows moved in.',
   },
@@ -31,7 +31,7 @@ export const SIGHTS_U_TO_Z = {
     nameJa: '調神社',
     nameEn: 'Tsuki Shrine',
     storyJa:
-      '「つき」が月に通じるため、狛犬ではなくうさぎが守っています。入り口に鳥居がないのは、貢ぎ物を運ぶ邪魔になり外したからだといわれます。',
+      '社名の「つき」が月に通じるため、狛犬ではなくうさぎが守っています。入り口の鳥居は、貢ぎ物を運ぶ邪魔になるので取り払われたといわれます。',
     storyEn:
       'Tsuki sounds like the word for moon, so rabbits stand guard here in place of lion-dogs. The entrance has no torii: it reputedly got in the way of tribute deliveries.',
   },
@@ -157,7 +157,7 @@ export const SIGHTS_U_TO_Z = {
     nameJa: '南町奉行所跡',
     nameEn: 'South Magistrate’s Office Site',
     storyJa:
-      '地下広場の木のベンチは、実は江戸時代の水道管。その間の壁には、奉行所跡から掘り出された穴蔵が立てて置かれています。',
+      '地下広場の木のベンチは、実は江戸時代の水道管。ベンチの間には、奉行所跡から出土した穴蔵が、壁ぎわに立ててあります。',
     storyEn:
       'Rest on a wooden bench in the underground plaza and you are sitting on Edo’s water pipes. Against the wall stands a cellar dug up from the magistrate’s office.',
   },
@@ -168,14 +168,14 @@ export const SIGHTS_U_TO_Z = {
     storyJa:
       '境内の石柱は、江戸の迷子の掲示板でした。捜す人は右側に名前を、見つけた人は左側にその子の特徴を書いて貼りました。',
     storyEn:
-      'In Edo, a stone pillar here helped lost children get home. Those searching pasted names on the right, and those who had found a child put descriptions on the left.',
+      'Edo used a stone pillar here for news of lost children. Those searching pasted names on the right, and those who had found a child put descriptions on the left.',
   },
   zoshigaya: {
     kind: 'temple',
     nameJa: '雑司ヶ谷鬼子母神堂',
     nameEn: 'Zoshigaya Kishimojin-do Hall',
     storyJa:
-      '子どもを食べる鬼が、子どもの守り神になったと伝わる鬼子母神。そのため、ここでは「鬼」の字を、角にあたる一画を取って書きます。',
+      '鬼子母神は、子どもを食べる鬼から子どもの守り神になったと伝わります。そのため、ここの「鬼」の字には、角にあたる一画がありません。',
     storyEn:
       'Signs here leave the horn-like stroke off the character for “demon”. Legend says the goddess was a demon who ate children, until she became their protector.',
   },
