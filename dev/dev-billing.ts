@@ -11,27 +11,35 @@ import {
 } from './fakeBilling';
 
 const PURCHASE_KEY = 'devPurchase';
+const PENDING_PURCHASE_KEY = 'devPendingPurchase';
 const PENDING_PAYMENT_MS = 15_000;
 
 const BillingOptionSchema = v.picklist([...FAKE_BILLING_MODES, 'reset']);
 
+async function savePurchase(productId: string): Promise<void> {
+  await AsyncStorage.setItem(PURCHASE_KEY, productId);
+  await AsyncStorage.removeItem(PENDING_PURCHASE_KEY);
+}
+
 async function loadFakeBilling(
   option: v.InferOutput<typeof BillingOptionSchema>
 ): Promise<FakeBilling> {
-  if (option === 'reset') await AsyncStorage.removeItem(PURCHASE_KEY);
+  if (option === 'reset')
+    await AsyncStorage.multiRemove([PURCHASE_KEY, PENDING_PURCHASE_KEY]);
 
   return createFakeBilling({
     mode: option === 'reset' ? 'succeed' : option,
     purchasedProductId: await AsyncStorage.getItem(PURCHASE_KEY),
+    pendingProductId: await AsyncStorage.getItem(PENDING_PURCHASE_KEY),
     onPurchaseChange: (productId) => {
-      if (productId)
-        AsyncStorage.setItem(PURCHASE_KEY, productId).catch(logError);
+      if (productId) savePurchase(productId).catch(logError);
     },
   });
 }
 
 /**
- * Wraps the fake store so that a test purchase survives a reload.
+ * Wraps the fake store so that a test purchase survives a reload. A pending
+ * payment survives too, but its completion timer does not.
  *
  * @param option - a mode of the fake store, or `reset` to remove the purchase.
  */
@@ -46,8 +54,10 @@ export function createDevBilling(option: string): Billing {
     async purchase(productId) {
       const billing = await billingPromise;
       const outcome = await billing.purchase(productId);
-      if (outcome.status === 'pending')
+      if (outcome.status === 'pending') {
+        await AsyncStorage.setItem(PENDING_PURCHASE_KEY, productId);
         setTimeout(billing.completePendingPurchase, PENDING_PAYMENT_MS);
+      }
       return outcome;
     },
 

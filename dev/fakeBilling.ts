@@ -12,6 +12,8 @@ import { PRODUCT_IDS } from '@/features/billing/domain/products';
  * - `pending`: a purchase waits for `completePendingPurchase`.
  * - `unavailable`: every call rejects with `store_unavailable`.
  * - `delay`: every call succeeds after 3 seconds.
+ * - `no-response`: no call settles.
+ * - `sheet-open`: a purchase never settles, as while the payment sheet is open.
  */
 export const FAKE_BILLING_MODES = [
   'succeed',
@@ -19,6 +21,8 @@ export const FAKE_BILLING_MODES = [
   'pending',
   'unavailable',
   'delay',
+  'no-response',
+  'sheet-open',
 ] as const;
 
 export type FakeBillingMode = (typeof FAKE_BILLING_MODES)[number];
@@ -27,6 +31,8 @@ export interface FakeBillingOptions {
   readonly mode?: FakeBillingMode;
   /** The product that the user owns initially. */
   readonly purchasedProductId?: string | null;
+  /** The product whose payment is pending initially. */
+  readonly pendingProductId?: string | null;
   /** Receives the product after a payment, and `null` after a refund. */
   readonly onPurchaseChange?: (productId: string | null) => void;
 }
@@ -51,14 +57,18 @@ const OFFERS: readonly Offer[] = [
   },
 ];
 
-/** An in-memory store for development and tests. */
+function createUnsettledPromise(): Promise<never> {
+  return new Promise(() => {});
+}
+
+/** An in-memory store for development and tests. Like Play, it lists a pending payment. */
 export function createFakeBilling(
   options: FakeBillingOptions = {}
 ): FakeBilling {
   const listeners = new Set<(entitlement: Entitlement) => void>();
   let mode = options.mode ?? 'succeed';
   let purchasedProductId = options.purchasedProductId ?? null;
-  let pendingProductId: string | null = null;
+  let pendingProductId = options.pendingProductId ?? null;
 
   async function simulateRequest(): Promise<void> {
     if (mode === 'unavailable') {
@@ -67,6 +77,7 @@ export function createFakeBilling(
         'Fake billing mode is "unavailable"'
       );
     }
+    if (mode === 'no-response') return createUnsettledPromise();
     if (mode === 'delay') {
       await new Promise((resolve) => setTimeout(resolve, RESPONSE_DELAY_MS));
     }
@@ -76,6 +87,8 @@ export function createFakeBilling(
     return {
       active: purchasedProductId !== null,
       checkedAt: new Date().toISOString(),
+      hasSubscription: purchasedProductId === PRODUCT_IDS.subscription,
+      hasPendingPayment: pendingProductId !== null,
     };
   }
 
@@ -104,6 +117,7 @@ export function createFakeBilling(
         );
       }
       if (mode === 'cancel') return { status: 'cancelled' };
+      if (mode === 'sheet-open') return createUnsettledPromise();
       if (mode === 'pending') {
         pendingProductId = productId;
         return { status: 'pending' };

@@ -1,11 +1,16 @@
 import { AppError } from '@/core/errors/app-error';
 import { logError } from '@/core/errors/log-error';
 
-import type { StoreBillingModule } from '../../../../modules/store-billing';
+import type {
+  NativePurchase,
+  StoreBillingModule,
+} from '../../../../modules/store-billing';
 import type { Billing, Entitlement, PurchaseOutcome } from '../domain/billing';
+import { addReconnectListener } from './connectivity';
 import { purchaseProduct } from './purchase-product';
 import {
   processUpdatedPurchases,
+  queryDeviceEntitlement,
   queryEntitlement,
   restoreEntitlement,
 } from './store-entitlement';
@@ -20,8 +25,8 @@ const UNAVAILABLE_BILLING: Billing = {
 };
 
 /**
- * Call it once: it subscribes to `nativeModule` for the life of the process.
- * A `purchase` call made during another shares that one's outcome.
+ * Call it once: it subscribes to `nativeModule` and to the network state for the
+ * life of the process. A `purchase` call made during another shares its outcome.
  */
 export function createNativeBilling(
   nativeModule: StoreBillingModule | null
@@ -35,20 +40,35 @@ export function createNativeBilling(
     listeners.forEach((listener) => listener(entitlement));
   }
 
-  nativeModule.addListener('onPurchasesUpdated', ({ purchases }) => {
+  const handlePurchases = (purchases: readonly NativePurchase[]): void => {
     processUpdatedPurchases(nativeModule, purchases)
       .then(notifyListeners)
+      .catch(logError);
+  };
+
+  nativeModule.addListener('onPurchasesUpdated', ({ purchases }) =>
+    handlePurchases(purchases)
+  );
+
+  // A reconnection never revokes: the store's cache may not have synchronized yet.
+  addReconnectListener(() => {
+    queryDeviceEntitlement(nativeModule)
+      .then((entitlement) => {
+        if (entitlement.active) notifyListeners(entitlement);
+      })
       .catch(logError);
   });
 
   return {
     getOffers: () => queryOffers(nativeModule),
     purchase: (productId) => {
-      activePurchase ??= purchaseProduct(nativeModule, productId).finally(
-        () => {
-          activePurchase = null;
-        }
-      );
+      activePurchase ??= purchaseProduct(
+        nativeModule,
+        productId,
+        handlePurchases
+      ).finally(() => {
+        activePurchase = null;
+      });
       return activePurchase;
     },
     restore: () => restoreEntitlement(nativeModule),

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import type {
   NativePurchase,
   StoreBillingModule,
@@ -8,24 +10,49 @@ import { queryOffers } from './store-offers';
 import {
   acknowledgePurchases,
   hasPurchaseInState,
+  includesSubscription,
   refreshPurchases,
 } from './store-purchases';
 
-export function createEntitlement(active: boolean): Entitlement {
-  return { active, checkedAt: new Date().toISOString() };
+/** For a paid result or update, whose `purchases` omit what else the user owns. */
+export function createPaidEntitlement(
+  purchases: readonly NativePurchase[]
+): Entitlement {
+  return {
+    active: true,
+    checkedAt: new Date().toISOString(),
+    hasSubscription: includesSubscription(purchases) ? true : undefined,
+  };
+}
+
+/** Reads the store's cache on the device, so an inactive result proves nothing. */
+export async function queryDeviceEntitlement(
+  nativeModule: StoreBillingModule
+): Promise<Entitlement> {
+  const purchases = await refreshPurchases(nativeModule);
+  return {
+    active: hasPurchaseInState(purchases, 'purchased'),
+    checkedAt: new Date().toISOString(),
+    hasSubscription: includesSubscription(purchases),
+    hasPendingPayment:
+      Platform.OS === 'android'
+        ? hasPurchaseInState(purchases, 'pending')
+        : undefined,
+  };
 }
 
 export async function queryEntitlement(
   nativeModule: StoreBillingModule
 ): Promise<Entitlement> {
-  if (await hasPaidPurchase(nativeModule)) return createEntitlement(true);
+  const entitlement = await queryDeviceEntitlement(nativeModule);
+  if (entitlement.active) return entitlement;
 
-  // Offline, both stores can report no purchases without an error. The product
-  // query rejects unless the store is reachable.
+  // Offline, both stores can report no purchases without an error.
+  // `queryOffers` rejects unless the store is reachable.
   await queryOffers(nativeModule);
 
   // A purchase can complete during the product query, and must not be revoked.
-  return createEntitlement(await hasPaidPurchase(nativeModule));
+  return queryDeviceEntitlement(nativeModule);
 }
 
 export async function restoreEntitlement(
@@ -51,14 +78,8 @@ export async function processUpdatedPurchases(
   nativeModule: StoreBillingModule,
   updatedPurchases: readonly NativePurchase[]
 ): Promise<Entitlement> {
-  acknowledgePurchases(nativeModule, updatedPurchases);
+  void acknowledgePurchases(nativeModule, updatedPurchases);
   return hasPurchaseInState(updatedPurchases, 'purchased')
-    ? createEntitlement(true)
+    ? createPaidEntitlement(updatedPurchases)
     : queryEntitlement(nativeModule);
-}
-
-async function hasPaidPurchase(
-  nativeModule: StoreBillingModule
-): Promise<boolean> {
-  return hasPurchaseInState(await refreshPurchases(nativeModule), 'purchased');
 }

@@ -7,12 +7,19 @@ import type {
 import type { Offer } from '../domain/billing';
 import { PRODUCT_IDS } from '../domain/products';
 import { parseBillingPeriod } from './billing-period';
+import { assertInternetReachable } from './connectivity';
 import { callStoreWithTimeout } from './store-call';
 
-/** Omits a product that the store does not sell, and rejects if it sells neither. */
+/**
+ * Omits a product that the store does not sell. Rejects if it sells neither,
+ * or if the device is offline.
+ */
 export async function queryOffers(
   nativeModule: StoreBillingModule
 ): Promise<readonly Offer[]> {
+  // Offline, Play responds to a product query from its cache.
+  await assertInternetReachable();
+
   const [oneTime, subscription] = await Promise.all([
     queryBaseOffer(nativeModule, PRODUCT_IDS.oneTime),
     queryBaseOffer(nativeModule, PRODUCT_IDS.subscription),

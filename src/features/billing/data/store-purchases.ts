@@ -15,23 +15,37 @@ export async function refreshPurchases(
   const purchases = await callStoreWithTimeout('queryPurchases', () =>
     nativeModule.queryPurchases()
   );
-  acknowledgePurchases(nativeModule, purchases);
+  void acknowledgePurchases(nativeModule, purchases);
   return purchases;
 }
 
 /**
- * Runs in the background, so a slow or failed acknowledgement never withholds a
- * paid purchase. The next `refreshPurchases` retries it.
+ * Logs a failure, which the next `refreshPurchases` retries. Do not await it
+ * for a paid purchase: a slow acknowledgement must not delay access.
  */
-export function acknowledgePurchases(
+export async function acknowledgePurchases(
   nativeModule: StoreBillingModule,
   purchases: readonly NativePurchase[]
-): void {
-  for (const { token } of purchases.filter(needsAcknowledgement)) {
-    callStoreWithTimeout('acknowledgePurchase', () =>
-      nativeModule.acknowledgePurchase(token)
-    ).catch(logError);
-  }
+): Promise<void> {
+  const requests = purchases
+    .filter(needsAcknowledgement)
+    .map(({ token }) =>
+      callStoreWithTimeout('acknowledgePurchase', () =>
+        nativeModule.acknowledgePurchase(token)
+      ).catch(logError)
+    );
+  await Promise.all(requests);
+}
+
+/** Counts a suspended subscription, because the store can still charge for it. */
+export function includesSubscription(
+  purchases: readonly NativePurchase[]
+): boolean {
+  return purchases.some(
+    ({ productIds, state }) =>
+      productIds.includes(PRODUCT_IDS.subscription) &&
+      (state === 'purchased' || state === 'suspended')
+  );
 }
 
 /** Ignores products other than `PRODUCT_IDS`. */

@@ -1,8 +1,12 @@
-/** The store's answer on access to the paid lines. */
+/** The store's response on access to the paid lines. */
 export interface Entitlement {
   readonly active: boolean;
-  /** ISO 8601 time of the answer, by the device clock. */
+  /** ISO 8601 time of the response, by the device clock. */
   readonly checkedAt: string;
+  /** `undefined` if unknown: the response covered only the other product. */
+  readonly hasSubscription?: boolean;
+  /** `undefined` if unknown: the App Store does not list pending payments. */
+  readonly hasPendingPayment?: boolean;
 }
 
 export interface BillingPeriod {
@@ -39,7 +43,10 @@ export type RestoreOutcome =
 export interface Billing {
   /** Lists the one-time offer first. */
   getOffers(): Promise<readonly Offer[]>;
-  /** Stays unsettled for as long as the store's payment sheet is open. */
+  /**
+   * Stays unsettled for as long as the store's payment sheet is open. For an
+   * owner of either product, resolves as `purchased` without a payment.
+   */
   purchase(productId: string): Promise<PurchaseOutcome>;
   /** May show a sign-in prompt, so call it only on the user's request. */
   restore(): Promise<RestoreOutcome>;

@@ -5,9 +5,11 @@ import { AppError, type AppResult } from '@/core/errors/app-error';
 import { logError } from '@/core/errors/log-error';
 import { toAppResult } from '@/core/errors/to-app-result';
 import { createStoreContext } from '@/core/state/store-context';
+import { toTimestamp } from '@/core/time/timestamp';
 import type { SettingsStore } from '@/features/stored-settings/presentation/settings-store';
 
 import type { Billing, Entitlement, Offer } from '../domain/billing';
+import { buildEntitlementSettings } from '../domain/entitlement-settings';
 
 type OffersState =
   | { readonly status: 'loading' }
@@ -19,12 +21,13 @@ type RestoreStatus = 'restored' | 'nothingToRestore' | 'cancelled';
 export interface BillingStore {
   readonly offersState: OffersState;
   readonly operation: 'purchase' | 'restore' | null;
-  readonly isPaymentPending: boolean;
+  /** A refresh has failed since the store's last response. */
+  readonly hasRefreshFailed: boolean;
   readonly loadOffers: () => Promise<void>;
   readonly purchaseOffer: (offer: Offer) => Promise<AppResult<void>>;
   readonly restorePurchases: () => Promise<AppResult<RestoreStatus>>;
-  /** Keeps the cached entitlement, without an error, if the store is unreachable. */
-  readonly refreshEntitlement: () => Promise<void>;
+  /** Keeps the cached entitlement if the store is unreachable. */
+  readonly refreshEntitlement: () => Promise<AppResult<void>>;
   /** Follows late payments and refunds. Returns the function that unsubscribes. */
   readonly subscribeToEntitlement: () => () => void;
 }
@@ -33,29 +36,41 @@ export function createBillingStore(
   billing: Billing,
   settingsStore: StoreApi<SettingsStore>
 ): StoreApi<BillingStore> {
-  let appliedEntitlementCount = 0;
+  let appliedResponseCount = 0;
 
   return createStore((set, get) => {
     async function applyEntitlement(
       entitlement: Entitlement
     ): Promise<AppResult<void>> {
-      appliedEntitlementCount += 1;
-      const saved = await settingsStore.getState().updateSettings({
-        entitlementActive: entitlement.active,
-        entitlementCheckedAt: entitlement.checkedAt,
-      });
+      appliedResponseCount += 1;
+      set({ hasRefreshFailed: false });
+      const { settings, updateSettings } = settingsStore.getState();
+      const saved = await updateSettings(
+        buildEntitlementSettings(entitlement, settings)
+      );
       if (!entitlement.active) return saved;
 
-      set({ isPaymentPending: false });
       return saved.mapErr(
         (cause) => new AppError('purchase_not_saved', cause.message, { cause })
       );
     }
 
-    /** A failed save is only logged: the next refresh repeats it. */
-    async function syncEntitlement(entitlement: Entitlement): Promise<void> {
-      const result = await applyEntitlement(entitlement);
-      if (result.isErr()) logError(result.error);
+    async function applyPendingPayment(): Promise<AppResult<void>> {
+      appliedResponseCount += 1;
+      const saved = await settingsStore.getState().updateSettings({
+        paymentPendingSince: toTimestamp(Date.now()),
+      });
+      return saved.mapErr(
+        (cause) =>
+          new AppError('pending_payment_not_saved', cause.message, { cause })
+      );
+    }
+
+    /** Logs a failed save, which the next refresh repeats. */
+    async function syncEntitlement(
+      entitlement: Entitlement
+    ): Promise<AppResult<void>> {
+      return (await applyEntitlement(entitlement)).orTee(logError);
     }
 
     async function purchaseOffer(offer: Offer): Promise<AppResult<void>> {
@@ -67,7 +82,7 @@ export function createBillingStore(
       if (result.isErr()) return err(result.error);
 
       const outcome = result.value;
-      if (outcome.status === 'pending') set({ isPaymentPending: true });
+      if (outcome.status === 'pending') return applyPendingPayment();
       return outcome.status === 'purchased'
         ? applyEntitlement(outcome.entitlement)
         : ok();
@@ -100,7 +115,7 @@ export function createBillingStore(
     return {
       offersState: { status: 'loading' },
       operation: null,
-      isPaymentPending: false,
+      hasRefreshFailed: false,
       subscribeToEntitlement: () =>
         billing.addEntitlementListener(
           (entitlement) => void syncEntitlement(entitlement)
@@ -110,7 +125,7 @@ export function createBillingStore(
       restorePurchases: () => trackOperation('restore', restorePurchases()),
 
       async loadOffers() {
-        // An owner whose cache expired offline must not be asked to pay again.
+        // The store may know a purchase or a pending payment that is not cached.
         void get().refreshEntitlement();
         set({ offersState: { status: 'loading' } });
         const offersState = await toAppResult(
@@ -125,15 +140,21 @@ export function createBillingStore(
       },
 
       async refreshEntitlement() {
-        const countAtRequest = appliedEntitlementCount;
+        const countAtRequest = appliedResponseCount;
         const result = await toAppResult(
           billing.getEntitlement(),
           'store_unavailable',
           'getEntitlement'
         );
-        // A slow answer must not revoke a purchase that completed meanwhile.
-        const isOutdated = appliedEntitlementCount !== countAtRequest;
-        if (result.isOk() && !isOutdated) await syncEntitlement(result.value);
+        if (result.isErr()) {
+          set({ hasRefreshFailed: true });
+          return err(result.error);
+        }
+
+        // A slow response must not discard a payment that was made meanwhile.
+        const isOutdated = appliedResponseCount !== countAtRequest;
+        if (isOutdated && !result.value.active) return ok();
+        return syncEntitlement(result.value);
       },
     };
   });

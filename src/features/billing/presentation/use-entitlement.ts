@@ -14,6 +14,12 @@ export function useEntitlementStatus(): EntitlementStatus {
   return useClockValue((now) => getEntitlementStatus(settings, now), 0);
 }
 
+export function useIsPaymentPending(): boolean {
+  return useSettingsStore(
+    (state) => state.settings.paymentPendingSince !== null
+  );
+}
+
 export function useIsEntitled(): boolean {
   const settings = useSettingsStore((state) => state.settings);
   return useClockValue((now) => isEntitled(settings, now), 0);

@@ -28,8 +28,12 @@ export const en = {
   buy: 'Unlock for {{price}}',
   subscribe: 'Subscribe for {{price}}',
   purchasing: 'Waiting for the store…',
-  pending:
-    'Your payment is pending. The lines unlock as soon as it goes through.',
+  secondPayment: {
+    title: 'Pay a second time?',
+    message:
+      'Your first payment is still pending. If it goes through too, you’ll be charged for both.',
+    confirm: 'Pay again',
+  },
   unlocked: 'All 12 lines are unlocked',
   unlockedMessage: 'Thank you. Pick any line and set off.',
   restore: 'Restore purchases',
@@ -59,14 +63,18 @@ export const ja: typeof en = {
     year: '/{{number}}年',
   },
   sameFeatures:
-    'どちらを選んでも、使える機能は同じです。\nアカウント登録も広告も追跡もありません。',
+    'どちらを選んでも、使える機能は同じです。\n登録不要。広告やトラッキングもありません。',
   renewalTerms:
     'サブスクリプションは{{price}}で自動更新され、ストアのアカウントに請求されます。更新の24時間前までに、ストアの設定から解約できます。山手線はずっと無料です。',
   buy: '{{price}}で購入',
   subscribe: '{{price}}で登録',
   purchasing: '購入手続き中…',
-  pending:
-    'お支払いの完了を待っています。完了すると、自動でロックが解除されます。',
+  secondPayment: {
+    title: 'もう一度購入しますか？',
+    message:
+      '完了待ちのお支払いがあります。そちらも完了すると、二重に請求されます。',
+    confirm: 'それでも購入する',
+  },
   unlocked: '12路線すべてを歩けます',
   unlockedMessage: 'ありがとうございます。好きな路線から歩き始めましょう。',
   restore: '購入を復元',

@@ -1,3 +1,5 @@
+// Unlock sells the paid lines through `Paywall`. An owner never sees the offers:
+// they get a confirmation, or `ReconnectView` if their cache needs a refresh.
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import UnlockedIcon from 'lucide-static/icons/lock-open.svg';
 import CloseIcon from 'lucide-static/icons/x.svg';
@@ -9,58 +11,46 @@ import { ScreenHeader } from '@/core/components/screen-header';
 import { StatusMessage } from '@/core/components/status-message';
 import { navigateBack } from '@/core/navigation/navigate';
 import { useToastStore } from '@/core/toast/toast-store';
-import { findLine } from '@/features/rail/domain/line';
+import { findLine, type Line } from '@/features/rail/domain/line';
 
-import { useBillingStore } from '../billing-store';
-import { useIsEntitled } from '../use-entitlement';
-import { UnlockFooter } from './_unlock-footer';
-import { UnlockHero } from './_unlock-hero';
-import { UnlockOffers } from './_unlock-offers';
+import { useEntitlementStatus } from '../use-entitlement';
+import { Paywall } from './_paywall';
+import { ReconnectView } from './_reconnect-view';
 
-/** Leaves once a purchase, a restore or a pending payment unlocks the lines. */
-function useRedirectWhenEntitled(): void {
-  const { lineId } = useLocalSearchParams<{ lineId?: string }>();
+/** Opens `line`, or else goes back, once `isActive` changes to `true`. */
+function useRedirectOnActivation(
+  isActive: boolean,
+  line: Line | undefined
+): void {
   const showToast = useToastStore((state) => state.showToast);
-  const isEntitled = useIsEntitled();
   const isFocused = useIsFocused();
+  const [wasActiveOnOpen] = useState(isActive);
+  const shouldRedirect = isActive && !wasActiveOnOpen && isFocused;
 
   useEffect(() => {
-    if (!isEntitled || !isFocused) return;
+    if (!shouldRedirect) return;
     showToast('success', 'unlock.unlocked');
-    if (findLine(lineId)) router.replace(`/lines/${lineId}`);
+    if (line) router.replace(`/lines/${line.id}`);
     else navigateBack();
-  }, [isEntitled, isFocused, lineId, showToast]);
-}
-
-function Paywall(): ReactNode {
-  const loadOffers = useBillingStore((state) => state.loadOffers);
-  const [selectedIndex, setSelectedIndex] = useState(0);
-
-  useRedirectWhenEntitled();
-  useEffect(() => void loadOffers(), [loadOffers]);
-
-  return (
-    <>
-      <ScreenBody hasFooter>
-        <UnlockHero />
-        <UnlockOffers
-          selectedIndex={selectedIndex}
-          onSelect={setSelectedIndex}
-        />
-      </ScreenBody>
-      <UnlockFooter selectedIndex={selectedIndex} />
-    </>
-  );
+  }, [shouldRedirect, line, showToast]);
 }
 
 export function UnlockScreen(): ReactNode {
   const { t } = useTranslation();
-  const [wasEntitledOnOpen] = useState(useIsEntitled());
+  const { lineId } = useLocalSearchParams<{ lineId?: string }>();
+  const line = findLine(lineId);
+  const status = useEntitlementStatus();
+
+  useRedirectOnActivation(status === 'active', line);
 
   return (
     <Screen>
       <ScreenHeader backIcon={CloseIcon} />
-      {wasEntitledOnOpen ? (
+      {status === 'inactive' && <Paywall />}
+      {(status === 'expiring' || status === 'expired') && (
+        <ReconnectView status={status} />
+      )}
+      {status === 'active' && (
         <ScreenBody>
           <StatusMessage
             icon={UnlockedIcon}
@@ -69,8 +59,6 @@ export function UnlockScreen(): ReactNode {
             action={{ label: t('common.done'), onPress: navigateBack }}
           />
         </ScreenBody>
-      ) : (
-        <Paywall />
       )}
     </Screen>
   );
