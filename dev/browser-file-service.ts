@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { toBlob } from 'html-to-image';
 
-import type { FileService } from '@/core/files/file-service';
+import type { FileService, PickedFile } from '@/core/files/file-service';
 
 function downloadBlob(blob: Blob, fileName: string): void {
   const link = document.createElement('a');
@@ -11,10 +11,28 @@ function downloadBlob(blob: Blob, fileName: string): void {
   URL.revokeObjectURL(link.href);
 }
 
+function createPickedFile(blob: Blob): PickedFile {
+  return {
+    sizeBytes: blob.size,
+    readText: () => blob.text(),
+    readBytes: async (offset, length) =>
+      new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
+  };
+}
+
 /** A browser has no share sheet, so each shared file is downloaded. */
 export const browserFileService: FileService = {
   async shareText({ name, mimeType, text }) {
     downloadBlob(new Blob([text], { type: mimeType }), name);
+  },
+
+  async shareStream({ name, mimeType, writeContent }) {
+    // A Blob per chunk keeps the content out of the JavaScript heap.
+    const parts: Blob[] = [];
+    await writeContent((bytes) => {
+      parts.push(new Blob([bytes.slice()]));
+    });
+    downloadBlob(new Blob(parts, { type: mimeType }), name);
   },
 
   async shareViewImage(view, fileName) {
@@ -27,6 +45,6 @@ export const browserFileService: FileService = {
   async pickFile() {
     const { assets } = await getDocumentAsync({ base64: false });
     const file = assets?.[0]?.file;
-    return file ? { sizeBytes: file.size, readText: () => file.text() } : null;
+    return file ? createPickedFile(file) : null;
   },
 };
