@@ -19,6 +19,11 @@ const SOURCES = [
     licenseName: 'ISC License, MIT License',
     file: 'lucide-static/LICENSE',
   },
+  {
+    name: 'zip.js',
+    licenseName: 'BSD 3-Clause License',
+    file: '@zip.js/zip.js/LICENSE',
+  },
 ];
 
 /** Removes rules and hard line wraps, so that the text flows on a phone. */
