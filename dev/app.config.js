@@ -1,14 +1,13 @@
 const { readFileSync } = require('node:fs');
 
 /** Paths in `app.json` are relative to the parent of this project root. */
-function rebaseAssetPath(_key, value) {
-  const isAssetPath =
-    typeof value === 'string' && value.startsWith('./assets/');
-  return isAssetPath ? value.replace('./', '../') : value;
+function rebasePath(_key, value) {
+  const isRelativePath = typeof value === 'string' && value.startsWith('./');
+  return isRelativePath ? value.replace('./', '../') : value;
 }
 
 const appJson = readFileSync(require.resolve('../app.json'), 'utf8');
-const { expo } = JSON.parse(appJson, rebaseAssetPath);
+const { expo } = JSON.parse(appJson, rebasePath);
 
 module.exports = {
   ...expo,

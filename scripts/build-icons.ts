@@ -13,6 +13,8 @@ const IDENTITY_DIRECTORY = path.join(__dirname, '../assets/identity');
 const ADAPTIVE_SCALE = 72 / 108;
 /** Extra margin for launchers that mask the icon with a circle. */
 const CIRCULAR_MASK_SCALE = 0.88;
+/** The mark is about 21 dp wide in Android's 24 dp status bar icon. */
+const NOTIFICATION_SCALE = 1.2;
 
 interface IconSpec {
   readonly fileName: string;
@@ -44,6 +46,11 @@ function listIconSpecs(): IconSpec[] {
     { fileName: 'adaptive-background.png', layers: [background] },
     // Also the monochrome layer, of which Android reads only the alpha channel.
     { fileName: 'adaptive-foreground.png', layers: [adaptiveMark] },
+    {
+      fileName: 'notification-icon.png',
+      sizePx: 96,
+      layers: [buildMarkLayer('white', NOTIFICATION_SCALE)],
+    },
     {
       fileName: 'splash-light.png',
       layers: [buildMarkLayer(lightColors.accent)],
