@@ -26,7 +26,7 @@ const LAYERS = [
   toFeaturePaths('stations'),
   toFeaturePaths('sharing'),
   toFeaturePaths('corrections'),
-  toFeaturePaths('reminders'),
+  toFeaturePaths('reminders', 'weekly-goal'),
   toFeaturePaths('attachments'),
   toFeaturePaths('challenges'),
   toFeaturePaths('billing'),

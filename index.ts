@@ -1,4 +1,6 @@
 import { registerApp } from '@/bootstrap/register-app';
+import { DeviceDateTimePicker } from '@/core/date-time/device-date-time-picker';
+import { deviceDocumentStorage } from '@/core/files/device-document-storage';
 import { deviceFileService } from '@/core/files/device-file-service';
 import { createNativeBilling } from '@/features/billing/data/native-billing';
 
@@ -7,4 +9,6 @@ import { storeBillingModule } from './modules/store-billing';
 registerApp({
   billing: createNativeBilling(storeBillingModule),
   files: deviceFileService,
+  documents: deviceDocumentStorage,
+  dateTimePicker: DeviceDateTimePicker,
 });

@@ -1,8 +1,12 @@
 import { Platform } from 'react-native';
 
 import { registerApp } from '@/bootstrap/register-app';
+import { DeviceDateTimePicker } from '@/core/date-time/device-date-time-picker';
+import { deviceDocumentStorage } from '@/core/files/device-document-storage';
 import { deviceFileService } from '@/core/files/device-file-service';
 
+import { BrowserDateTimePicker } from './browser-date-time-picker';
+import { browserDocumentStorage } from './browser-document-storage';
 import { browserFileService } from './browser-file-service';
 import { createDevBilling } from './dev-billing';
 
@@ -16,4 +20,6 @@ registerApp({
     urlBillingOption ?? process.env.EXPO_PUBLIC_BILLING ?? 'succeed'
   ),
   files: isBrowser ? browserFileService : deviceFileService,
+  documents: isBrowser ? browserDocumentStorage : deviceDocumentStorage,
+  dateTimePicker: isBrowser ? BrowserDateTimePicker : DeviceDateTimePicker,
 });

@@ -8,7 +8,7 @@ import {
 } from '@/features/challenges/domain/walk-history';
 import { LINES } from '@/features/rail/domain/line';
 import {
-  countLegs,
+  countLegsToEnd,
   DIRECTIONS,
   listStartStops,
 } from '@/features/rail/domain/route';
@@ -21,18 +21,26 @@ const MS_PER_GENERATED_LEG = 0.3 * MS_PER_DAY;
 /** With its leg number, a record id is as long as a UUID. */
 const GENERATED_ID_LENGTH = 34;
 
+type NotesByRecordId = Readonly<Record<string, string>>;
+
+function addNotes(walk: Walk, notes: NotesByRecordId): Walk {
+  const records = walk.records.map((record) => ({
+    ...record,
+    note: notes[record.id] ?? record.note,
+  }));
+  return { ...walk, records };
+}
+
 export function buildHistory(
   walks: readonly Walk[],
-  notes: Readonly<Record<string, string>> = {}
+  notes: NotesByRecordId = {}
 ): WalkHistory {
   const inProgress = walks.find((walk) =>
     isChallengeInProgress(walk.challenge)
   );
   return ensureActiveChallenge({
-    walks,
+    walks: walks.map((walk) => addNotes(walk, notes)),
     activeChallengeId: inProgress?.challenge.id ?? null,
-    notes: new Map(Object.entries(notes)),
-    areNotesUnreadable: false,
   });
 }
 
@@ -66,7 +74,7 @@ export function generateWalks(
       direction,
       startIndex: pickItem(listStartStops(line, direction)).index,
     };
-    const legsDone = Math.min(countLegs(route), remainingCount);
+    const legsDone = Math.min(countLegsToEnd(route), remainingCount);
 
     walks.push(
       buildSampleWalk({

@@ -9,7 +9,12 @@ import {
 } from '@/features/challenges/domain/transitions';
 import type { Walk } from '@/features/challenges/domain/walk';
 import type { LineId } from '@/features/rail/domain/line-definition';
-import { type Direction, getLeg, type Leg } from '@/features/rail/domain/route';
+import {
+  countLegsToEnd,
+  type Direction,
+  getLeg,
+  type Leg,
+} from '@/features/rail/domain/route';
 
 export interface SampleWalkOptions {
   /** Record ids are `<id>-1`, `<id>-2` and so on. */
@@ -17,6 +22,8 @@ export interface SampleWalkOptions {
   readonly lineId?: LineId;
   readonly direction?: Direction;
   readonly startIndex?: number;
+  /** By default, the legs to the end of the line. */
+  readonly legsTotal?: number;
   /** The walk is completed if this is all of its legs. */
   readonly legsDone?: number;
   readonly status?: 'ready' | 'walking' | 'paused' | 'abandoned';
@@ -40,13 +47,18 @@ export function buildSampleWalk({
   id = lineId,
   direction = 'forward',
   startIndex = 0,
+  legsTotal = countLegsToEnd({ lineId, direction, startIndex }),
   legsDone = 0,
   status = 'paused',
   startedAt,
   getLegSec = () => 600,
 }: SampleWalkOptions): Walk {
   let now = Date.parse(startedAt);
-  const created = createChallenge(id, { lineId, direction, startIndex }, now);
+  const created = createChallenge(
+    id,
+    { lineId, direction, startIndex, legsTotal },
+    now
+  );
   if (status === 'ready') return { challenge: created, records: [] };
 
   let walk: Walk = { challenge: startNextLeg(created, now), records: [] };

@@ -1,10 +1,10 @@
-import { SCHEMA_VERSION } from '@/core/storage/read-collection';
 import {
-  serializeChallenges,
-  serializeNotes,
-  serializeRecords,
-} from '@/features/challenges/data/stored-format';
+  planCommit,
+  serializeState,
+} from '@/features/challenges/data/plan-commit';
+import { createReplacementState } from '@/features/challenges/data/stored-state';
 import type { WalkHistory } from '@/features/challenges/domain/walk-history';
+import { serializeSettings } from '@/features/stored-settings/data/stored-settings-repository';
 import {
   createDefaultSettings,
   type Settings,
@@ -15,12 +15,10 @@ export function buildStorageEntries(
   history: WalkHistory,
   settings: Partial<Settings> = {}
 ): Record<string, string> {
+  const { nextState } = planCommit(createReplacementState([]), history);
   return {
-    challenges: serializeChallenges(history),
-    segmentRecords: serializeRecords(history),
-    arrivalNotes: serializeNotes(history),
-    settings: JSON.stringify({
-      schemaVersion: SCHEMA_VERSION,
+    ...serializeState(nextState),
+    settings: serializeSettings({
       ...createDefaultSettings('en'),
       tutorialDone: true,
       ...settings,

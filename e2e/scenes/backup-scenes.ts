@@ -1,4 +1,4 @@
-import { serializeBackup } from '@/features/backup/domain/backup-format';
+import { serializeBackup } from '@/features/backup/domain/serialize-backup';
 
 import { buildTypicalHistory } from '../../dev/samples/sample-records';
 import { pickFile } from '../support/actions';

@@ -1,4 +1,4 @@
-import { serializeBackup } from '@/features/backup/domain/backup-format';
+import { serializeBackup } from '@/features/backup/domain/serialize-backup';
 
 import { buildTypicalHistory } from '../../dev/samples/sample-records';
 import { pickFile, pressButton } from '../support/actions';
@@ -15,7 +15,7 @@ const unreadable = {
 
 export const SCENES = {
   'recovery-unreadable': unreadable,
-  'recovery-too-new': { storage: { challenges: '{"schemaVersion":2}' } },
+  'recovery-too-new': { storage: { challenges: '{"schemaVersion":3}' } },
   'recovery-restore': {
     ...unreadable,
     prepare: (page, t) => pickFile(page, t('backup.restore'), backupText),

@@ -7,6 +7,7 @@ import {
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 
+import { DateTimePickerContext } from '@/core/date-time/date-time-picker';
 import { FileServiceContext } from '@/core/files/file-service';
 import { TapGuardStoreContext } from '@/core/tap-guard/tap-guard-store';
 import { TextScaleContext } from '@/core/theme/text-scale';
@@ -14,7 +15,6 @@ import { darkTheme, lightTheme, ThemeContext } from '@/core/theme/use-theme';
 import { ToastStoreContext } from '@/core/toast/toast-store';
 import { BillingStoreContext } from '@/features/billing/presentation/billing-store';
 import { ChallengeStoreContext } from '@/features/challenges/presentation/challenge-store';
-import { RecoveryStoreContext } from '@/features/recovery/presentation/recovery-store';
 import {
   SettingsStoreContext,
   useSettingsStore,
@@ -47,7 +47,7 @@ export function AppProviders({
   services,
   children,
 }: AppProvidersProps): ReactNode {
-  const [stores] = useState(() => createAppStores(services.billing));
+  const [stores] = useState(() => createAppStores(services));
 
   return (
     <FileServiceContext value={services.files}>
@@ -56,9 +56,9 @@ export function AppProviders({
           <SettingsStoreContext value={stores.settingsStore}>
             <BillingStoreContext value={stores.billingStore}>
               <ChallengeStoreContext value={stores.challengeStore}>
-                <RecoveryStoreContext value={stores.recoveryStore}>
+                <DateTimePickerContext value={services.dateTimePicker}>
                   <AppearanceProviders>{children}</AppearanceProviders>
-                </RecoveryStoreContext>
+                </DateTimePickerContext>
               </ChallengeStoreContext>
             </BillingStoreContext>
           </SettingsStoreContext>

@@ -3,6 +3,8 @@ import { getLocales } from 'expo-localization';
 import uuid from 'react-native-uuid';
 import type { StoreApi } from 'zustand';
 
+import type { DateTimePicker } from '@/core/date-time/date-time-picker';
+import type { DocumentStorage } from '@/core/files/document-storage';
 import type { FileService } from '@/core/files/file-service';
 import { toLanguage } from '@/core/i18n/language';
 import { createJsonStorage } from '@/core/storage/json-storage';
@@ -17,16 +19,14 @@ import {
   type BillingStore,
   createBillingStore,
 } from '@/features/billing/presentation/billing-store';
+import { createSnapshotFiles } from '@/features/challenges/data/snapshot-files';
 import { createChallengeRepository } from '@/features/challenges/data/stored-challenge-repository';
+import type { CommandContext } from '@/features/challenges/domain/commands/command';
 import {
   type ChallengeStore,
   createChallengeStore,
 } from '@/features/challenges/presentation/challenge-store';
 import { getLine } from '@/features/rail/domain/line';
-import {
-  createRecoveryStore,
-  type RecoveryStore,
-} from '@/features/recovery/presentation/recovery-store';
 import { createSettingsRepository } from '@/features/stored-settings/data/stored-settings-repository';
 import { createDefaultSettings } from '@/features/stored-settings/domain/settings';
 import {
@@ -38,6 +38,8 @@ import {
 export interface AppServices {
   readonly billing: Billing;
   readonly files: FileService;
+  readonly documents: DocumentStorage;
+  readonly dateTimePicker: DateTimePicker;
 }
 
 export interface AppStores {
@@ -46,22 +48,25 @@ export interface AppStores {
   readonly settingsStore: StoreApi<SettingsStore>;
   readonly billingStore: StoreApi<BillingStore>;
   readonly challengeStore: StoreApi<ChallengeStore>;
-  readonly recoveryStore: StoreApi<RecoveryStore>;
 }
 
-export function createAppStores(billing: Billing): AppStores {
+export function createAppStores({
+  billing,
+  documents,
+}: AppServices): AppStores {
   const storage = createJsonStorage(AsyncStorage);
-  const challengeRepository = createChallengeRepository(storage);
+  const snapshotFiles = createSnapshotFiles(documents);
   const deviceLanguage = toLanguage(getLocales()[0].languageCode);
 
   const settingsStore = createSettingsStore(
-    createSettingsRepository(storage),
+    createSettingsRepository(storage, async () => {
+      const snapshot = await snapshotFiles.readSnapshot().unwrapOr(null);
+      return snapshot?.settings ?? null;
+    }),
     createDefaultSettings(deviceLanguage)
   );
 
-  const billingStore = createBillingStore(billing, settingsStore);
-
-  const challengeStore = createChallengeStore(challengeRepository, () => {
+  function createCommandContext(): CommandContext {
     const now = Date.now();
     const { settings } = settingsStore.getState();
     return {
@@ -69,17 +74,16 @@ export function createAppStores(billing: Billing): AppStores {
       createId: () => uuid.v4(),
       isLineLocked: (lineId) => isLineLocked(getLine(lineId), settings, now),
     };
-  });
+  }
 
   return {
     tapGuardStore: createTapGuardStore(),
     toastStore: createToastStore(),
     settingsStore,
-    billingStore,
-    challengeStore,
-    recoveryStore: createRecoveryStore(
-      challengeRepository,
-      challengeStore.getState().loadHistory
+    billingStore: createBillingStore(billing, settingsStore),
+    challengeStore: createChallengeStore(
+      createChallengeRepository(storage, snapshotFiles, createCommandContext),
+      createCommandContext
     ),
   };
 }

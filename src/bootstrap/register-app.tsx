@@ -1,14 +1,12 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
-import { preventAutoHideAsync } from 'expo-splash-screen';
-
-import { logError } from '@/core/errors/log-error';
 
 import { AppRoot } from './app-root';
 import type { AppServices } from './create-app-stores';
+import { showSplashScreen } from './launch';
 
 export function registerApp(services: AppServices): void {
-  preventAutoHideAsync().catch(logError);
+  showSplashScreen();
   registerRootComponent(() => <AppRoot services={services} />);
 }

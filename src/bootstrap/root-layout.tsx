@@ -1,5 +1,3 @@
-import { useFonts } from 'expo-font';
-import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useEffect } from 'react';
@@ -8,46 +6,19 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { logError } from '@/core/errors/log-error';
 import { OverlayHost } from '@/core/overlays/overlay-host';
 import { TapBlocker } from '@/core/tap-guard/tap-blocker';
-import { fontAssets } from '@/core/theme/font-assets';
 import { useTheme } from '@/core/theme/use-theme';
 import { Toast } from '@/core/toast/toast';
 import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
 import { RecoveryScreen } from '@/features/recovery/presentation/recovery-screen';
-import { useSettingsStore } from '@/features/stored-settings/presentation/settings-store';
+import { RestoredSnapshotDialog } from '@/features/recovery/presentation/restored-snapshot-dialog';
 
 import { AppStack } from './app-stack';
-
-/** Loads the fonts and the stored data behind the splash screen. */
-function useIsAppLoaded(): boolean {
-  const [areFontsLoaded, fontError] = useFonts(fontAssets);
-  const loadSettings = useSettingsStore((state) => state.loadSettings);
-  const loadHistory = useChallengeStore((state) => state.loadHistory);
-  const areSettingsLoaded = useSettingsStore((state) => state.isLoaded);
-  const isHistoryLoading = useChallengeStore(
-    (state) => state.loadState.status === 'loading'
-  );
-  // After a font error, text falls back to the system font.
-  const isLoaded =
-    (areFontsLoaded || fontError !== null) &&
-    areSettingsLoaded &&
-    !isHistoryLoading;
-
-  useEffect(() => {
-    void loadSettings();
-    void loadHistory();
-  }, [loadSettings, loadHistory]);
-
-  useEffect(() => {
-    if (isLoaded) hideSplashScreen();
-  }, [isLoaded]);
-
-  return isLoaded;
-}
+import { useLoadApp } from './launch';
 
 export function RootLayout(): ReactNode {
   const { colors } = useTheme();
   const loadState = useChallengeStore((state) => state.loadState);
-  const isLoaded = useIsAppLoaded();
+  const { isLoaded } = useLoadApp();
 
   useEffect(() => {
     setBackgroundColorAsync(colors.background).catch(logError);
@@ -60,9 +31,12 @@ export function RootLayout(): ReactNode {
       <StatusBar style="auto" />
       <OverlayHost>
         {loadState.status === 'unreadable' ? (
-          <RecoveryScreen error={loadState.error} />
+          <RecoveryScreen data={loadState.data} />
         ) : (
           <AppStack />
+        )}
+        {loadState.status === 'ready' && loadState.restoredSnapshotAt && (
+          <RestoredSnapshotDialog savedAt={loadState.restoredSnapshotAt} />
         )}
       </OverlayHost>
       <Toast />

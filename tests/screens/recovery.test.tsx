@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from 'expo-router/testing-library';
 
 import * as finishEstimate from '@/features/active-walk/domain/finish-estimate';
-import { serializeBackup } from '@/features/backup/domain/backup-format';
+import { serializeBackup } from '@/features/backup/domain/serialize-backup';
 import * as totals from '@/features/challenges/domain/totals';
 
 import {

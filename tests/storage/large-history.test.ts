@@ -1,7 +1,6 @@
-import { serializeBackup } from '@/features/backup/domain/backup-format';
-import { mergeBackup } from '@/features/backup/domain/merge-backup';
 import { parseBackup } from '@/features/backup/domain/parse-backup';
-import { createEmptyHistory } from '@/features/challenges/domain/walk-history';
+import { restoreBackup } from '@/features/backup/domain/restore-backup';
+import { serializeBackup } from '@/features/backup/domain/serialize-backup';
 
 import { generateWalks } from '../../dev/samples/sample-history';
 import { buildStorageEntries } from '../../dev/samples/storage-entries';
@@ -13,36 +12,33 @@ import {
   openRepository,
 } from '../support/memory-storage';
 
-it('gives back 12,000 legs after a backup, an erase and a restore', async () => {
+it('restores 12,000 legs from a backup after an erase', async () => {
   const walks = [
     ...generateWalks(11_999, 1, START_TIME),
     buildWalk({ legsDone: 1, status: 'paused' }),
   ];
   const history = buildHistory(walks, { 'yamanote-1': 'カレー 🍛' });
   const storage = createMemoryStorage(buildStorageEntries(history));
-  const repository = openRepository(storage);
+  const { repository, outcome } = await openRepository(storage);
+  const backupText = serializeBackup(outcome.history, START_TIME);
+  await repository.erase();
+  const erasedHistory = await loadHistory(storage);
 
-  const backupText = serializeBackup(await loadHistory(storage), START_TIME);
-  await repository.save(history, createEmptyHistory());
-  const erased = await loadHistory(storage);
   await repository.save(
-    erased,
-    mergeBackup(erased, parseBackup(backupText).value).value
+    restoreBackup(erasedHistory, parseBackup(backupText).value)
   );
 
-  expect(erased.walks).toEqual([]);
+  expect(erasedHistory.walks).toEqual([]);
   expect(await loadHistory(storage)).toEqual(history);
 });
 
-it('refuses 16,000 legs and keeps what is stored', async () => {
+it('refuses 20,000 legs and keeps what is stored', async () => {
   const history = buildHistory([buildWalk({ legsDone: 1 })]);
   const storage = createMemoryStorage(buildStorageEntries(history));
-  const oversized = {
-    ...history,
-    walks: [...history.walks, ...generateWalks(16_000, 1, START_TIME)],
-  };
+  const { repository } = await openRepository(storage);
+  const walks = [...history.walks, ...generateWalks(20_000, 1, START_TIME)];
 
-  const result = await openRepository(storage).save(history, oversized);
+  const result = await repository.save({ ...history, walks });
 
   expect(result.error.code).toBe('storage_full');
   expect(await loadHistory(storage)).toEqual(history);

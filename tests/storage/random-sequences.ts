@@ -1,6 +1,10 @@
 import * as fc from 'fast-check';
+import { ok } from 'neverthrow';
 
 import { saveNote } from '@/features/attachments/domain/note-commands';
+import { parseBackup } from '@/features/backup/domain/parse-backup';
+import { restoreBackup } from '@/features/backup/domain/restore-backup';
+import { serializeBackup } from '@/features/backup/domain/serialize-backup';
 import {
   recordArrival,
   undoArrival,
@@ -22,17 +26,23 @@ import {
 } from '@/features/challenges/domain/commands/timer-commands';
 import { findActiveWalk } from '@/features/challenges/domain/walk-history';
 import { createChallengeStore } from '@/features/challenges/presentation/challenge-store';
+import { planRecovery } from '@/features/recovery/domain/recovery-plan';
 
 import { buildStorageEntries } from '../../dev/samples/storage-entries';
 import { buildHistory, buildWalk } from '../support/builders';
 import { DAY_SEC, START_TIME } from '../support/clock';
-import { createMemoryStorage, openRepository } from '../support/memory-storage';
+import {
+  createMemoryStorage,
+  createRecoveryContext,
+  createRepository,
+} from '../support/memory-storage';
+import { KEYS } from './damaged-storage';
 
 /** The short routes are often completed within a sequence. */
 const ROUTES = [
-  { lineId: 'ginza', direction: 'forward', startIndex: 16 },
-  { lineId: 'chuo', direction: 'reverse', startIndex: 1 },
-  { lineId: 'yamanote', direction: 'reverse', startIndex: 1 },
+  { lineId: 'ginza', direction: 'forward', startIndex: 16, legsTotal: 2 },
+  { lineId: 'chuo', direction: 'reverse', startIndex: 1, legsTotal: 1 },
+  { lineId: 'yamanote', direction: 'reverse', startIndex: 1, legsTotal: 4 },
 ];
 
 /** Each returns a command for `walk`, or `undefined` if it needs a leg and has none. */
@@ -48,7 +58,7 @@ const WALK_COMMANDS = {
   delete: ({ challenge }) => deleteChallenge(challenge.id),
   removeLast: ({ records }) => records[0] && removeLastArrival(records.at(-1)),
   editTime: ({ records }) => records[0] && editLegTime(records[0], 1),
-  saveNote: ({ records }) => records[0] && saveNote(records.at(-1).id, 'note'),
+  saveNote: ({ records }) => records[0] && saveNote(records.at(-1), 'note'),
 };
 
 const stepArbitrary = fc.record({
@@ -68,6 +78,13 @@ const stepArbitrary = fc.record({
       arbitrary: fc.constantFrom(
         'start',
         'start',
+        'export',
+        'export',
+        'restore',
+        'restore',
+        'erase',
+        'recover',
+        'recover',
         ...Object.keys(WALK_COMMANDS)
       ),
     }
@@ -91,7 +108,7 @@ const stepArbitrary = fc.record({
       weight: 1,
       arbitrary: fc.record({
         type: fc.constantFrom('rejection', 'kill'),
-        writeIndex: fc.nat(2),
+        writeIndex: fc.nat(4),
       }),
     }
   ),
@@ -114,7 +131,7 @@ export async function* runSequence(steps) {
   let lastId = 0;
 
   async function launchStore() {
-    const store = createChallengeStore(openRepository(storage), () => ({
+    const store = createChallengeStore(createRepository(storage), () => ({
       now,
       createId: () => `id-${(lastId += 1)}`,
       isLineLocked: () => false,
@@ -124,6 +141,56 @@ export async function* runSequence(steps) {
   }
 
   let store = await launchStore();
+  let backup;
+
+  /** Truncates a key, and recovers with the snapshot or, without one, by choice. */
+  async function recoverFromTruncation(keyIndex) {
+    const key = KEYS[keyIndex % KEYS.length];
+    storage.documents.files = {};
+    if (keyIndex >= KEYS.length) await store.getState().saveSnapshot({});
+    storage.values[key] = storage.values[key].trimEnd().slice(0, -1);
+
+    // The first attempt has the step's fault.
+    do {
+      store = await launchStore();
+      const { loadState, replaceUnreadableData } = store.getState();
+      if (loadState.status === 'unreadable') {
+        await replaceUnreadableData(
+          planRecovery(loadState.data, null, createRecoveryContext()).history
+        );
+      }
+      storage.setFault(null);
+    } while (store.getState().loadState.status !== 'ready');
+    return ok();
+  }
+
+  /** @returns the action's `Result`, or `undefined` if it does not apply. */
+  function runAction(action, walk, targetIndex) {
+    const { history, executeCommand, eraseHistory } = store.getState();
+    switch (action) {
+      case 'start':
+        return executeCommand(
+          startChallenge(ROUTES[targetIndex % ROUTES.length])
+        );
+      case 'export':
+        return parseBackup(serializeBackup(history, now)).map(
+          (parsed) => (backup = parsed)
+        );
+      case 'restore':
+        return (
+          backup && executeCommand((local) => ok(restoreBackup(local, backup)))
+        );
+      case 'erase':
+        return eraseHistory();
+      case 'recover':
+        return recoverFromTruncation(targetIndex);
+      default: {
+        const command = walk && WALK_COMMANDS[action](walk);
+        return command && executeCommand(command);
+      }
+    }
+  }
+
   for (const {
     action,
     targetIndex,
@@ -131,29 +198,29 @@ export async function* runSequence(steps) {
     fault,
     relaunches,
   } of steps) {
-    const { history, executeCommand } = store.getState();
+    const previousHistory = store.getState().history;
+    const { walks } = previousHistory;
     const walk =
       targetIndex === null
-        ? findActiveWalk(history)
-        : history.walks[targetIndex % history.walks.length];
-    const command =
-      action === 'start'
-        ? startChallenge(ROUTES[(targetIndex ?? 0) % ROUTES.length])
-        : walk && WALK_COMMANDS[action](walk);
-    if (!command) continue;
+        ? findActiveWalk(previousHistory)
+        : walks[targetIndex % walks.length];
 
     now += clockJumpSec * 1000;
     storage.setFault(fault);
-    const result = await executeCommand(command);
+    const result = await runAction(action, walk, targetIndex ?? 0);
     storage.setFault(null);
+    if (!result) continue;
+
     const displayedHistory = store.getState().history;
     const storedValues = { ...storage.values };
     if (relaunches || fault?.type === 'kill') store = await launchStore();
 
     yield {
       action,
+      now,
       challengeId: walk?.challenge.id,
       isConfirmed: result.isOk(),
+      previousHistory,
       displayedHistory,
       storedValues,
       history: store.getState().history,

@@ -1,7 +1,11 @@
+import { parseBackup } from '@/features/backup/domain/parse-backup';
+import { serializeBackup } from '@/features/backup/domain/serialize-backup';
+
+import { buildHistory } from '../../dev/samples/sample-history';
 import { buildSampleWalk } from '../../dev/samples/sample-walk';
 import { getTimestamp, START_TIME } from './clock';
 
-export { buildHistory } from '../../dev/samples/sample-history';
+export { buildHistory };
 
 /**
  * Builds a walk of 600 s legs, by default on the Yamanote Line from Tokyo. Its
@@ -15,6 +19,13 @@ export function buildWalk({
 } = {}) {
   const startedAt = getTimestamp(-legsDone * 600 - legAgeSec);
   return buildSampleWalk({ legsDone, status, startedAt, ...options });
+}
+
+/** Exports `walks` at `START_TIME`, and parses the file. */
+export function buildBackup(walks, notes) {
+  return parseBackup(
+    serializeBackup(buildHistory(walks, notes), START_TIME)
+  )._unsafeUnwrap();
 }
 
 let lastId = 0;

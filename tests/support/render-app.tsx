@@ -9,14 +9,22 @@ import { buildStorageEntries } from '../../dev/samples/storage-entries';
 import { advanceTime } from './actions';
 import { buildHistory } from './builders';
 import { getTimestamp } from './clock';
+import { FakeDateTimePicker } from './fake-date-time-picker';
+import { createMemoryDocuments } from './memory-storage';
 
 function createServices(billing = createFakeBilling()) {
   const files = {
     shareText: jest.fn(async () => {}),
+    shareStream: jest.fn(async () => {}),
     shareViewImage: jest.fn(async () => {}),
     pickFile: jest.fn(async () => null),
   };
-  return { billing, files };
+  return {
+    billing,
+    files,
+    documents: createMemoryDocuments(),
+    dateTimePicker: FakeDateTimePicker,
+  };
 }
 
 /** Starts the app on whatever storage holds. */

@@ -1,11 +1,22 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { createJsonStorage } from '@/core/storage/json-storage';
-import { readHistory } from '@/features/challenges/data/read-history';
+import { createMemoryStorage, loadHistory } from './memory-storage';
 
+/** Loads a copy of AsyncStorage, so that reading it changes nothing. */
 export async function readStoredHistory() {
-  const result = await readHistory(createJsonStorage(AsyncStorage));
-  return result._unsafeUnwrap().history;
+  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  return loadHistory(createMemoryStorage(Object.fromEntries(entries)));
+}
+
+/** Returns each stored note by its record's id. */
+export async function readStoredNotes() {
+  const { walks } = await readStoredHistory();
+  const records = walks.flatMap((walk) => walk.records);
+  return Object.fromEntries(
+    records
+      .filter(({ note }) => note !== null)
+      .map(({ id, note }) => [id, note])
+  );
 }
 
 export async function readStoredWalk(index = 0) {

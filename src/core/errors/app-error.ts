@@ -5,7 +5,6 @@ export type CoreErrorCode =
   | 'storage_full'
   | 'data_unreadable'
   | 'data_too_new'
-  | 'notes_unreadable'
   | 'command_outdated'
   | 'invalid_input'
   | 'share_failed'

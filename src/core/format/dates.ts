@@ -35,6 +35,11 @@ export function formatClockTime(instant: Instant): string {
   return formatJapanDateTime(instant).slice(11, 16);
 }
 
+/** Returns `9 Jan 2027 08:00` in Japan time. */
+export function formatDateTime(instant: Instant, language: Language): string {
+  return `${formatDate(instant, language)} ${formatClockTime(instant)}`;
+}
+
 export function formatStampDate(instant: Instant): string {
   return format(toJapanDate(instant), 'yyyy.MM.dd');
 }

@@ -9,9 +9,6 @@ const MAX_VALUE_BYTES = 2_000_000;
 /** On iOS a kill can lose a value that shrinks to 1,024 characters or fewer. */
 const MIN_VALUE_LENGTH = 1025;
 
-/** Reused to count bytes. It has room for one character beyond the limit. */
-const sizingBuffer = new Uint8Array(MAX_VALUE_BYTES + 4);
-
 /** The subset of AsyncStorage that the app uses. */
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -47,9 +44,9 @@ export function createJsonStorage(storage: KeyValueStorage): JsonStorage {
 
     async writeJson(key, json) {
       const text = json.padEnd(MIN_VALUE_LENGTH);
-      const { written } = new TextEncoder().encodeInto(text, sizingBuffer);
-      if (written > MAX_VALUE_BYTES) {
-        const message = `"${key}" exceeds ${MAX_VALUE_BYTES} bytes`;
+      const byteCount = new TextEncoder().encode(text).length;
+      if (byteCount > MAX_VALUE_BYTES) {
+        const message = `"${key}" has ${byteCount} bytes (limit ${MAX_VALUE_BYTES})`;
         return err(new AppError('storage_full', message));
       }
       return toAppResult(

@@ -7,8 +7,6 @@ export const en: Record<CoreErrorCode, string> = {
     'There is no room for more records. Save a backup in Settings, then delete old challenges.',
   data_unreadable: 'Your records still can’t be read. Nothing was changed.',
   data_too_new: 'These records need a newer version of Hitoeki.',
-  notes_unreadable:
-    'Your notes couldn’t be read. Your walks are safe, and you can carry on walking.',
   command_outdated: 'That no longer applies, so nothing was changed.',
   invalid_input: 'That value can’t be used, so nothing was changed.',
   share_failed: 'Couldn’t share the file. Please try again.',
@@ -24,8 +22,6 @@ export const ja: typeof en = {
     'これ以上記録を保存できません。設定でバックアップを保存してから、古いチャレンジを削除してください。',
   data_unreadable: '記録を読み込めませんでした。データは変更していません。',
   data_too_new: 'この記録を開くには、アプリのアップデートが必要です。',
-  notes_unreadable:
-    'メモを読み込めませんでした。歩いた記録は無事で、このまま続けられます。',
   command_outdated: 'この操作はすでに無効のため、変更されていません。',
   invalid_input: 'この値は使えないため、変更されていません。',
   share_failed: 'ファイルを共有できませんでした。もう一度お試しください。',

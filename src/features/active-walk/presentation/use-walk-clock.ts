@@ -5,7 +5,7 @@ import type { Challenge } from '@/features/challenges/domain/challenge';
 import {
   canUndoArrival,
   getUndoExpiryMs,
-} from '@/features/challenges/domain/leg-timer';
+} from '@/features/challenges/domain/undo-window';
 import type { Walk } from '@/features/challenges/domain/walk';
 
 /** A {@link useClockValue} that ticks only while the walk is visible and `walking`. */
@@ -18,6 +18,6 @@ export function useWalkClock<Value extends string | number | boolean>(
 }
 
 export function useCanUndo(walk: Walk): boolean {
-  const expiryMs = getUndoExpiryMs(walk);
-  return useClockValue((now) => canUndoArrival(walk, now), expiryMs);
+  const expiryMs = getUndoExpiryMs(walk.challenge);
+  return useClockValue((now) => canUndoArrival(walk.challenge, now), expiryMs);
 }

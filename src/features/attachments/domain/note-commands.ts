@@ -1,8 +1,11 @@
-import { err, ok } from 'neverthrow';
+import { err } from 'neverthrow';
 
 import { AppError } from '@/core/errors/app-error';
-import type { Command } from '@/features/challenges/domain/commands/command';
-import { removeOrphanNotes } from '@/features/challenges/domain/walk-history';
+import {
+  type Command,
+  createRecordCommand,
+} from '@/features/challenges/domain/commands/command';
+import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
 
 export const MAX_NOTE_LENGTH = 500;
 
@@ -12,30 +15,11 @@ export function countNoteCharacters(text: string): number {
 }
 
 /** Sets the note of a leg. Blank `text` removes the note. */
-export function saveNote(recordId: string, text: string): Command {
-  return (history) => {
-    if (history.areNotesUnreadable) {
-      const message = 'saveNote would overwrite unreadable notes';
-      return err(new AppError('notes_unreadable', message));
-    }
-    const characterCount = countNoteCharacters(text);
-    if (characterCount > MAX_NOTE_LENGTH) {
-      const message = `text has ${characterCount} characters (limit ${MAX_NOTE_LENGTH})`;
-      return err(new AppError('invalid_input', message));
-    }
-
-    const notes = new Map(history.notes);
-    if (characterCount === 0) notes.delete(recordId);
-    else notes.set(recordId, text.trim());
-    return ok(removeOrphanNotes({ ...history, notes }));
-  };
-}
-
-export function eraseUnreadableNotes(): Command {
-  return (history) =>
-    ok({
-      ...history,
-      notes: new Map(history.notes),
-      areNotesUnreadable: false,
-    });
+export function saveNote(record: SegmentRecord, text: string): Command {
+  const characterCount = countNoteCharacters(text);
+  if (characterCount > MAX_NOTE_LENGTH) {
+    const message = `text has ${characterCount} characters (limit ${MAX_NOTE_LENGTH})`;
+    return () => err(new AppError('invalid_input', message));
+  }
+  return createRecordCommand(record, { note: text.trim() || null });
 }

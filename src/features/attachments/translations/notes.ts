@@ -10,10 +10,6 @@ export const en = {
   discardMessage: 'What you typed hasn’t been saved.',
   discard: 'Discard',
   keepEditing: 'Keep editing',
-  unreadableTitle: 'Your notes couldn’t be read',
-  unreadableMessage:
-    'A new note would replace them. Try again, or erase the unreadable notes to start afresh. Your walks are not affected.',
-  eraseUnreadable: 'Erase unreadable notes',
 };
 
 export const ja: typeof en = {
@@ -28,8 +24,4 @@ export const ja: typeof en = {
   discardMessage: '入力した内容はまだ保存されていません。',
   discard: '破棄する',
   keepEditing: '編集を続ける',
-  unreadableTitle: 'メモを読み込めません',
-  unreadableMessage:
-    '新しいメモを書くと、これまでのメモが失われます。もう一度試すか、読めないメモを削除してください。歩いた記録には影響しません。',
-  eraseUnreadable: '読めないメモを削除',
 };

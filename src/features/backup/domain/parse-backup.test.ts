@@ -1,7 +1,7 @@
 import { buildHistory, buildWalk } from '../../../../tests/support/builders';
 import { getTimestamp, START_TIME } from '../../../../tests/support/clock';
-import { serializeBackup } from './backup-format';
 import { parseBackup } from './parse-backup';
+import { serializeBackup } from './serialize-backup';
 import { serializeCsv } from './serialize-csv';
 
 const history = buildHistory([buildWalk({ legsDone: 3 })], {
@@ -48,7 +48,8 @@ it.each([
   ['a truncated file', text.slice(0, -20), 'backup_truncated'],
   ['an empty file', '', 'backup_truncated'],
   ['a CSV export', serializeCsv(history), 'backup_is_csv'],
-  ['plain text', 'Shopping list', 'backup_unrecognized'],
+  ['plain text', 'Milk, eggs\nBread, tea\n', 'backup_unrecognized'],
+  ['a JPEG', '\uFFFD\uFFFD\0\u0010JFIF\0\t,\n\uFFFD', 'backup_unrecognized'],
   [
     'another app’s JSON',
     '{"schemaVersion": 9, "tracks": []}',
@@ -57,7 +58,7 @@ it.each([
   ['a JSON array', '[]', 'backup_unrecognized'],
   [
     'a newer version',
-    replaceFields({ schemaVersion: 2, challenges: {} }),
+    replaceFields({ schemaVersion: 3, challenges: {} }),
     'backup_too_new',
   ],
   [

@@ -2,6 +2,7 @@ import { err, ok } from 'neverthrow';
 import * as v from 'valibot';
 
 import { groupBy } from '@/core/collections/group-by';
+import { sumBy } from '@/core/collections/sum-by';
 import { AppError, type AppResult } from '@/core/errors/app-error';
 import { parseJson } from '@/core/json/parse-json';
 import {
@@ -9,23 +10,26 @@ import {
   pauseIfInProgress,
   type Walk,
 } from '@/features/challenges/domain/walk';
-import type { ArrivalNotes } from '@/features/challenges/domain/walk-history';
 
 import {
   BACKUP_APP_ID,
   BACKUP_VERSION,
-  type BackupFile,
-  BackupFileSchema,
-} from './backup-format';
+  BackupV1Schema,
+  type BackupV2,
+  BackupV2Schema,
+  migrateBackupV1,
+} from './backup-formats';
 
 const MAX_DETAIL_LENGTH = 60;
+
+/** The start of the CSV export, also as a spreadsheet saves it again. */
+const CSV_HEADER_PATTERN = /^"?line_ja"?[,;\t]/;
 
 /** A validated backup, in which every open challenge is paused. */
 export interface Backup {
   readonly exportedAt: string;
   readonly activeChallengeId: string | null;
   readonly walks: readonly Walk[];
-  readonly notes: ArrivalNotes;
 }
 
 const HeaderSchema = v.object({
@@ -39,8 +43,9 @@ function createSyntaxError(text: string, cause: unknown): AppError {
       cause,
     });
   }
-  const hasDelimitedHeader = /^[^\n,;\t]*[,;\t].*\r?\n/.test(text);
-  const code = hasDelimitedHeader ? 'backup_is_csv' : 'backup_unrecognized';
+  const code = CSV_HEADER_PATTERN.test(text)
+    ? 'backup_is_csv'
+    : 'backup_unrecognized';
   return new AppError(code, 'text is not JSON', { cause });
 }
 
@@ -56,7 +61,15 @@ function createFieldError(issue: v.BaseIssue<unknown>): AppError {
   });
 }
 
-function validateFile(json: unknown): AppResult<BackupFile> {
+function parseFields<File>(
+  schema: v.GenericSchema<unknown, File>,
+  json: unknown
+): AppResult<File> {
+  const file = v.safeParse(schema, json, { abortEarly: true });
+  return file.success ? ok(file.output) : err(createFieldError(file.issues[0]));
+}
+
+function validateFile(json: unknown): AppResult<BackupV2> {
   const header = v.safeParse(HeaderSchema, json);
   if (!header.success) {
     return err(
@@ -68,14 +81,17 @@ function validateFile(json: unknown): AppResult<BackupFile> {
     return err(new AppError('backup_too_new', message));
   }
 
-  const file = v.safeParse(BackupFileSchema, json, { abortEarly: true });
-  return file.success ? ok(file.output) : err(createFieldError(file.issues[0]));
+  const migratedJson =
+    header.output.schemaVersion === 1
+      ? parseFields(BackupV1Schema, json).map(migrateBackupV1)
+      : ok(json);
+  return migratedJson.andThen((value) => parseFields(BackupV2Schema, value));
 }
 
 function joinWalks({
   challenges,
   segmentRecords,
-}: BackupFile): AppResult<Walk[]> {
+}: BackupV2): AppResult<Walk[]> {
   const recordsById = groupBy(segmentRecords, (record) => record.challengeId);
   const walks = challenges.map((challenge) => ({
     challenge,
@@ -89,28 +105,27 @@ function joinWalks({
   }
 
   const challengeIds = new Set(challenges.map((challenge) => challenge.id));
-  const ownedRecordIds = new Set(
-    walks.flatMap((walk) => walk.records.map((record) => record.id))
+  // Ids are counted per challenge: release 1.0 could store a record in two.
+  const ownedRecordCount = sumBy(
+    walks,
+    (walk) => new Set(walk.records.map((record) => record.id)).size
   );
   if (
     challengeIds.size < challenges.length ||
-    ownedRecordIds.size < segmentRecords.length
+    ownedRecordCount < segmentRecords.length
   ) {
-    const message = 'an id is duplicated, or a record has no challenge';
+    const message = `${challengeIds.size} of ${challenges.length} challenges and ${ownedRecordCount} of ${segmentRecords.length} records have a distinct id and an owner`;
     return err(new AppError('backup_legs_mismatch', message));
   }
   return ok(walks);
 }
 
-function toBackup(file: BackupFile): AppResult<Backup> {
-  const { exportedAt, activeChallengeId, arrivalNotes } = file;
+function buildBackup(file: BackupV2): AppResult<Backup> {
+  const { exportedAt, activeChallengeId } = file;
   return joinWalks(file).map((walks) => ({
     exportedAt,
     activeChallengeId,
     walks: walks.map((walk) => pauseIfInProgress(walk, Date.parse(exportedAt))),
-    notes: new Map(
-      Object.entries(arrivalNotes).filter(([, note]) => note.trim() !== '')
-    ),
   }));
 }
 
@@ -120,5 +135,5 @@ export function parseBackup(fileText: string): AppResult<Backup> {
   return parseJson(text)
     .mapErr((cause) => createSyntaxError(text, cause))
     .andThen(validateFile)
-    .andThen(toBackup);
+    .andThen(buildBackup);
 }

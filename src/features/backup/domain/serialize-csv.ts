@@ -2,6 +2,7 @@ import { unparse } from 'papaparse';
 
 import { formatJapanDateTime } from '@/core/time/japan-time';
 import { compareTimestamps } from '@/core/time/timestamp';
+import { getTimeMark } from '@/features/challenges/domain/pace';
 import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
 import { listRecords } from '@/features/challenges/domain/walk';
 import type { WalkHistory } from '@/features/challenges/domain/walk-history';
@@ -14,10 +15,7 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** The characters that start a formula, including their full-width forms. */
 const FORMULA_PATTERN = /^[=+\-@\t\r\uFF1D\uFF0B\uFF0D\uFF20]/;
 
-function toRow(
-  record: SegmentRecord,
-  note = ''
-): Record<string, string | number> {
+function buildRow(record: SegmentRecord): Record<string, string | number> {
   const line = getLine(record.lineId);
   const from = getStation(record.fromStationId);
   const to = getStation(record.toStationId);
@@ -33,15 +31,16 @@ function toRow(
     elapsed_sec: record.elapsedSec,
     distance_km: record.distanceKm,
     kcal_estimate: record.kcal,
-    note,
+    note: record.note ?? '',
     challenge_id: record.challengeId,
+    time_is_estimate: getTimeMark(record) === 'estimate' ? 1 : 0,
   };
 }
 
 /** Writes one row per leg, oldest arrival first. */
-export function serializeCsv({ walks, notes }: WalkHistory): string {
+export function serializeCsv({ walks }: WalkHistory): string {
   const rows = listRecords(walks)
     .sort((a, b) => compareTimestamps(a.arrivedAt, b.arrivedAt))
-    .map((record) => toRow(record, notes.get(record.id)));
+    .map(buildRow);
   return BYTE_ORDER_MARK + unparse(rows, { escapeFormulae: FORMULA_PATTERN });
 }

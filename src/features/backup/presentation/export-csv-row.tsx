@@ -3,17 +3,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/core/components/list-row';
+import { useShare } from '@/core/files/use-share';
 import { useToastStore } from '@/core/toast/toast-store';
 import { countRecords } from '@/features/challenges/domain/walk-history';
 import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
 
 import { buildFileName } from '../domain/file-name';
 import { serializeCsv } from '../domain/serialize-csv';
-import { useShareExport } from './use-share-export';
 
 export function ExportCsvRow(): ReactNode {
   const { t } = useTranslation();
-  const shareExport = useShareExport();
+  const shareFile = useShare();
   const showToast = useToastStore((state) => state.showToast);
   const history = useChallengeStore((state) => state.history);
 
@@ -26,7 +26,7 @@ export function ExportCsvRow(): ReactNode {
       mimeType: 'text/csv',
       text: serializeCsv(history),
     };
-    await shareExport(file);
+    await shareFile((files) => files.shareText(file));
   }
 
   return (

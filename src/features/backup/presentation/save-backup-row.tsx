@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/core/components/list-row';
+import { useShare } from '@/core/files/use-share';
 import { formatDate } from '@/core/format/dates';
 import { useLanguage } from '@/core/i18n/use-language';
 import { toTimestamp } from '@/core/time/timestamp';
@@ -11,14 +12,13 @@ import { useChallengeStore } from '@/features/challenges/presentation/challenge-
 import { useSettingsStore } from '@/features/stored-settings/presentation/settings-store';
 import { useUpdateSettings } from '@/features/stored-settings/presentation/use-update-settings';
 
-import { serializeBackup } from '../domain/backup-format';
 import { buildFileName } from '../domain/file-name';
-import { useShareExport } from './use-share-export';
+import { serializeBackup } from '../domain/serialize-backup';
 
 export function SaveBackupRow(): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const shareExport = useShareExport();
+  const shareFile = useShare();
   const updateSettings = useUpdateSettings();
   const showToast = useToastStore((state) => state.showToast);
   const history = useChallengeStore((state) => state.history);
@@ -34,7 +34,7 @@ export function SaveBackupRow(): ReactNode {
       mimeType: 'application/json',
       text: serializeBackup(history, now),
     };
-    if (await shareExport(file)) {
+    if (await shareFile((files) => files.shareText(file))) {
       await updateSettings({ lastBackupAt: toTimestamp(now) });
     }
   }

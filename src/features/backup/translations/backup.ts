@@ -2,8 +2,6 @@ export const en = {
   save: 'Save a backup',
   neverSaved: 'No backup yet',
   lastSaved: 'Last exported: {{date}}',
-  replacesUnreadableNotes:
-    'Its notes will replace the unreadable notes on this phone.',
   restore: 'Restore from a backup',
   exportCsv: 'Export as CSV',
   nothingToExport: 'There are no walks to save yet',
@@ -11,20 +9,45 @@ export const en = {
   confirmMessage:
     'The backup from {{date}} adds the following. Nothing on this phone is removed.',
   challenges: 'Challenges',
+  legs: 'Legs',
   notes: 'Notes',
+  photos: 'Photos',
+  conflictTitle: 'Choose what to keep',
+  conflictMessage_one:
+    '{{count, number}} challenge is different in the backup. Notes and photos from the other version fill legs that have none.',
+  conflictMessage_other:
+    '{{count, number}} challenges are different in the backup. Notes and photos from the other version fill legs that have none.',
+  alsoAdds_one: 'The backup also adds {{count, number}} challenge.',
+  alsoAdds_other: 'The backup also adds {{count, number}} challenges.',
+  fromStation: 'From {{station}}',
+  source: { local: 'This phone', backup: 'Backup' },
+  changedAt: 'Changed {{time}}',
+  effect: {
+    none: 'No leg, note or photo is lost',
+    local: 'Leaves out from the backup: {{items}}',
+    backup: 'Removes from this phone: {{items}}',
+  },
+  loss: {
+    legs_one: '{{count}} leg',
+    legs_other: '{{count}} legs',
+    times_one: 'the times of {{count}} leg',
+    times_other: 'the times of {{count}} legs',
+    notes_one: '{{count}} note',
+    notes_other: '{{count}} notes',
+    photos_one: '{{count}} photo',
+    photos_other: '{{count}} photos',
+  },
+  listSeparator: ', ',
+  shareDamagedData: 'Save the unreadable data',
   confirm: 'Restore',
   restored: 'Backup restored',
   nothingNew: 'Everything in this backup is already on this phone',
-  notesOmitted:
-    'This file has your walks but not your notes, which couldn’t be read',
 };
 
 export const ja: typeof en = {
   save: 'バックアップを保存',
   neverSaved: 'まだ保存していません',
   lastSaved: '前回の書き出し：{{date}}',
-  replacesUnreadableNotes:
-    'この端末の読めないメモは、バックアップのメモに置き換わります。',
   restore: 'バックアップから復元',
   exportCsv: 'CSVで書き出す',
   nothingToExport: '書き出す記録がまだありません',
@@ -32,10 +55,37 @@ export const ja: typeof en = {
   confirmMessage:
     '{{date}}のバックアップから、次の記録を追加します。この端末の記録は消えません。',
   challenges: 'チャレンジ',
+  legs: '区間',
   notes: 'メモ',
+  photos: '写真',
+  conflictTitle: '残す記録を選ぶ',
+  conflictMessage_one:
+    '内容の異なるチャレンジが{{count, number}}件あります。メモや写真のない区間は、もう一方の記録から補います。',
+  conflictMessage_other:
+    '内容の異なるチャレンジが{{count, number}}件あります。メモや写真のない区間は、もう一方の記録から補います。',
+  alsoAdds_one: 'ほかに{{count, number}}件のチャレンジを追加します。',
+  alsoAdds_other: 'ほかに{{count, number}}件のチャレンジを追加します。',
+  fromStation: '{{station}}から',
+  source: { local: 'この端末', backup: 'バックアップ' },
+  changedAt: '最終更新 {{time}}',
+  effect: {
+    none: '失われる区間、メモ、写真はありません',
+    local: '復元されないもの：{{items}}',
+    backup: 'この端末から消えるもの：{{items}}',
+  },
+  loss: {
+    legs_one: '{{count}}区間',
+    legs_other: '{{count}}区間',
+    times_one: '{{count}}区間の時間',
+    times_other: '{{count}}区間の時間',
+    notes_one: 'メモ{{count}}件',
+    notes_other: 'メモ{{count}}件',
+    photos_one: '写真{{count}}枚',
+    photos_other: '写真{{count}}枚',
+  },
+  listSeparator: '、',
+  shareDamagedData: '読めないデータを保存',
   confirm: '復元する',
   restored: 'バックアップを復元しました',
   nothingNew: 'このバックアップの記録は、すべてこの端末にあります',
-  notesOmitted:
-    'メモを読み込めないため、このファイルには歩いた記録だけが入っています',
 };

@@ -1,112 +1,139 @@
-import { err, ok } from 'neverthrow';
-
+import { groupBy } from '@/core/collections/group-by';
 import { sumBy } from '@/core/collections/sum-by';
-import { AppError, type AppResult } from '@/core/errors/app-error';
-import type { JsonStorage } from '@/core/storage/json-storage';
-import { readCollection } from '@/core/storage/read-collection';
+import { parseJson } from '@/core/json/parse-json';
+import { countLegsToEnd, isValidRoute } from '@/features/rail/domain/route';
 
-import { isChallengeInProgress } from '../domain/challenge';
-import { isWalkConsistent, type Walk } from '../domain/walk';
 import {
-  countRecords,
-  ensureActiveChallenge,
-  removeOrphanNotes,
-  type WalkHistory,
-} from '../domain/walk-history';
+  isWalkComplete,
+  type PartialHistory,
+  type PartialWalk,
+} from '../domain/recovery/partial-history';
+import { isChallengeConsistent } from '../domain/walk';
+import { readTables, type TablesReading } from './read-tables';
 import {
-  CHALLENGES_KEY,
+  decodeChallenge,
   decodeRecord,
-  NOTES_KEY,
-  RECORDS_KEY,
-  type StoredChallenges,
-  StoredChallengesSchema,
-  StoredNotesSchema,
-  type StoredRecords,
-  StoredRecordsSchema,
-} from './stored-format';
+  decodeRoute,
+  getAttachmentCount,
+  type IdentifiedRoute,
+} from './rows';
+import type { StoredTexts, Tables } from './storage-format-2';
 
-interface StoredHistory {
-  readonly history: WalkHistory;
-  readonly hasOrphanRecords: boolean;
-  readonly hasOrphanNotes: boolean;
+export interface HistoryReading extends TablesReading {
+  readonly status: 'valid' | 'empty' | 'invalid' | 'tooNew';
+  readonly partial: PartialHistory;
 }
 
-/** A challenge owns its first `legsDone` records. Others are uncommitted. */
-function joinWalks(
-  { challenges }: StoredChallenges,
-  groups: StoredRecords['groups']
-): Walk[] {
-  const groupsById = new Map(groups.map((group) => [group.challengeId, group]));
+interface RowOwner extends Pick<PartialWalk, 'challenge'> {
+  readonly route: IdentifiedRoute;
+  readonly attachmentCount: number | null;
+}
 
-  return challenges.map((challenge) => {
-    const group = groupsById.get(challenge.id);
-    const records = group?.records
-      .slice(0, challenge.legsDone)
-      .map((tuple) => decodeRecord(tuple, group));
-    return { challenge, records: records ?? [] };
+/** Maps each number to its valid challenge or, without one, to its route row. */
+function collectOwners({ challenges, routes }: Tables): Map<number, RowOwner> {
+  const owners = new Map<number, RowOwner>();
+  for (const row of challenges) {
+    const challenge = decodeChallenge(row);
+    if (!isChallengeConsistent(challenge)) continue;
+    owners.set(row[0], {
+      challenge,
+      route: challenge,
+      attachmentCount: getAttachmentCount(row),
+    });
+  }
+  for (const row of routes) {
+    const route = decodeRoute(row);
+    if (owners.has(row[0]) || !isValidRoute(route)) continue;
+    owners.set(row[0], { challenge: null, route, attachmentCount: null });
+  }
+  return owners;
+}
+
+function joinWalks({ tables, invalidKeys }: TablesReading): PartialWalk[] {
+  const recordRows = groupBy(tables.records, (row) => row[0]);
+  const attachmentRows = groupBy(tables.attachments, (row) => row[0]);
+
+  return [...collectOwners(tables)].map(([challengeNumber, owner]) => {
+    const { challenge, route, attachmentCount } = owner;
+    const maxLegCount = countLegsToEnd(route);
+    const attachmentsByLegIndex = new Map(
+      attachmentRows
+        .get(challengeNumber)
+        ?.filter(([, legIndex]) => legIndex < maxLegCount)
+        .map(([, legIndex, note, photoId]) => [legIndex, { note, photoId }])
+    );
+    const recordsByLegIndex = new Map(
+      recordRows
+        .get(challengeNumber)
+        ?.filter((row) => row[1] < maxLegCount)
+        .map((row) => [
+          row[1],
+          decodeRecord(row, route, attachmentsByLegIndex.get(row[1])),
+        ])
+    );
+    const hasAllAttachments =
+      attachmentCount === null
+        ? !invalidKeys.includes('arrivalNotes')
+        : attachmentsByLegIndex.size >= attachmentCount;
+
+    return {
+      id: route.id,
+      route,
+      challenge,
+      recordsByLegIndex,
+      attachmentsByLegIndex,
+      hasAllAttachments,
+    };
   });
 }
 
-function findInconsistency(
-  walks: readonly Walk[],
-  activeChallengeId: string | null
-): string | undefined {
-  const seenIds = new Set<string>();
-
-  for (const walk of walks) {
-    const { id, status, legsDone } = walk.challenge;
-    if (seenIds.has(id)) return `challenge id "${id}" is duplicated`;
-    if (!isWalkConsistent(walk)) {
-      return `challenge "${id}" is inconsistent (status ${status}, legsDone ${legsDone}, recordCount ${walk.records.length})`;
-    }
-    if (isChallengeInProgress(walk.challenge) && id !== activeChallengeId) {
-      return `challenge "${id}" is ${status}, but activeChallengeId is ${activeChallengeId}`;
-    }
-    seenIds.add(id);
-  }
-  return undefined;
-}
-
-export async function readNotes(
-  storage: JsonStorage
-): Promise<Pick<WalkHistory, 'notes' | 'areNotesUnreadable'>> {
-  const result = await readCollection(storage, NOTES_KEY, StoredNotesSchema);
-  return {
-    notes: new Map(Object.entries(result.unwrapOr(null)?.notes ?? {})),
-    areNotesUnreadable: result.isErr(),
-  };
-}
-
-/** @returns `null` on a fresh install, or `data_unreadable` or `data_too_new`. */
-export async function readHistory(
-  storage: JsonStorage
-): Promise<AppResult<StoredHistory | null>> {
-  const [challenges, records, storedNotes] = await Promise.all([
-    readCollection(storage, CHALLENGES_KEY, StoredChallengesSchema),
-    readCollection(storage, RECORDS_KEY, StoredRecordsSchema),
-    readNotes(storage),
-  ]);
-  if (challenges.isErr()) return err(challenges.error);
-  if (records.isErr()) return err(records.error);
-  if (challenges.value === null) {
-    if (records.value === null) return ok(null);
-    const message = `"${RECORDS_KEY}" exists without "${CHALLENGES_KEY}"`;
-    return err(new AppError('data_unreadable', message));
-  }
-
-  const { activeChallengeId } = challenges.value;
-  const groups = records.value?.groups ?? [];
-  const walks = joinWalks(challenges.value, groups);
-  const inconsistency = findInconsistency(walks, activeChallengeId);
-  if (inconsistency) return err(new AppError('data_unreadable', inconsistency));
-
-  const history = removeOrphanNotes(
-    ensureActiveChallenge({ walks, activeChallengeId, ...storedNotes })
+/** True if every row belongs to exactly one complete walk. */
+function areTablesConsistent(
+  tables: Tables,
+  walks: readonly PartialWalk[]
+): boolean {
+  return (
+    walks.every(isWalkComplete) &&
+    new Set(walks.map((walk) => walk.id)).size === tables.challenges.length &&
+    sumBy(walks, (walk) => walk.recordsByLegIndex.size) ===
+      tables.records.length &&
+    sumBy(walks, (walk) => walk.attachmentsByLegIndex.size) ===
+      tables.attachments.length
   );
-  const storedRecordCount = sumBy(groups, (group) => group.records.length);
-  return ok({
-    history,
-    hasOrphanRecords: storedRecordCount > countRecords(history),
-    hasOrphanNotes: storedNotes.notes.size > history.notes.size,
-  });
+}
+
+function getStatus(
+  texts: StoredTexts,
+  { tables, invalidKeys, isTooNew }: TablesReading,
+  walks: readonly PartialWalk[]
+): HistoryReading['status'] {
+  if (isTooNew) return 'tooNew';
+
+  // A kill during the first launch can leave empty keys without `challenges`.
+  const isEmpty =
+    texts.challenges === undefined &&
+    tables.records.length + tables.attachments.length === 0 &&
+    Object.values(texts).every((text) => parseJson(text).isOk());
+  if (isEmpty) return 'empty';
+  return invalidKeys.length === 0 && areTablesConsistent(tables, walks)
+    ? 'valid'
+    : 'invalid';
+}
+
+/** Reads every valid part of `texts`, and says whether they form a valid history. */
+export function readHistory(texts: StoredTexts, now: number): HistoryReading {
+  const reading = readTables(texts, now);
+  const walks = joinWalks(reading);
+
+  return {
+    ...reading,
+    status: getStatus(texts, reading, walks),
+    partial: {
+      walks,
+      activeChallengeId: reading.tables.activeChallengeId,
+      hasAllChallenges:
+        !reading.invalidKeys.includes('challenges') &&
+        walks.length >= reading.tables.challenges.length,
+    },
+  };
 }

@@ -1,109 +1,170 @@
-import { err, ok } from 'neverthrow';
+import { ok } from 'neverthrow';
 
 import type { AppResult } from '@/core/errors/app-error';
 import { logError } from '@/core/errors/log-error';
 import type { JsonStorage } from '@/core/storage/json-storage';
+import { toTimestamp } from '@/core/time/timestamp';
 
-import type { ChallengeRepository } from '../domain/challenge-repository';
+import type {
+  ChallengeRepository,
+  LoadOutcome,
+  UnreadableData,
+} from '../domain/challenge-repository';
+import { recoverHistory } from '../domain/recovery/recover-history';
+import type { RecoveryContext } from '../domain/recovery/recover-walk';
 import { createEmptyHistory, type WalkHistory } from '../domain/walk-history';
-import { COMMIT_ORDER, type HistoryKey, planWrites } from './plan-writes';
-import { readHistory } from './read-history';
-import { readPartialHistory } from './read-partial-history';
+import { planCommit, serializeState } from './plan-commit';
+import { type HistoryReading, readHistory } from './read-history';
+import type { SnapshotFiles } from './snapshot-files';
 import {
-  CHALLENGES_KEY,
-  NOTES_KEY,
-  RECORDS_KEY,
-  serializeChallenges,
-  serializeNotes,
-  serializeRecords,
-} from './stored-format';
+  STORAGE_KEYS,
+  type StorageKey,
+  type StoredTexts,
+} from './storage-format-2';
+import { collectNumbers, createReplacementState } from './stored-state';
 
-const SERIALIZERS = {
-  [CHALLENGES_KEY]: serializeChallenges,
-  [RECORDS_KEY]: serializeRecords,
-  [NOTES_KEY]: serializeNotes,
-};
-
-export function createChallengeRepository(
+async function readTexts(
   storage: JsonStorage
-): ChallengeRepository {
-  let isChallengesKeyMissing = false;
+): Promise<{ texts: StoredTexts; isRejected: boolean }> {
+  const texts: Partial<Record<StorageKey, string>> = {};
+  let isRejected = false;
+  for (const key of STORAGE_KEYS) {
+    const result = await storage.readText(key);
+    if (result.isErr()) isRejected = true;
+    else if (result.value !== null) texts[key] = result.value;
+  }
+  return { texts, isRejected };
+}
 
-  async function writeKeys(
-    keys: readonly HistoryKey[],
-    history: WalkHistory
-  ): Promise<AppResult<void>> {
+/** Calls must not overlap, and `load` comes first. */
+export function createChallengeRepository(
+  storage: JsonStorage,
+  snapshotFiles: SnapshotFiles,
+  createContext: () => RecoveryContext
+): ChallengeRepository {
+  let state = createReplacementState([]);
+  let challengesText: string | undefined;
+  /** Unreadable text that the next save replaces. */
+  let damagedText: string | null = null;
+
+  async function commitHistory(history: WalkHistory): Promise<AppResult<void>> {
+    const { keys, values, nextState } = planCommit(state, history);
     for (const key of keys) {
-      const result = await storage.writeJson(key, SERIALIZERS[key](history));
-      if (result.isErr()) return result;
+      const text = JSON.stringify(values[key]);
+      const result = await storage.writeJson(key, text);
+      if (result.isErr()) {
+        // iOS caches a value that it rejected, and would return it from a read.
+        if (key === 'challenges' && challengesText)
+          await storage.writeJson(key, challengesText);
+        return result;
+      }
+      if (key === 'challenges') challengesText = text;
     }
+    state = nextState;
     return ok();
   }
 
-  /** Only logs a failure, because the stored history is valid without them. */
-  async function writeOptionalKeys(
-    keys: readonly HistoryKey[],
-    history: WalkHistory
-  ): Promise<void> {
-    for (const key of keys) {
-      const result = await writeKeys([key], history);
-      if (result.isErr()) logError(result.error);
-    }
+  /** Only logs a failure: storage is valid without it, and the next commit repeats it. */
+  async function rewriteOutdatedKeys(history: WalkHistory): Promise<void> {
+    if (state.outdatedKeys.length > 0)
+      (await commitHistory(history)).orTee(logError);
   }
 
-  /** Records without `challenges` are unreadable, so that key is written first. */
-  async function ensureChallengesKey(): Promise<AppResult<void>> {
-    if (!isChallengesKeyMissing) return ok();
-    const result = await writeKeys([CHALLENGES_KEY], createEmptyHistory());
-    isChallengesKeyMissing = result.isErr();
+  async function saveHistory(history: WalkHistory): Promise<AppResult<void>> {
+    if (damagedText !== null)
+      await snapshotFiles.appendDamagedText(damagedText).orTee(logError);
+    const result = await commitHistory(history);
+    if (result.isErr()) return result;
+
+    damagedText = null;
+    await rewriteOutdatedKeys(history);
     return result;
+  }
+
+  async function openHistory(history: WalkHistory): Promise<LoadOutcome> {
+    await rewriteOutdatedKeys(history);
+    return { status: 'ready', history, restoredSnapshotAt: null };
+  }
+
+  /** Handles storage that is not valid. It writes nothing before the snapshot is read. */
+  async function loadWithSnapshot(
+    { status, tables, partial }: HistoryReading,
+    texts: StoredTexts,
+    isRejected: boolean
+  ): Promise<LoadOutcome> {
+    const context = createContext();
+    const snapshotResult = await snapshotFiles
+      .readSnapshot()
+      .map((snapshotTexts) => {
+        const reading =
+          snapshotTexts && readHistory(snapshotTexts, context.now);
+        if (!snapshotTexts || reading?.status !== 'valid') return null;
+        const history = recoverHistory(reading.partial, null, context);
+        return {
+          savedAt: snapshotTexts.savedAt,
+          tables: reading.tables,
+          history,
+        };
+      });
+    const snapshot = snapshotResult.unwrapOr(null);
+    const storedText = JSON.stringify(texts);
+    const rejectData = (cause: UnreadableData['cause']): LoadOutcome => ({
+      status: 'unreadable',
+      data: { cause, partial, snapshot, storedText },
+    });
+
+    state = createReplacementState(
+      snapshot ? [snapshot.tables, tables] : [tables]
+    );
+    damagedText = status === 'empty' ? null : storedText;
+
+    if (status === 'tooNew') return rejectData('tooNew');
+    if (isRejected || snapshotResult.isErr()) return rejectData('readRejected');
+    if (status === 'empty' && !snapshot?.history.walks.length)
+      return openHistory(createEmptyHistory());
+    if (!snapshot) return rejectData('invalid');
+
+    const history = recoverHistory(partial, snapshot.history, context);
+    if ((await saveHistory(history)).isErr()) return rejectData('invalid');
+    return { status: 'ready', history, restoredSnapshotAt: snapshot.savedAt };
   }
 
   return {
     async load() {
-      const stored = await readHistory(storage);
-      if (stored.isErr()) return err(stored.error);
+      const context = createContext();
+      const { texts, isRejected } = await readTexts(storage);
+      const reading = readHistory(texts, context.now);
+      challengesText = texts.challenges;
+      if (isRejected || reading.status !== 'valid')
+        return loadWithSnapshot(reading, texts, isRejected);
 
-      if (stored.value === null) {
-        isChallengesKeyMissing = true;
-        const result = await ensureChallengesKey();
-        if (result.isErr()) logError(result.error);
-        return ok(createEmptyHistory());
-      }
-
-      const { history, hasOrphanRecords, hasOrphanNotes } = stored.value;
-      if (hasOrphanRecords) await writeOptionalKeys([RECORDS_KEY], history);
-      if (hasOrphanNotes) await writeOptionalKeys([NOTES_KEY], history);
-      return ok(history);
+      const { tables, outdatedKeys, partial } = reading;
+      const history = recoverHistory(partial, null, context);
+      state = {
+        ...collectNumbers([tables]),
+        walks: history.walks,
+        tables,
+        outdatedKeys,
+      };
+      damagedText = null;
+      return openHistory(history);
     },
 
-    async save(previous, next) {
-      const initialization = await ensureChallengesKey();
-      if (initialization.isErr()) return initialization;
+    save: saveHistory,
 
-      const { requiredKeys, cleanupKeys, rollbackKeys } = planWrites(
-        previous,
-        next
-      );
-      const commit = await writeKeys(requiredKeys, next);
-      if (commit.isOk()) await writeOptionalKeys(cleanupKeys, next);
-      else await writeOptionalKeys(rollbackKeys, previous);
-      return commit;
+    async erase() {
+      damagedText = null;
+      const deletion = await snapshotFiles.deleteFiles();
+      return deletion.isErr() ? deletion : saveHistory(createEmptyHistory());
     },
 
-    loadPartial: () => readPartialHistory(storage),
+    saveSnapshot: async (settings) =>
+      snapshotFiles.writeSnapshot({
+        ...serializeState(state),
+        savedAt: toTimestamp(createContext().now),
+        settings: JSON.stringify(settings),
+      }),
 
-    async readRawValues() {
-      const values: Record<string, string | null> = {};
-      let isComplete = true;
-      for (const key of COMMIT_ORDER) {
-        const text = await storage.readText(key);
-        if (text.isOk()) values[key] = text.value;
-        else isComplete = false;
-      }
-      return { values, isComplete };
-    },
-
-    overwrite: (history) => writeKeys(COMMIT_ORDER, history),
+    readDamagedText: () => snapshotFiles.readDamagedText().unwrapOr(null),
   };
 }

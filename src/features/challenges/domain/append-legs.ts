@@ -1,11 +1,10 @@
 import { getItem } from '@/core/collections/get-item';
 import { MS_PER_SECOND, toTimestamp } from '@/core/time/timestamp';
-import { estimateKcal } from '@/features/rail/domain/estimates';
 import { type Leg, sumLegKm } from '@/features/rail/domain/route';
 
 import { type Challenge, listRemainingLegs } from './challenge';
 import { calculateMovingMs } from './leg-timer';
-import type { SegmentRecord } from './segment-record';
+import { createRecord, type SegmentRecord } from './segment-record';
 import { setLegsDone, startNextLeg } from './transitions';
 import type { Walk } from './walk';
 
@@ -47,21 +46,15 @@ function createRecords(
   return legs.map((leg, index) => {
     const clockRange = getItem(clockRanges, index);
     const movingRange = getItem(movingRanges, index);
-    return {
-      id: createId(),
-      challengeId: challenge.id,
-      lineId: challenge.lineId,
-      fromStationId: leg.from.station.id,
-      toStationId: leg.to.station.id,
+    return createRecord({ id: createId(), challengeId: challenge.id }, leg, {
       startedAt:
         index === 0
           ? segmentStartedAt
           : toTimestamp(startMs + clockRange.start),
       arrivedAt: toTimestamp(startMs + clockRange.end),
       elapsedSec: Math.max(1, movingRange.end - movingRange.start),
-      distanceKm: leg.distanceKm,
-      kcal: estimateKcal(leg.distanceKm),
-    };
+      timeSource: legCount === 1 ? 'timer' : 'estimate',
+    });
   });
 }
 
@@ -73,6 +66,7 @@ export function appendLegs(walk: Walk, arrival: Arrival): Walk {
     challenge: {
       ...startNextLeg(advanced, arrival.now),
       undoableLegCount: arrival.legCount,
+      arrivalRecordedAt: toTimestamp(arrival.now),
     },
     records,
   };

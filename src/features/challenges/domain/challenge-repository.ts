@@ -1,46 +1,50 @@
 import type { AppResult } from '@/core/errors/app-error';
+import type { Settings } from '@/features/stored-settings/domain/settings';
 
-import type { Challenge } from './challenge';
-import type { SegmentRecord } from './segment-record';
+import type { PartialHistory } from './recovery/partial-history';
 import type { WalkHistory } from './walk-history';
 
-/** A challenge's records by leg index, with `null` for an unreadable one. */
-export type PartialRecords = readonly (SegmentRecord | null)[];
-
-/** The valid items of stored data that failed to load. They may disagree. */
-export interface PartialHistory extends Pick<
-  WalkHistory,
-  'notes' | 'areNotesUnreadable'
-> {
-  readonly challenges: readonly Challenge[];
-  readonly hasUnreadableChallenges: boolean;
-  readonly recordsByChallengeId: ReadonlyMap<string, PartialRecords>;
+export interface Snapshot {
+  readonly savedAt: string;
+  readonly history: WalkHistory;
 }
 
-export interface RawValues {
-  /** Each key's stored text, or `null` if the key is absent. */
-  readonly values: Readonly<Record<string, string | null>>;
-  /** False if a read was rejected, and `values` lacks that key. */
-  readonly isComplete: boolean;
+/** Stored data that cannot be opened without the walker's choice. */
+export interface UnreadableData {
+  readonly cause: 'invalid' | 'readRejected' | 'tooNew';
+  readonly partial: PartialHistory;
+  readonly snapshot: Snapshot | null;
+  /** The text of each key that could be read, as JSON. */
+  readonly storedText: string;
 }
+
+export type LoadOutcome =
+  | {
+      readonly status: 'ready';
+      readonly history: WalkHistory;
+      /** The time of the snapshot that this load restored, if any. */
+      readonly restoredSnapshotAt: string | null;
+    }
+  | { readonly status: 'unreadable'; readonly data: UnreadableData };
 
 export interface ChallengeRepository {
-  /** @returns `data_unreadable` or `data_too_new`, and then writes nothing. */
-  load(): Promise<AppResult<WalkHistory>>;
+  /** Restores the snapshot if storage is invalid or empty. */
+  load(): Promise<LoadOutcome>;
 
   /**
-   * Stores `next`. After a rejection or a kill at any point, `load` returns
-   * either `previous` or `next`.
+   * Replaces the stored history, or the unreadable data. After a rejection or a
+   * kill at any write, the next load sees either the old state or `history`.
    *
-   * @returns `save_failed` or `storage_full` if `previous` is still stored.
+   * @returns `save_failed` or `storage_full` if the old state is still stored.
    */
-  save(previous: WalkHistory, next: WalkHistory): Promise<AppResult<void>>;
+  save(history: WalkHistory): Promise<AppResult<void>>;
 
-  /** Reads whatever is still valid after `load` failed. Writes nothing. */
-  loadPartial(): Promise<PartialHistory>;
+  /** Deletes every copy of the records, and then stores an empty history. */
+  erase(): Promise<AppResult<void>>;
 
-  readRawValues(): Promise<RawValues>;
+  /** Copies the last loaded or saved history, and `settings`, to the snapshot. */
+  saveSnapshot(settings: Settings): Promise<AppResult<void>>;
 
-  /** Replaces unreadable stored data. A failure can leave it partly replaced. */
-  overwrite(history: WalkHistory): Promise<AppResult<void>>;
+  /** @returns the unreadable text that recoveries replaced, or `null`. */
+  readDamagedText(): Promise<string | null>;
 }

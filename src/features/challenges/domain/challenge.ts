@@ -1,41 +1,35 @@
-import * as v from 'valibot';
-
-import { TimestampSchema } from '@/core/time/timestamp';
 import type { Stop } from '@/features/rail/domain/line';
-import { LINE_IDS } from '@/features/rail/domain/line-definition';
 import {
-  DIRECTIONS,
   getStopAfter,
   type Leg,
   listLegs,
+  type Route,
 } from '@/features/rail/domain/route';
 
-/** Ids are UUIDs. Any other accepted id is also safe as a route parameter. */
-export const IdSchema = v.pipe(v.string(), v.regex(/^[A-Za-z0-9-]{1,64}$/));
+export type ChallengeStatus =
+  'ready' | 'walking' | 'paused' | 'completed' | 'abandoned';
 
-const CountSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
-
-export const ChallengeSchema = v.object({
-  id: IdSchema,
-  lineId: v.picklist(LINE_IDS),
-  direction: v.picklist(DIRECTIONS),
-  startIndex: CountSchema,
-  currentIndex: CountSchema,
-  legsTotal: CountSchema,
-  legsDone: CountSchema,
-  status: v.picklist(['ready', 'walking', 'paused', 'completed', 'abandoned']),
-  createdAt: TimestampSchema,
-  segmentStartedAt: v.nullable(TimestampSchema),
-  pausedAt: v.nullable(TimestampSchema),
-  pausedMsInSegment: CountSchema,
-  completedAt: v.nullable(TimestampSchema),
-  /** The walker answered "Still walking?" with Keep on the current leg. */
-  isLongLegConfirmed: v.optional(v.boolean(), false),
+export interface Challenge extends Route {
+  readonly id: string;
+  readonly currentIndex: number;
+  readonly legsDone: number;
+  readonly status: ChallengeStatus;
+  readonly createdAt: string;
+  /** The last change of the challenge or one of its records. It only increases. */
+  readonly updatedAt: string;
+  readonly segmentStartedAt: string | null;
+  readonly pausedAt: string | null;
+  readonly pausedMsInSegment: number;
+  readonly completedAt: string | null;
+  /** Each arrival leaves the challenge paused at 0:00. */
+  readonly isOneStationAtATime: boolean;
+  /** The current leg's moving time when the walker last chose Keep, or 0. */
+  readonly confirmedMovingMs: number;
   /** How many legs the last arrival recorded; 0 once it has been undone. */
-  undoableLegCount: v.optional(CountSchema, 0),
-});
-
-export type Challenge = Readonly<v.InferOutput<typeof ChallengeSchema>>;
+  readonly undoableLegCount: number;
+  /** When the last arrival was saved, which starts the undo window. */
+  readonly arrivalRecordedAt: string | null;
+}
 
 export function isChallengeOpen({ status }: Challenge): boolean {
   return status !== 'completed' && status !== 'abandoned';

@@ -1,11 +1,9 @@
 import { MS_PER_HOUR, MS_PER_SECOND } from '@/core/time/timestamp';
 
 import type { Challenge } from './challenge';
-import type { Walk } from './walk';
 
 const ARRIVAL_GUARD_MS = 30 * MS_PER_SECOND;
-const UNDO_WINDOW_MS = 60 * MS_PER_SECOND;
-export const LONG_LEG_MS = 6 * MS_PER_HOUR;
+const LONG_LEG_MS = 6 * MS_PER_HOUR;
 
 /** Returns the current leg's time without its pauses. It is never negative. */
 export function calculateMovingMs(challenge: Challenge, now: number): number {
@@ -34,19 +32,7 @@ export function isLongLegUnconfirmed(
 ): boolean {
   return (
     challenge.status === 'walking' &&
-    !challenge.isLongLegConfirmed &&
-    calculateMovingMs(challenge, now) > LONG_LEG_MS
+    calculateMovingMs(challenge, now) >
+      challenge.confirmedMovingMs + LONG_LEG_MS
   );
-}
-
-/** Returns the epoch milliseconds at which Undo expires, or 0 without Undo. */
-export function getUndoExpiryMs({ challenge, records }: Walk): number {
-  const lastRecord = records.at(-1);
-  if (!lastRecord || challenge.undoableLegCount === 0) return 0;
-  return Date.parse(lastRecord.arrivedAt) + UNDO_WINDOW_MS;
-}
-
-export function canUndoArrival(walk: Walk, now: number): boolean {
-  const remainingMs = getUndoExpiryMs(walk) - now;
-  return remainingMs > 0 && remainingMs <= UNDO_WINDOW_MS;
 }

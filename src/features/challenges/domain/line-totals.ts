@@ -1,4 +1,5 @@
 import { getItem } from '@/core/collections/get-item';
+import { groupBy } from '@/core/collections/group-by';
 import { memoizeByReference } from '@/core/collections/memoize-by-reference';
 import { sumBy } from '@/core/collections/sum-by';
 import { getLine } from '@/features/rail/domain/line';
@@ -62,26 +63,21 @@ function calculateLineTotals(
   };
 }
 
-/** One cache per line, so that an arrival waits only for its own line's totals. */
-const LINE_CALCULATORS = LINE_IDS.map((lineId) =>
-  memoizeByReference((walks: readonly Walk[]) =>
-    calculateLineTotals(
-      lineId,
-      walks.filter((walk) => walk.challenge.lineId === lineId)
-    )
-  )
+/** Returns the totals of every line, in the order of `LINE_IDS`. */
+export const listLineTotals = memoizeByReference(
+  (walks: readonly Walk[]): readonly LineTotals[] => {
+    const walksByLineId = groupBy(walks, (walk) => walk.challenge.lineId);
+    return LINE_IDS.map((lineId) =>
+      calculateLineTotals(lineId, walksByLineId.get(lineId) ?? [])
+    );
+  }
 );
 
 export function getLineTotals(
   walks: readonly Walk[],
   lineId: LineId
 ): LineTotals {
-  const calculateTotals = getItem(LINE_CALCULATORS, LINE_IDS.indexOf(lineId));
-  return calculateTotals(walks);
-}
-
-export function listLineTotals(walks: readonly Walk[]): LineTotals[] {
-  return LINE_IDS.map((lineId) => getLineTotals(walks, lineId));
+  return getItem(listLineTotals(walks), LINE_IDS.indexOf(lineId));
 }
 
 /** Counts a shared station once for each line on which it is walked. */

@@ -2,7 +2,6 @@ import { getItem } from '@/core/collections/get-item';
 import { sumBy } from '@/core/collections/sum-by';
 import { MS_PER_SECOND } from '@/core/time/timestamp';
 
-import { LONG_LEG_MS } from './leg-timer';
 import { setLegsDone } from './transitions';
 import type { Walk } from './walk';
 
@@ -32,7 +31,7 @@ export function removeLegs(walk: Walk, legCount: number): Walk {
       completedAt: null,
       segmentStartedAt: startedAt,
       pausedMsInSegment: challenge.pausedMsInSegment + Math.max(0, pausedMs),
-      isLongLegConfirmed: movingSec * MS_PER_SECOND > LONG_LEG_MS,
+      confirmedMovingMs: 0,
     },
     records,
   };

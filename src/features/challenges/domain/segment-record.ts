@@ -1,25 +1,70 @@
-import * as v from 'valibot';
+import { estimateKcal } from '@/features/rail/domain/estimates';
+import type { LineId } from '@/features/rail/domain/line-definition';
+import type { Leg } from '@/features/rail/domain/route';
+import type { StationId } from '@/features/rail/domain/station';
 
-import { TimestampSchema } from '@/core/time/timestamp';
-import { LINE_IDS } from '@/features/rail/domain/line-definition';
-import { isStationId, type StationId } from '@/features/rail/domain/station';
+/**
+ * Where a leg's times come from: the `timer`, the `walker` who entered or
+ * confirmed them, an `estimate` by the app, or the `recovery` of a lost record.
+ */
+export type TimeSource = 'timer' | 'walker' | 'estimate' | 'recovery';
 
-import { IdSchema } from './challenge';
-
-const StationIdSchema = v.custom<StationId>(isStationId);
-
-export const SegmentRecordSchema = v.object({
-  id: IdSchema,
-  challengeId: IdSchema,
-  lineId: v.picklist(LINE_IDS),
-  fromStationId: StationIdSchema,
-  toStationId: StationIdSchema,
-  startedAt: TimestampSchema,
+export interface LegTimes {
+  readonly startedAt: string;
   /** Earlier than `startedAt` if the clock was set back during the leg. */
-  arrivedAt: TimestampSchema,
-  elapsedSec: v.pipe(v.number(), v.safeInteger(), v.minValue(1)),
-  distanceKm: v.pipe(v.number(), v.finite(), v.gtValue(0)),
-  kcal: v.pipe(v.number(), v.safeInteger(), v.minValue(0)),
-});
+  readonly arrivedAt: string;
+  /** The moving time, at least 1. */
+  readonly elapsedSec: number;
+  readonly timeSource: TimeSource;
+}
 
-export type SegmentRecord = Readonly<v.InferOutput<typeof SegmentRecordSchema>>;
+/** What the walker adds to an arrival. */
+export interface Attachments {
+  readonly note: string | null;
+  readonly photoId: string | null;
+}
+
+/** One walked leg. */
+export interface SegmentRecord extends LegTimes, Attachments {
+  readonly id: string;
+  readonly challengeId: string;
+  readonly lineId: LineId;
+  readonly fromStationId: StationId;
+  readonly toStationId: StationId;
+  readonly distanceKm: number;
+  readonly kcal: number;
+}
+
+export function createRecord(
+  ids: Pick<SegmentRecord, 'id' | 'challengeId'>,
+  leg: Leg,
+  times: LegTimes
+): SegmentRecord {
+  return {
+    ...ids,
+    lineId: leg.from.line.id,
+    fromStationId: leg.from.station.id,
+    toStationId: leg.to.station.id,
+    ...times,
+    distanceKm: leg.distanceKm,
+    kcal: estimateKcal(leg.distanceKm),
+    note: null,
+    photoId: null,
+  };
+}
+
+export function hasAttachments({ note, photoId }: Attachments): boolean {
+  return note !== null || photoId !== null;
+}
+
+/** Takes the note and the photo of `source` where `record` has none. */
+export function fillAttachments(
+  record: SegmentRecord,
+  source: Attachments | undefined
+): SegmentRecord {
+  return {
+    ...record,
+    note: record.note ?? source?.note ?? null,
+    photoId: record.photoId ?? source?.photoId ?? null,
+  };
+}

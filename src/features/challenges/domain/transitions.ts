@@ -1,9 +1,5 @@
 import { toTimestamp } from '@/core/time/timestamp';
-import {
-  countLegs,
-  getStopIndexAfter,
-  type Route,
-} from '@/features/rail/domain/route';
+import { getStopIndexAfter, type Route } from '@/features/rail/domain/route';
 
 import type { Challenge } from './challenge';
 import { calculateMovingMs } from './leg-timer';
@@ -12,7 +8,7 @@ const CLEARED_TIMER = {
   segmentStartedAt: null,
   pausedAt: null,
   pausedMsInSegment: 0,
-  isLongLegConfirmed: false,
+  confirmedMovingMs: 0,
 } as const satisfies Partial<Challenge>;
 
 export function createChallenge(
@@ -26,14 +22,26 @@ export function createChallenge(
     direction: route.direction,
     startIndex: route.startIndex,
     currentIndex: route.startIndex,
-    legsTotal: countLegs(route),
+    legsTotal: route.legsTotal,
     legsDone: 0,
     status: 'ready',
     createdAt: toTimestamp(now),
+    updatedAt: toTimestamp(now),
     ...CLEARED_TIMER,
     completedAt: null,
+    isOneStationAtATime: false,
     undoableLegCount: 0,
+    arrivalRecordedAt: null,
   };
+}
+
+/** Advances `updatedAt`, also if the clock was set back. */
+export function markChallengeUpdated(
+  challenge: Challenge,
+  now: number
+): Challenge {
+  const updatedMs = Math.max(now, Date.parse(challenge.updatedAt) + 1);
+  return { ...challenge, updatedAt: toTimestamp(updatedMs) };
 }
 
 export function setLegsDone(challenge: Challenge, legsDone: number): Challenge {

@@ -1,27 +1,19 @@
 import { sumBy } from '@/core/collections/sum-by';
 import { compareTimestamps } from '@/core/time/timestamp';
 
-import { isChallengeOpen } from './challenge';
+import { isChallengeInProgress, isChallengeOpen } from './challenge';
 import { pauseIfInProgress, type Walk } from './walk';
-
-/** Note text by `SegmentRecord.id`. */
-export type ArrivalNotes = ReadonlyMap<string, string>;
 
 /** Everything that the walker has recorded. */
 export interface WalkHistory {
   readonly walks: readonly Walk[];
   readonly activeChallengeId: string | null;
-  readonly notes: ArrivalNotes;
-  /** Stored notes exist but could not be read, and `notes` is empty. */
-  readonly areNotesUnreadable: boolean;
 }
 
 export function createEmptyHistory(): WalkHistory {
   return {
     walks: [],
     activeChallengeId: null,
-    notes: new Map(),
-    areNotesUnreadable: false,
   };
 }
 
@@ -72,14 +64,21 @@ export function ensureActiveChallenge(history: WalkHistory): WalkHistory {
   return { ...history, activeChallengeId: lastPaused?.id ?? null };
 }
 
-/** Removes the notes whose leg no longer exists. */
-export function removeOrphanNotes(history: WalkHistory): WalkHistory {
-  const notes = new Map<string, string>();
-  for (const { records } of history.walks) {
-    for (const { id } of records) {
-      const note = history.notes.get(id);
-      if (note !== undefined) notes.set(id, note);
-    }
-  }
-  return notes.size === history.notes.size ? history : { ...history, notes };
+/** Creates a history in which only the active challenge is in progress. */
+export function createHistory(
+  walks: readonly Walk[],
+  activeChallengeId: string | null,
+  now: number
+): WalkHistory {
+  const history = { walks, activeChallengeId };
+  const inProgressIds = walks
+    .filter((walk) => isChallengeInProgress(walk.challenge))
+    .map((walk) => walk.challenge.id);
+  const inProgressId =
+    inProgressIds.find((id) => id === activeChallengeId) ??
+    inProgressIds.at(-1);
+
+  return inProgressId === undefined
+    ? ensureActiveChallenge(history)
+    : activateChallenge(history, inProgressId, now);
 }

@@ -1,7 +1,7 @@
 import { getLine } from '@/features/rail/domain/line';
 import {
-  countLegs,
   getStopIndexAfter,
+  isValidRoute,
   type Route,
 } from '@/features/rail/domain/route';
 
@@ -38,11 +38,9 @@ export function isRecordOfLeg(
 }
 
 function hasConsistentProgress(challenge: Challenge): boolean {
-  const { startIndex, currentIndex, legsDone, legsTotal } = challenge;
+  const { currentIndex, legsDone, legsTotal } = challenge;
   return (
-    startIndex < getLine(challenge.lineId).stationIds.length &&
-    legsTotal > 0 &&
-    legsTotal === countLegs(challenge) &&
+    isValidRoute(challenge) &&
     currentIndex === getStopIndexAfter(challenge, legsDone) &&
     challenge.undoableLegCount <= legsDone &&
     (challenge.status === 'completed'
@@ -69,11 +67,14 @@ function hasConsistentTimestamps(challenge: Challenge): boolean {
   }
 }
 
-/** Checks the invariants between fields, which the schemas cannot express. */
+/** Checks the invariants between fields, which a schema cannot express. */
+export function isChallengeConsistent(challenge: Challenge): boolean {
+  return hasConsistentProgress(challenge) && hasConsistentTimestamps(challenge);
+}
+
 export function isWalkConsistent({ challenge, records }: Walk): boolean {
   return (
-    hasConsistentProgress(challenge) &&
-    hasConsistentTimestamps(challenge) &&
+    isChallengeConsistent(challenge) &&
     records.length === challenge.legsDone &&
     records.every((record, index) => isRecordOfLeg(record, challenge, index))
   );

@@ -1,27 +1,44 @@
 import { err } from 'neverthrow';
 import { createStore, type StoreApi } from 'zustand';
 
-import type { AppError, AppResult } from '@/core/errors/app-error';
+import type { AppResult } from '@/core/errors/app-error';
+import { logError } from '@/core/errors/log-error';
 import { createStoreContext } from '@/core/state/store-context';
 import { createTaskQueue } from '@/core/state/task-queue';
+import type { Settings } from '@/features/stored-settings/domain/settings';
 
-import type { ChallengeRepository } from '../domain/challenge-repository';
+import type {
+  ChallengeRepository,
+  UnreadableData,
+} from '../domain/challenge-repository';
 import type { Command, CommandContext } from '../domain/commands/command';
 import { createEmptyHistory, type WalkHistory } from '../domain/walk-history';
 
 type LoadState =
-  | { readonly status: 'loading' | 'ready' }
-  | { readonly status: 'unreadable'; readonly error: AppError };
+  | { readonly status: 'loading' }
+  | { readonly status: 'ready'; readonly restoredSnapshotAt: string | null }
+  | { readonly status: 'unreadable'; readonly data: UnreadableData };
 
+const READY: LoadState = { status: 'ready', restoredSnapshotAt: null };
+
+/** Each action runs after earlier ones, and changes `history` only once it is saved. */
 export interface ChallengeStore {
   readonly loadState: LoadState;
   readonly history: WalkHistory;
   readonly pendingCommandCount: number;
-  readonly loadHistory: () => Promise<AppResult<WalkHistory>>;
-  /** Runs after earlier commands, and changes `history` only once it is saved. */
+  readonly createCommandContext: () => CommandContext;
+  readonly loadHistory: () => Promise<LoadState>;
   readonly executeCommand: (
     command: Command
   ) => Promise<AppResult<WalkHistory>>;
+  readonly replaceUnreadableData: (
+    history: WalkHistory
+  ) => Promise<AppResult<void>>;
+  readonly eraseHistory: () => Promise<AppResult<void>>;
+  /** Does nothing until a history has loaded, and only logs a failure. */
+  readonly saveSnapshot: (settings: Settings) => Promise<void>;
+  readonly dismissRestoredSnapshot: () => void;
+  readonly readDamagedText: () => Promise<string | null>;
 }
 
 export function createChallengeStore(
@@ -31,14 +48,15 @@ export function createChallengeStore(
   const enqueueTask = createTaskQueue();
 
   return createStore((set, get) => {
-    async function loadHistory(): Promise<AppResult<WalkHistory>> {
-      const result = await repository.load();
-      if (result.isOk()) {
-        set({ loadState: { status: 'ready' }, history: result.value });
+    async function loadHistory(): Promise<LoadState> {
+      const outcome = await repository.load();
+      if (outcome.status === 'ready') {
+        const { history, ...loadState } = outcome;
+        set({ loadState, history });
       } else {
-        set({ loadState: { status: 'unreadable', error: result.error } });
+        set({ loadState: outcome });
       }
-      return result;
+      return get().loadState;
     }
 
     async function applyCommand(
@@ -52,8 +70,8 @@ export function createChallengeStore(
 
       const next = command(history, context);
       if (next.isErr()) return next;
-      const saved = await repository.save(history, next.value);
-      if (saved.isErr()) return err(saved.error);
+      const saveResult = await repository.save(next.value);
+      if (saveResult.isErr()) return err(saveResult.error);
 
       set({ history: next.value });
       return next;
@@ -63,6 +81,7 @@ export function createChallengeStore(
       loadState: { status: 'loading' },
       history: createEmptyHistory(),
       pendingCommandCount: 0,
+      createCommandContext,
 
       loadHistory: () => enqueueTask(loadHistory),
 
@@ -75,6 +94,29 @@ export function createChallengeStore(
           set({ pendingCommandCount: get().pendingCommandCount - 1 });
         }
       },
+
+      replaceUnreadableData: (history) =>
+        enqueueTask(async () => {
+          const result = await repository.save(history);
+          return result.map(() => set({ loadState: READY, history }));
+        }),
+
+      eraseHistory: () =>
+        enqueueTask(async () => {
+          const result = await repository.erase();
+          return result.map(() =>
+            set({ loadState: READY, history: createEmptyHistory() })
+          );
+        }),
+
+      saveSnapshot: (settings) =>
+        enqueueTask(async () => {
+          if (get().loadState.status !== 'ready') return;
+          (await repository.saveSnapshot(settings)).orTee(logError);
+        }),
+
+      dismissRestoredSnapshot: () => set({ loadState: READY }),
+      readDamagedText: () => repository.readDamagedText(),
     };
   });
 }

@@ -8,7 +8,7 @@ import { useIsLineLocked } from '@/features/billing/presentation/use-entitlement
 import { getLine } from '@/features/rail/domain/line';
 
 import type { Challenge } from '../domain/challenge';
-import { useChallengeSwitch } from './use-challenge-switch';
+import { ChallengeActivator } from './challenge-activator';
 
 interface ResumeButtonProps {
   readonly challenge: Challenge;
@@ -23,17 +23,15 @@ export function ResumeButton({
   const { t } = useTranslation();
   const line = getLine(challenge.lineId);
   const isLocked = useIsLineLocked(line);
-  const { requestResume, switchDialog } = useChallengeSwitch(line);
 
   return (
-    <>
+<ChallengeActivator line={line}>{({ requestResume }) => (
       <Button
         label={t(isLocked ? 'challenge.unlock' : 'challenge.resume')}
         icon={isLocked ? LockIcon : PlayIcon}
         size={size}
         onPress={() => requestResume(challenge.id)}
       />
-      {switchDialog}
-    </>
+)}</ChallengeActivator>
   );
 }

@@ -1,6 +1,6 @@
 import { getLine } from '@/features/rail/domain/line';
 import {
-  countLegs,
+  createRouteToEnd,
   type Direction,
   getFullRoute,
   type Route,
@@ -8,8 +8,8 @@ import {
 
 /** Keeps the start station, unless it is the last one in the new direction. */
 export function changeDirection(route: Route, direction: Direction): Route {
-  const changedRoute = { ...route, direction };
-  return countLegs(changedRoute) > 0
+  const changedRoute = createRouteToEnd({ ...route, direction });
+  return changedRoute.legsTotal > 0
     ? changedRoute
     : getFullRoute(getLine(route.lineId), direction);
 }

@@ -8,11 +8,16 @@ import { getStation, type Station } from './station';
 export const DIRECTIONS = ['forward', 'reverse'] as const;
 export type Direction = (typeof DIRECTIONS)[number];
 
-/** From a start station to the end of the line, or once round a loop. */
-export interface Route {
+export interface RouteStart {
   readonly lineId: LineId;
   readonly direction: Direction;
   readonly startIndex: number;
+}
+
+/** A section of a line, at most to its end or once round a loop. */
+export interface Route extends RouteStart {
+  /** The number of legs to the end station. */
+  readonly legsTotal: number;
 }
 
 export interface Leg {
@@ -23,7 +28,12 @@ export interface Leg {
   readonly via: Station | null;
 }
 
-export function countLegs({ lineId, direction, startIndex }: Route): number {
+/** Counts the legs to the end of the line, or once round a loop. */
+export function countLegsToEnd({
+  lineId,
+  direction,
+  startIndex,
+}: RouteStart): number {
   const { isLoop, stationIds } = getLine(lineId);
   if (isLoop) return stationIds.length;
   return direction === 'forward'
@@ -31,24 +41,39 @@ export function countLegs({ lineId, direction, startIndex }: Route): number {
     : startIndex;
 }
 
+export function createRouteToEnd(start: RouteStart): Route {
+  const { lineId, direction, startIndex } = start;
+  return { lineId, direction, startIndex, legsTotal: countLegsToEnd(start) };
+}
+
+export function isValidRoute(route: Route): boolean {
+  const { startIndex, legsTotal } = route;
+  return (
+    getLine(route.lineId).stationIds[startIndex] !== undefined &&
+    Number.isInteger(legsTotal) &&
+    legsTotal >= 1 &&
+    legsTotal <= countLegsToEnd(route)
+  );
+}
+
 /** Returns the index on the line of the stop reached after `legCount` legs. */
-export function getStopIndexAfter(route: Route, legCount: number): number {
+export function getStopIndexAfter(route: RouteStart, legCount: number): number {
   const stopCount = getLine(route.lineId).stationIds.length;
   const offset = route.direction === 'forward' ? legCount : -legCount;
   return (route.startIndex + offset + stopCount) % stopCount;
 }
 
-export function getStopAfter(route: Route, legCount: number): Stop {
+export function getStopAfter(route: RouteStart, legCount: number): Stop {
   return getStop(getLine(route.lineId), getStopIndexAfter(route, legCount));
 }
 
 /** Returns the index in `Line.segmentKm` of the track that a leg follows. */
-export function getSegmentIndex(route: Route, legIndex: number): number {
+export function getSegmentIndex(route: RouteStart, legIndex: number): number {
   const legCount = route.direction === 'forward' ? legIndex : legIndex + 1;
   return getStopIndexAfter(route, legCount);
 }
 
-export function getLeg(route: Route, legIndex: number): Leg {
+export function getLeg(route: RouteStart, legIndex: number): Leg {
   const { segmentKm, branchSegment } = getLine(route.lineId);
   const segmentIndex = getSegmentIndex(route, legIndex);
   return {
@@ -63,7 +88,7 @@ export function getLeg(route: Route, legIndex: number): Leg {
 }
 
 export function listLegs(route: Route): Leg[] {
-  return Array.from({ length: countLegs(route) }, (_, legIndex) =>
+  return Array.from({ length: route.legsTotal }, (_, legIndex) =>
     getLeg(route, legIndex)
   );
 }
@@ -80,9 +105,9 @@ export function listStartStops(line: Line, direction: Direction): Stop[] {
 /** Returns the route that covers the whole line in `direction`. */
 export function getFullRoute(line: Line, direction: Direction): Route {
   const startsAtFirstStop = line.isLoop || direction === 'forward';
-  return {
+  return createRouteToEnd({
     lineId: line.id,
     direction,
     startIndex: startsAtFirstStop ? 0 : line.stationIds.length - 1,
-  };
+  });
 }

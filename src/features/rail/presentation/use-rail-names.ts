@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/core/i18n/use-language';
 
 import { getLine, type Line } from '../domain/line';
-import { countLegs, getStopAfter, type Route } from '../domain/route';
+import { countLegsToEnd, getStopAfter, type RouteStart } from '../domain/route';
 import { getStation, type StationId } from '../domain/station';
 
 interface LegEnds {
@@ -18,7 +18,7 @@ interface RailNames {
   /** Returns the name in the other script. */
   readonly getSecondaryName: (stationId: StationId) => string;
   readonly getLegName: (leg: LegEnds) => string;
-  readonly getDirectionName: (route: Route) => string;
+  readonly getDirectionName: (route: RouteStart) => string;
 }
 
 export function useRailNames(): RailNames {
@@ -31,12 +31,12 @@ export function useRailNames(): RailNames {
     return getStation(stationId)[nameField];
   }
 
-  function getDirectionName(route: Route): string {
+  function getDirectionName(route: RouteStart): string {
     if (getLine(route.lineId).isLoop) {
       const isForward = route.direction === 'forward';
       return t(isForward ? 'rail.counterClockwise' : 'rail.clockwise');
     }
-    const { station } = getStopAfter(route, countLegs(route));
+    const { station } = getStopAfter(route, countLegsToEnd(route));
     return t('rail.toward', { station: station[nameField] });
   }
 

@@ -6,28 +6,30 @@ export const en = {
   tooNewMessage:
     'A newer version saved these records. They are untouched and will open after the update.',
   otherOptions: 'If that doesn’t help',
-  shareData: 'Save the unreadable data',
   keepReadable: 'Keep what is readable',
-  confirmTitle: 'Replace the unreadable data?',
-  nothingLost: 'No legs will be lost.',
-  legsLost_one:
-    '{{count, number}} leg on this phone can’t be recovered. Save the unreadable data first if you want a copy.',
-  legsLost_other:
-    '{{count, number}} legs on this phone can’t be recovered. Save the unreadable data first if you want a copy.',
-  unknownLost:
-    'Anything else on this phone can’t be recovered. Save the unreadable data first if you want a copy.',
-  notesLost: 'Some notes on this phone can’t be recovered.',
-  readableLegs: 'Legs still readable',
-  backupLegs: 'Legs from the backup',
-  confirm: 'Replace',
+  useSnapshot: 'Use the automatic copy',
+  confirmTitle: 'Continue with these records?',
+  nothingLost: 'Every leg and note is here.',
+  estimatedLegs_one:
+    '{{count, number}} leg gets an estimated time, which you can edit.',
+  estimatedLegs_other:
+    '{{count, number}} legs get estimated times, which you can edit.',
+  mayBeIncomplete:
+    'Some of the data couldn’t be read, so a challenge, note or photo may be missing.',
+  confirm: 'Recover',
   erase: 'Erase and start over',
   eraseTitle: 'Erase the unreadable data?',
   eraseMessage:
-    'Every challenge, leg and note on this phone will be gone for good. Save the unreadable data first if you want a copy.',
+    'Every challenge, leg, note and photo on this phone will be gone for good. Save the unreadable data first if you want a copy.',
+  eraseConfirm: 'Erase',
+  restoredTitle: 'Your records were restored',
+  restoredMessage:
+    'The saved data was damaged or missing, so Hitoeki used its automatic copy from {{time}}.',
+  continue: 'Continue',
   crashTitle: 'Something went wrong',
   crashMessage: 'This screen couldn’t be shown. Your saved walks are safe.',
   copyIncomplete:
-    'This copy is incomplete, because the phone refused to read some data. Close and reopen the app before you replace or erase anything.',
+    'This copy is incomplete, because the phone refused to read some data. Close and reopen the app before you recover or erase anything.',
 };
 
 export const ja: typeof en = {
@@ -38,26 +40,28 @@ export const ja: typeof en = {
   tooNewMessage:
     '新しいバージョンで保存された記録です。データはそのまま残っており、アップデートすると開けます。',
   otherOptions: 'それでも開けないとき',
-  shareData: '読めないデータを保存',
-  keepReadable: '読める記録だけ残す',
-  confirmTitle: '読めないデータを\n置き換えますか？',
-  nothingLost: '失われる区間はありません。',
-  legsLost_one:
-    'この端末の{{count, number}}区間は復旧できません。控えが必要なら、先に読めないデータを保存してください。',
-  legsLost_other:
-    'この端末の{{count, number}}区間は復旧できません。控えが必要なら、先に読めないデータを保存してください。',
-  unknownLost:
-    'これ以外の記録は復旧できません。控えが必要なら、先に読めないデータを保存してください。',
-  notesLost: '復旧できないメモがあります。',
-  readableLegs: '読み込める区間',
-  backupLegs: 'バックアップの区間',
-  confirm: '置き換える',
+  keepReadable: '読める記録を残す',
+  useSnapshot: '自動保存の控えを使う',
+  confirmTitle: 'この記録で続けますか？',
+  nothingLost: '区間もメモも、すべてそろっています。',
+  estimatedLegs_one:
+    '{{count, number}}区間は推定の時間になります。あとから直せます。',
+  estimatedLegs_other:
+    '{{count, number}}区間は推定の時間になります。あとから直せます。',
+  mayBeIncomplete:
+    '読めない部分があるため、チャレンジやメモ、写真が欠けているかもしれません。',
+  confirm: '復旧する',
   erase: '削除してやり直す',
   eraseTitle: '読めないデータを\n削除しますか？',
   eraseMessage:
-    'この端末のチャレンジ、区間、メモがすべて消え、元には戻せません。控えが必要なら、先に読めないデータを保存してください。',
+    'この端末のチャレンジ、区間、メモ、写真がすべて消え、元には戻せません。控えが必要なら、先に読めないデータを保存してください。',
+  eraseConfirm: '削除する',
+  restoredTitle: '記録を復元しました',
+  restoredMessage:
+    '保存データが壊れていたか見つからなかったため、{{time}}に自動保存した控えから戻しました。',
+  continue: '続ける',
   crashTitle: '問題が発生しました',
   crashMessage: '画面を表示できませんでした。保存済みの記録は無事です。',
   copyIncomplete:
-    '端末が一部のデータを読み出せなかったため、この控えは不完全です。置き換えや削除の前に、アプリを終了して開き直してください。',
+    '端末が一部のデータを読み出せなかったため、この控えは不完全です。復旧や削除の前に、アプリを終了して開き直してください。',
 };

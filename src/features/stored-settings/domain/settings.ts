@@ -37,8 +37,8 @@ export const SettingsSchema = v.object({
 export type Settings = Readonly<v.InferOutput<typeof SettingsSchema>>;
 
 export interface SettingsRepository {
-  /** @returns the valid stored fields, or `null` if no settings are stored. */
-  load(): Promise<AppResult<Partial<Settings> | null>>;
+  /** @returns the stored fields that are valid. */
+  load(): Promise<AppResult<Partial<Settings>>>;
   save(settings: Settings): Promise<AppResult<void>>;
 }
 

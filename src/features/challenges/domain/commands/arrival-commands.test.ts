@@ -109,10 +109,10 @@ describe('recordArrival', () => {
 });
 
 describe('undoArrival', () => {
-  it('does not ask "Still walking?" again for a long leg', () => {
+  it('clears the confirmation of a long leg', () => {
     const next = applyCommands(history, [30_000, arrive], [30_010, undo]);
 
-    expect(next.walks[0].challenge.isLongLegConfirmed).toBe(true);
+    expect(next.walks[0].challenge.confirmedMovingMs).toBe(0);
   });
 
   it('restores the paused time of the leg', () => {

@@ -4,8 +4,9 @@ import { AppError } from '@/core/errors/app-error';
 
 import { appendLegs } from '../append-legs';
 import type { Challenge } from '../challenge';
-import { calculateGuardRemainingSec, canUndoArrival } from '../leg-timer';
+import { calculateGuardRemainingSec } from '../leg-timer';
 import { removeLegs } from '../remove-legs';
+import { canUndoArrival } from '../undo-window';
 import {
   type Command,
   createWalkCommand,
@@ -49,7 +50,7 @@ export function recordArrival(displayed: Challenge, legCount = 1): Command {
 /** Removes every leg that the last arrival recorded, within the undo window. */
 export function undoArrival(challengeId: string): Command {
   return createWalkCommand(challengeId, (walk, { now }) =>
-    canUndoArrival(walk, now)
+    canUndoArrival(walk.challenge, now)
       ? ok(removeLegs(walk, walk.challenge.undoableLegCount))
       : rejectOutdated('undoArrival', walk.challenge)
   );

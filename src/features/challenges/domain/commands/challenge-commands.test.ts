@@ -11,7 +11,12 @@ import {
   startChallenge,
 } from './challenge-commands';
 
-const ginzaRoute = { lineId: 'ginza', direction: 'forward', startIndex: 0 };
+const ginzaRoute = {
+  lineId: 'ginza',
+  direction: 'forward',
+  startIndex: 0,
+  legsTotal: 18,
+};
 
 describe('startChallenge', () => {
   it.each([18, 19, -1])(

@@ -1,17 +1,11 @@
 import { err, ok } from 'neverthrow';
 
 import { AppError } from '@/core/errors/app-error';
-import { getLine } from '@/features/rail/domain/line';
-import { listStartStops, type Route } from '@/features/rail/domain/route';
+import { isValidRoute, type Route } from '@/features/rail/domain/route';
 
 import { isChallengeOpen } from '../challenge';
 import { createChallenge, markChallengeAbandoned } from '../transitions';
-import {
-  activateChallenge,
-  createEmptyHistory,
-  ensureActiveChallenge,
-  removeOrphanNotes,
-} from '../walk-history';
+import { activateChallenge, ensureActiveChallenge } from '../walk-history';
 import {
   type Command,
   createWalkCommand,
@@ -22,12 +16,11 @@ import {
 /** Creates a `ready` challenge and pauses the one that was active. */
 export function startChallenge(route: Route): Command {
   return (history, { now, createId, isLineLocked }) => {
-    const { lineId, direction, startIndex } = route;
+    const { lineId, direction, startIndex, legsTotal } = route;
     if (isLineLocked(lineId)) return rejectLockedLine(lineId);
 
-    const startStops = listStartStops(getLine(lineId), direction);
-    if (!startStops.some((stop) => stop.index === startIndex)) {
-      const message = `startIndex ${startIndex} is out of range for line "${lineId}" (direction ${direction})`;
+    if (!isValidRoute(route)) {
+      const message = `startIndex ${startIndex} with legsTotal ${legsTotal} is out of range for line "${lineId}" (direction ${direction})`;
       return err(new AppError('invalid_input', message));
     }
 
@@ -50,10 +43,6 @@ export function deleteChallenge(challengeId: string): Command {
     const walks = history.walks.filter(
       (walk) => walk.challenge.id !== challengeId
     );
-    return ok(removeOrphanNotes(ensureActiveChallenge({ ...history, walks })));
+    return ok(ensureActiveChallenge({ ...history, walks }));
   };
-}
-
-export function eraseHistory(): Command {
-  return () => ok(createEmptyHistory());
 }

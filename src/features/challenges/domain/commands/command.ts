@@ -1,15 +1,16 @@
-import { err } from 'neverthrow';
+import { err, ok } from 'neverthrow';
 
 import { AppError, type AppResult } from '@/core/errors/app-error';
 import type { LineId } from '@/features/rail/domain/line-definition';
 
 import { type Challenge, isChallengeInProgress } from '../challenge';
+import type { Attachments, LegTimes, SegmentRecord } from '../segment-record';
+import { markChallengeUpdated } from '../transitions';
 import type { Walk } from '../walk';
 import {
   activateChallenge,
   ensureActiveChallenge,
   findWalk,
-  removeOrphanNotes,
   replaceWalk,
   type WalkHistory,
 } from '../walk-history';
@@ -41,8 +42,8 @@ export function rejectOutdated(
 }
 
 /**
- * Creates a command that changes one walk and then restores the history's
- * invariants: one active challenge, and no note without a leg.
+ * Creates a command that changes one walk, advances its `updatedAt`, and leaves
+ * one challenge active.
  */
 export function createWalkCommand(
   challengeId: string,
@@ -55,13 +56,32 @@ export function createWalkCommand(
       return err(new AppError('command_outdated', message));
     }
 
-    return updateWalk(walk, context).map((nextWalk) => {
-      const updated = replaceWalk(history, nextWalk);
-      const activated = isChallengeInProgress(nextWalk.challenge)
-        ? activateChallenge(updated, challengeId, context.now)
-        : ensureActiveChallenge(updated);
-      const hasRemovedLegs = nextWalk.records.length < walk.records.length;
-      return hasRemovedLegs ? removeOrphanNotes(activated) : activated;
+    return updateWalk(walk, context).map(({ challenge, records }) => {
+      const nextHistory = replaceWalk(history, {
+        challenge: markChallengeUpdated(challenge, context.now),
+        records,
+      });
+      return isChallengeInProgress(challenge)
+        ? activateChallenge(nextHistory, challengeId, context.now)
+        : ensureActiveChallenge(nextHistory);
     });
   };
+}
+
+/** Creates a command that sets `changes` on the stored version of `record`. */
+export function createRecordCommand(
+  record: Pick<SegmentRecord, 'id' | 'challengeId'>,
+  changes: Partial<LegTimes & Attachments>
+): Command {
+  return createWalkCommand(record.challengeId, ({ challenge, records }) => {
+    if (!records.some(({ id }) => id === record.id)) {
+      return rejectOutdated(`a change of record "${record.id}"`, challenge);
+    }
+    return ok({
+      challenge,
+      records: records.map((current) =>
+        current.id === record.id ? { ...current, ...changes } : current
+      ),
+    });
+  });
 }

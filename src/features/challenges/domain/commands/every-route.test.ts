@@ -1,4 +1,5 @@
 import { LINES } from '@/features/rail/domain/line';
+import { createRouteToEnd } from '@/features/rail/domain/route';
 
 import { applyCommands } from '../../../../../tests/support/builders';
 import { sumRecords } from '../totals';
@@ -68,7 +69,7 @@ describe.each(LINES)('$id', (line) => {
       );
 
       const outcomes = startIndices.map((startIndex) =>
-        walkRoute({ lineId: line.id, direction, startIndex })
+        walkRoute(createRouteToEnd({ lineId: line.id, direction, startIndex }))
       );
 
       expect(outcomes).toEqual(

@@ -87,7 +87,7 @@ it('applies Keep to one leg only', () => {
     [8 * HOUR_SEC, arrive]
   );
 
-  expect(next.walks[0].challenge.isLongLegConfirmed).toBe(false);
+  expect(next.walks[0].challenge.confirmedMovingMs).toBe(0);
 });
 
 it('keeps the time already measured when the clock is set back during a pause', () => {

@@ -1,6 +1,7 @@
 import { ok } from 'neverthrow';
 
 import { isChallengeInProgress, isChallengeOpen } from '../challenge';
+import { calculateMovingMs } from '../leg-timer';
 import {
   markChallengePaused,
   markChallengePausedAtZero,
@@ -52,9 +53,15 @@ export function resumeChallenge(challengeId: string): Command {
 
 /** Answers "Still walking?" with Keep. */
 export function confirmLongLeg(challengeId: string): Command {
-  return createWalkCommand(challengeId, ({ challenge, records }) =>
+  return createWalkCommand(challengeId, ({ challenge, records }, { now }) =>
     challenge.status === 'walking'
-      ? ok({ challenge: { ...challenge, isLongLegConfirmed: true }, records })
+      ? ok({
+          challenge: {
+            ...challenge,
+            confirmedMovingMs: calculateMovingMs(challenge, now),
+          },
+          records,
+        })
       : rejectOutdated('confirmLongLeg', challenge)
   );
 }

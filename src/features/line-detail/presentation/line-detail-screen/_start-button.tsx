@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/core/components/button';
 import { useIsLineLocked } from '@/features/billing/presentation/use-entitlement';
-import { useChallengeSwitch } from '@/features/challenges/presentation/use-challenge-switch';
+import { ChallengeActivator } from '@/features/challenges/presentation/challenge-activator';
 import type { Line } from '@/features/rail/domain/line';
 import { getFullRoute } from '@/features/rail/domain/route';
 
@@ -18,14 +18,8 @@ interface StartButtonProps {
 export function StartButton({ line }: StartButtonProps): ReactNode {
   const { t } = useTranslation();
   const isLocked = useIsLineLocked(line);
-  const { requestStart, switchDialog } = useChallengeSwitch(line);
   const [route, setRoute] = useState(getFullRoute(line, 'forward'));
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-
-  async function handleStart(): Promise<void> {
-    await requestStart(route);
-    setIsPickerOpen(false);
-  }
 
   if (isLocked) {
     return (
@@ -43,16 +37,15 @@ export function StartButton({ line }: StartButtonProps): ReactNode {
         label={t('lineDetail.start')}
         onPress={() => setIsPickerOpen(true)}
       />
-      {isPickerOpen && (
+<ChallengeActivator line={line}>{({ requestStart }) => isPickerOpen && (
         <RoutePicker
           line={line}
           route={route}
           onChange={setRoute}
-          onStart={handleStart}
+          onStart={async () => { await requestStart(route); setIsPickerOpen(false); }}
           onClose={() => setIsPickerOpen(false)}
         />
       )}
-      {switchDialog}
-    </>
+</ChallengeActivator>    </>
   );
 }

@@ -9,7 +9,7 @@ import { Row } from '@/core/components/flex';
 import { durationsMs, spacing } from '@/core/theme/tokens';
 import { useScreenSize } from '@/core/theme/use-screen-size';
 
-import { countLegs, getStopAfter, type Route } from '../../domain/route';
+import { getStopAfter, type Route } from '../../domain/route';
 import { useRailNames } from '../use-rail-names';
 import { SignBand } from './_sign-band';
 import { SignName } from './_sign-name';
@@ -32,7 +32,7 @@ export function StationSign({ route, legCount }: StationSignProps): ReactNode {
   const previousText =
     legCount > 0 ? t('rail.from', { station: getNameAfter(legCount - 1) }) : '';
   const nextText =
-    legCount < countLegs(route)
+    legCount < route.legsTotal
       ? t('rail.then', { station: getNameAfter(legCount + 1) })
       : t('rail.lastStop');
   const sentences = [

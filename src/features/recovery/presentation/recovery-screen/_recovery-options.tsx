@@ -1,4 +1,5 @@
 import RestoreIcon from 'lucide-static/icons/download.svg';
+import SnapshotIcon from 'lucide-static/icons/history.svg';
 import ShareIcon from 'lucide-static/icons/share.svg';
 import TrashIcon from 'lucide-static/icons/trash-2.svg';
 import RepairIcon from 'lucide-static/icons/wrench.svg';
@@ -7,71 +8,85 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/core/components/list-row';
 import { ListSection } from '@/core/components/list-section';
-import { useShare } from '@/core/files/use-share';
+import { formatDateTime } from '@/core/format/dates';
+import { useLanguage } from '@/core/i18n/use-language';
 import { ConfirmDialog } from '@/core/overlays/confirm-dialog';
 import { useToastStore } from '@/core/toast/toast-store';
 import { useReportResult } from '@/core/toast/use-report-result';
-import { buildFileName } from '@/features/backup/domain/file-name';
+import type { Backup } from '@/features/backup/domain/parse-backup';
 import { usePickBackup } from '@/features/backup/presentation/use-pick-backup';
-import { createEmptyHistory } from '@/features/challenges/domain/walk-history';
+import { useShareDamagedText } from '@/features/backup/presentation/use-share-damaged-text';
+import type { UnreadableData } from '@/features/challenges/domain/challenge-repository';
+import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
 
-import { useRecoveryStore } from '../recovery-store';
+import { createIncompleteError } from '../../domain/error-codes';
+import { planRecovery, type RecoveryPlan } from '../../domain/recovery-plan';
+import { RecoveryPlanDialog } from './_recovery-plan-dialog';
 
 interface RecoveryOptionsProps {
-  /** False for the intact data of a newer version. */
-  readonly isRepairable: boolean;
+  readonly data: UnreadableData;
 }
 
-export function RecoveryOptions({
-  isRepairable,
-}: RecoveryOptionsProps): ReactNode {
+export function RecoveryOptions({ data }: RecoveryOptionsProps): ReactNode {
   const { t } = useTranslation();
-  const shareFile = useShare();
+  const language = useLanguage();
+  const shareDamagedText = useShareDamagedText();
   const showToast = useToastStore((state) => state.showToast);
   const pickBackup = usePickBackup();
   const reportResult = useReportResult();
-  const { preparePlan, replaceHistory, readRawValues } = useRecoveryStore(
-    (state) => state
+  const eraseHistory = useChallengeStore((state) => state.eraseHistory);
+  const createContext = useChallengeStore(
+    (state) => state.createCommandContext
   );
+  const [plan, setPlan] = useState<RecoveryPlan | null>(null);
   const [isConfirmingErase, setIsConfirmingErase] = useState(false);
+  const { cause, snapshot, storedText } = data;
 
-  async function handleShare(): Promise<void> {
-    const { values, isComplete } = await readRawValues();
-    const file = {
-      name: buildFileName('unreadable-data', 'json', Date.now()),
-      mimeType: 'application/json',
-      text: JSON.stringify(values, null, 2),
-    };
-    const isShared = await shareFile((files) => files.shareText(file));
-    if (isShared && !isComplete) showToast('error', 'recovery.copyIncomplete');
+  function showPlan(backup: Backup | null): void {
+    setPlan(planRecovery(data, backup, createContext()));
   }
 
   async function handleRestore(): Promise<void> {
     const backup = await pickBackup();
-    if (backup) reportResult(await preparePlan(backup));
+    if (backup) showPlan(backup);
+  }
+
+  async function handleShare(): Promise<void> {
+    const isShared = await shareDamagedText(storedText);
+    if (isShared && cause === 'readRejected')
+      showToast('error', 'recovery.copyIncomplete');
+  }
+
+  async function handleErase(): Promise<void> {
+    reportResult((await eraseHistory()).mapErr(createIncompleteError));
   }
 
   return (
     <ListSection title={t('recovery.otherOptions')}>
-      <ListRow
-        icon={ShareIcon}
-        label={t('recovery.shareData')}
-        onPress={handleShare}
-      />
-      {isRepairable && (
+      {cause !== 'tooNew' && (
         <>
+          <ListRow
+            icon={snapshot ? SnapshotIcon : RepairIcon}
+            label={t(
+              snapshot ? 'recovery.useSnapshot' : 'recovery.keepReadable'
+            )}
+            hint={
+              snapshot ? formatDateTime(snapshot.savedAt, language) : undefined
+            }
+            onPress={() => showPlan(null)}
+          />
           <ListRow
             icon={RestoreIcon}
             label={t('backup.restore')}
             onPress={handleRestore}
           />
-          <ListRow
-            icon={RepairIcon}
-            label={t('recovery.keepReadable')}
-            onPress={async () => reportResult(await preparePlan(null))}
-          />
         </>
       )}
+      <ListRow
+        icon={ShareIcon}
+        label={t('backup.shareDamagedData')}
+        onPress={handleShare}
+      />
       <ListRow
         icon={TrashIcon}
         label={t('recovery.erase')}
@@ -79,15 +94,16 @@ export function RecoveryOptions({
         accessory={null}
         onPress={() => setIsConfirmingErase(true)}
       />
+      {plan && (
+        <RecoveryPlanDialog plan={plan} onDismiss={() => setPlan(null)} />
+      )}
       {isConfirmingErase && (
         <ConfirmDialog
           title={t('recovery.eraseTitle')}
           message={t('recovery.eraseMessage')}
-          confirmLabel={t('settings.eraseConfirm')}
+          confirmLabel={t('recovery.eraseConfirm')}
           isDestructive
-          onConfirm={async () =>
-            reportResult(await replaceHistory(createEmptyHistory()))
-          }
+          onConfirm={handleErase}
           onDismiss={() => setIsConfirmingErase(false)}
         />
       )}

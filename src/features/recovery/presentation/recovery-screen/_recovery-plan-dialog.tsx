@@ -2,52 +2,57 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/core/components/app-text';
-import { CountList } from '@/core/components/count-list';
 import { ConfirmDialog } from '@/core/overlays/confirm-dialog';
 import { useReportResult } from '@/core/toast/use-report-result';
+import { WalkCounts } from '@/features/backup/presentation/walk-counts';
+import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
 
-import { useRecoveryStore } from '../recovery-store';
+import { createIncompleteError } from '../../domain/error-codes';
+import type { RecoveryPlan } from '../../domain/recovery-plan';
 
-export function RecoveryPlanDialog(): ReactNode {
+interface RecoveryPlanDialogProps {
+  readonly plan: RecoveryPlan;
+  readonly onDismiss: () => void;
+}
+
+export function RecoveryPlanDialog({
+  plan,
+  onDismiss,
+}: RecoveryPlanDialogProps): ReactNode {
   const { t } = useTranslation();
   const reportResult = useReportResult();
-  const { plan, discardPlan, replaceHistory } = useRecoveryStore(
-    (state) => state
+  const replaceUnreadableData = useChallengeStore(
+    (state) => state.replaceUnreadableData
   );
-  if (!plan) return null;
-
-  function describeLoss(lostLegCount: number | null): string {
-    if (lostLegCount === null) return t('recovery.unknownLost');
-    return lostLegCount === 0
-      ? t('recovery.nothingLost')
-      : t('recovery.legsLost', { count: lostLegCount });
-  }
-
-  const counts = [
-    { label: t('recovery.readableLegs'), count: plan.readableLegCount },
+  const { history, estimatedLegCount, isComplete } = plan;
+  const caveats = [
+    ...(estimatedLegCount > 0
+      ? [t('recovery.estimatedLegs', { count: estimatedLegCount })]
+      : []),
+    ...(isComplete ? [] : [t('recovery.mayBeIncomplete')]),
   ];
-  if (plan.backupLegCount > 0)
-    counts.push({
-      label: t('recovery.backupLegs'),
-      count: plan.backupLegCount,
-    });
+
+  async function handleConfirm(): Promise<void> {
+    const result = await replaceUnreadableData(history);
+    reportResult(result.mapErr(createIncompleteError));
+  }
 
   return (
     <ConfirmDialog
       title={t('recovery.confirmTitle')}
       details={
         <>
-          <CountList items={counts} />
-          <AppText variant="subhead">{describeLoss(plan.lostLegCount)}</AppText>
-          {plan.areNotesLost && (
-            <AppText variant="subhead">{t('recovery.notesLost')}</AppText>
-          )}
+          <WalkCounts walks={history.walks} />
+          <AppText variant="subhead">
+            {caveats.length > 0
+              ? caveats.join('\n')
+              : t('recovery.nothingLost')}
+          </AppText>
         </>
       }
       confirmLabel={t('recovery.confirm')}
-      isDestructive={plan.lostLegCount !== 0}
-      onConfirm={async () => reportResult(await replaceHistory(plan.history))}
-      onDismiss={discardPlan}
+      onConfirm={handleConfirm}
+      onDismiss={onDismiss}
     />
   );
 }

@@ -4,22 +4,33 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen, ScreenBody } from '@/core/components/screen';
 import { StatusMessage } from '@/core/components/status-message';
-import type { AppError } from '@/core/errors/app-error';
-import { useReportResult } from '@/core/toast/use-report-result';
+import { useToastStore } from '@/core/toast/toast-store';
+import type { UnreadableData } from '@/features/challenges/domain/challenge-repository';
 import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
 
 import { RecoveryOptions } from './_recovery-options';
-import { RecoveryPlanDialog } from './_recovery-plan-dialog';
 
 interface RecoveryScreenProps {
-  readonly error: AppError;
+  readonly data: UnreadableData;
 }
 
-export function RecoveryScreen({ error }: RecoveryScreenProps): ReactNode {
+/** Replaces the app while its records are unreadable: Try again, then the other options. */
+export function RecoveryScreen({ data }: RecoveryScreenProps): ReactNode {
   const { t } = useTranslation();
-  const reportResult = useReportResult();
+  const showToast = useToastStore((state) => state.showToast);
+  const dismissToast = useToastStore((state) => state.dismissToast);
   const loadHistory = useChallengeStore((state) => state.loadHistory);
-  const isTooNew = error.code === 'data_too_new';
+  const isTooNew = data.cause === 'tooNew';
+
+  async function handleRetry(): Promise<void> {
+    const { status } = await loadHistory();
+    if (status === 'ready') dismissToast();
+    else
+      showToast(
+        'error',
+        isTooNew ? 'errors.data_too_new' : 'errors.data_unreadable'
+      );
+  }
 
   return (
     <Screen>
@@ -31,12 +42,11 @@ export function RecoveryScreen({ error }: RecoveryScreenProps): ReactNode {
           message={t(isTooNew ? 'recovery.tooNewMessage' : 'recovery.message')}
           action={{
             label: t('common.retry'),
-            onPress: async () => reportResult(await loadHistory()),
+            onPress: handleRetry,
           }}
         />
-        <RecoveryOptions isRepairable={!isTooNew} />
+        <RecoveryOptions data={data} />
       </ScreenBody>
-      <RecoveryPlanDialog />
     </Screen>
   );
 }

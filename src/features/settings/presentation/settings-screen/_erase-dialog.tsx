@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '@/core/components/text-field';
 import { FormDialog } from '@/core/overlays/form-dialog';
 import { useToastStore } from '@/core/toast/toast-store';
-import { eraseHistory } from '@/features/challenges/domain/commands/challenge-commands';
-import { useRunCommand } from '@/features/challenges/presentation/use-run-command';
+import { useReportResult } from '@/core/toast/use-report-result';
+import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
 
 import { isEraseConfirmation } from '../../domain/erase-confirmation';
 
@@ -15,7 +15,8 @@ interface EraseDialogProps {
 
 export function EraseDialog({ onClose }: EraseDialogProps): ReactNode {
   const { t } = useTranslation();
-  const runCommand = useRunCommand();
+  const reportResult = useReportResult();
+  const eraseHistory = useChallengeStore((state) => state.eraseHistory);
   const showToast = useToastStore((state) => state.showToast);
   const [text, setText] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -24,7 +25,7 @@ export function EraseDialog({ onClose }: EraseDialogProps): ReactNode {
 
   async function handleErase(): Promise<void> {
     setIsSubmitted(true);
-    if (!isConfirmed || !(await runCommand(eraseHistory()))) return;
+    if (!isConfirmed || reportResult(await eraseHistory()).isErr()) return;
     onClose();
     showToast('success', 'settings.erased');
   }

@@ -11,6 +11,7 @@ import { Screen, ScreenBody } from '@/core/components/screen';
 import { ScreenHeader } from '@/core/components/screen-header';
 import { TextSection } from '@/core/components/text-section';
 import { Sheet } from '@/core/overlays/sheet';
+import { DamagedDataRow } from '@/features/backup/presentation/damaged-data-row';
 import { ExportCsvRow } from '@/features/backup/presentation/export-csv-row';
 import { RestoreRow } from '@/features/backup/presentation/restore-row';
 import { SaveBackupRow } from '@/features/backup/presentation/save-backup-row';
@@ -36,6 +37,7 @@ export function SettingsScreen(): ReactNode {
           <SaveBackupRow />
           <RestoreRow />
           <ExportCsvRow />
+          <DamagedDataRow />
           <ListRow
             icon={TrashIcon}
             label={t('settings.erase')}

@@ -10,7 +10,7 @@ import { getLine, listStops, type Stop } from '@/features/rail/domain/line';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
 import { SealSlot } from './_seal-slot';
-import { StampSlot, type StampSlotProps } from './_stamp-slot';
+import { StampSlot, type StampSlotProps } from '@/features/stations/presentation/stamp-slot';
 import { useEarnedLabel } from './_use-earned-label';
 
 const COLUMN_COUNT = 3;

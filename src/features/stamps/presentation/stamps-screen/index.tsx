@@ -19,7 +19,7 @@ import { type Stop, TOTAL_STOP_COUNT } from '@/features/rail/domain/line';
 
 import { countStampRows, StampRow } from './_stamp-row';
 import { StampsOverview } from './_stamps-overview';
-import { StationSheet } from './_station-sheet';
+import { StationSheet } from '@/features/stations/presentation/station-sheet';
 
 type ListItem =
   | { readonly type: 'heading'; readonly totals: LineTotals }

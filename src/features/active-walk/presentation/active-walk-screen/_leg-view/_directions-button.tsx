@@ -11,7 +11,7 @@ import type { Challenge } from '@/features/challenges/domain/challenge';
 import { getLeg } from '@/features/rail/domain/route';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
-import { useOpenDirections } from '../../use-open-directions';
+import { useOpenDirections } from '@/features/stations/presentation/use-open-directions';
 
 interface DirectionsButtonProps {
   readonly challenge: Challenge;

@@ -7,6 +7,7 @@ import { formatClockTime } from '@/core/format/dates';
 import { formatDuration } from '@/core/format/durations';
 import { spacing } from '@/core/theme/tokens';
 import { MS_PER_SECOND } from '@/core/time/timestamp';
+import { calculatePace } from '@/features/challenges/domain/pace';
 import type { Walk } from '@/features/challenges/domain/walk';
 
 import { estimateRemainingSec } from '../../../domain/finish-estimate';
@@ -21,7 +22,9 @@ interface FinishEstimateProps {
 
 export function FinishEstimate({ walk }: FinishEstimateProps): ReactNode {
   const { t } = useTranslation();
-  const pace = walk.records.length > 0 ? 'ownPace' : 'standardPace';
+  const pace = calculatePace(walk.records).isMeasured
+    ? 'ownPace'
+    : 'standardPace';
 
   const text = useWalkClock(walk.challenge, (now) => {
     const remainingSec = estimateRemainingSec(walk, now);

@@ -11,7 +11,7 @@ import { playImpactHaptic } from '@/core/device/haptics';
 import { navigateHome } from '@/core/navigation/navigate';
 import type { Challenge } from '@/features/challenges/domain/challenge';
 import { pauseChallenge } from '@/features/challenges/domain/commands/timer-commands';
-import { useChallengeSwitch } from '@/features/challenges/presentation/use-challenge-switch';
+import { ChallengeActivator } from '@/features/challenges/presentation/challenge-activator';
 import { useRunCommand } from '@/features/challenges/presentation/use-run-command';
 import { getLine } from '@/features/rail/domain/line';
 
@@ -22,9 +22,6 @@ interface PauseControlsProps {
 export function PauseControls({ challenge }: PauseControlsProps): ReactNode {
   const { t } = useTranslation();
   const runCommand = useRunCommand();
-  const { requestResume, switchDialog } = useChallengeSwitch(
-    getLine(challenge.lineId)
-  );
   const isPaused = challenge.status === 'paused';
 
   async function handlePause(): Promise<void> {
@@ -38,6 +35,7 @@ export function PauseControls({ challenge }: PauseControlsProps): ReactNode {
 
   return (
     <Row gap="sm" align="stretch">
+<ChallengeActivator line={getLine(challenge.lineId)}>{({ requestResume }) => (
       <Button
         label={t(isPaused ? 'challenge.resume' : 'activeWalk.pause')}
         icon={isPaused ? PlayIcon : PauseIcon}
@@ -45,7 +43,7 @@ export function PauseControls({ challenge }: PauseControlsProps): ReactNode {
         size="regular"
         onPress={isPaused ? () => requestResume(challenge.id) : handlePause}
         style={styles.pause}
-      />
+      />)}</ChallengeActivator>
       <Button
         label={t('activeWalk.stopForToday')}
         icon={MoonIcon}
@@ -54,7 +52,6 @@ export function PauseControls({ challenge }: PauseControlsProps): ReactNode {
         onPress={handleStopForToday}
         style={styles.stop}
       />
-      {switchDialog}
     </Row>
   );
 }

@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 
 import { MenuButton } from '@/core/overlays/menu-button';
 import { NoteEditor } from '@/features/attachments/presentation/note-editor';
-import { useNote } from '@/features/attachments/presentation/use-note';
 import type { Walk } from '@/features/challenges/domain/walk';
 import { getStopAfter } from '@/features/rail/domain/route';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
@@ -34,7 +33,7 @@ export function WalkMenu({ walk }: WalkMenuProps): ReactNode {
   const { challenge } = walk;
   const lastRecord = walk.records.at(-1);
   const lastStop = getStopAfter(challenge, challenge.legsDone);
-  const hasNote = useNote(lastRecord?.id) !== undefined;
+  const hasNote = Boolean(lastRecord?.note);
   const remainingLegCount = challenge.legsTotal - challenge.legsDone;
   const items = [
     {

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { MenuSheet } from '@/core/overlays/menu-sheet';
 import { NoteEditor } from '@/features/attachments/presentation/note-editor';
-import { useNote } from '@/features/attachments/presentation/use-note';
 import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
@@ -26,7 +25,7 @@ export function EditableLeg({
 }: EditableLegProps): ReactNode {
   const { t } = useTranslation();
   const { getLegName } = useRailNames();
-  const hasNote = useNote(record.id) !== undefined;
+  const hasNote = record.note !== null;
   const [overlay, setOverlay] = useState<'menu' | 'time' | 'note' | null>(null);
   const closeOverlay = (): void => setOverlay(null);
   const items = [

@@ -10,7 +10,6 @@ import { applyOpacity } from '@/core/theme/colors';
 import { opacities, radii, spacing } from '@/core/theme/tokens';
 import { useScreenSize } from '@/core/theme/use-screen-size';
 import { NoteText } from '@/features/attachments/presentation/note-text';
-import { useNote } from '@/features/attachments/presentation/use-note';
 import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
 import { getLine } from '@/features/rail/domain/line';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
@@ -32,7 +31,7 @@ export function LegRow({
   const { getLegName, getStationName } = useRailNames();
   const { isNarrow } = useScreenSize();
   const label = useLegLabel(record);
-  const note = useNote(record.id);
+  const { note } = record;
   const highlightColor = applyOpacity(
     getLine(record.lineId).colorHex,
     opacities.tint
@@ -40,7 +39,7 @@ export function LegRow({
 
   return (
     <AppPressable
-      label={note === undefined ? label : `${label}, ${note}`}
+      label={note === null ? label : `${label}, ${note}`}
       accessibilityState={{ selected: isSelected }}
       onPress={onPress}
       style={[styles.row, isSelected && { backgroundColor: highlightColor }]}
@@ -63,7 +62,7 @@ export function LegRow({
           {isNarrow ? getLegName(record) : getStationName(record.toStationId)}
         </AppText>
       </LegColumns>
-      {note !== undefined && <NoteText note={note} />}
+      {note !== null && <NoteText note={note} />}
     </AppPressable>
   );
 }

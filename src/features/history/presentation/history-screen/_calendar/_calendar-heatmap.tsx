@@ -7,16 +7,18 @@ import { formatDate } from '@/core/format/dates';
 import { useLanguage } from '@/core/i18n/use-language';
 import { spacing } from '@/core/theme/tokens';
 import { useTheme } from '@/core/theme/use-theme';
-import { type DayNumber, getDayStartMs } from '@/core/time/japan-time';
-
 import {
   DAYS_PER_WEEK,
   getDayOfMonth,
   getWeekStart,
   listDays,
+} from '@/core/time/calendar';
+import { type DayNumber, getDayStartMs } from '@/core/time/japan-time';
+import {
   summarizeDays,
   type WalkingCalendar,
-} from '../../../domain/walking-calendar';
+} from '@/features/challenges/domain/walking-calendar';
+
 import { getDayColor } from './_day-color';
 
 const WEEK_COUNT = 18;

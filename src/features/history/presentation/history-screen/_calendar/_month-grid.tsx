@@ -12,17 +12,18 @@ import { TextScaleLimit } from '@/core/theme/text-scale';
 import { radii, sizes, spacing } from '@/core/theme/tokens';
 import { FIXED_AREA_TEXT_SCALE } from '@/core/theme/typography';
 import { useTheme } from '@/core/theme/use-theme';
-import { type DayNumber, getDayStartMs } from '@/core/time/japan-time';
-
 import {
   DAYS_PER_WEEK,
   getDayOfMonth,
   getWeekStart,
   listDays,
   listMonthDays,
+} from '@/core/time/calendar';
+import { type DayNumber, getDayStartMs } from '@/core/time/japan-time';
+import {
   summarizeDays,
   type WalkingCalendar,
-} from '../../../domain/walking-calendar';
+} from '@/features/challenges/domain/walking-calendar';
 
 interface MonthGridProps {
   readonly calendar: WalkingCalendar;

@@ -15,15 +15,14 @@ import { formatKm } from '@/core/format/numbers';
 import { useLanguage } from '@/core/i18n/use-language';
 import { ListSheet } from '@/core/overlays/list-sheet';
 import { spacing } from '@/core/theme/tokens';
+import { getMonthStart, listMonthDays } from '@/core/time/calendar';
 import { type DayNumber, getDayStartMs } from '@/core/time/japan-time';
 import { compareTimestamps } from '@/core/time/timestamp';
-
 import {
-  getMonthStart,
-  listMonthDays,
   summarizeDays,
   type WalkingCalendar,
-} from '../../../domain/walking-calendar';
+} from '@/features/challenges/domain/walking-calendar';
+
 import { CalendarLeg } from './_calendar-leg';
 import { MonthGrid } from './_month-grid';
 

@@ -5,21 +5,19 @@ import { AppPressable } from '@/core/components/app-pressable';
 import { Card } from '@/core/components/card';
 import { StatRow } from '@/core/components/stat-row';
 import { formatKm } from '@/core/format/numbers';
+import { DAYS_PER_WEEK, getWeekStart, listDays } from '@/core/time/calendar';
 import { useToday } from '@/core/time/use-today';
+import {
+  buildWalkingCalendar,
+  countStreakWeeks,
+  summarizeDays,
+} from '@/features/challenges/domain/walking-calendar';
 import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
 import {
   buildCountStat,
   buildDistanceStat,
 } from '@/features/challenges/presentation/stats';
 
-import {
-  buildWalkingCalendar,
-  countStreakWeeks,
-  DAYS_PER_WEEK,
-  getWeekStart,
-  listDays,
-  summarizeDays,
-} from '../../../domain/walking-calendar';
 import { CalendarHeatmap } from './_calendar-heatmap';
 import { MonthSheet } from './_month-sheet';
 

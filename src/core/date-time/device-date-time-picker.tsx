@@ -1,0 +1,3 @@
+import type { DateTimePicker } from './date-time-picker';
+
+export const DeviceDateTimePicker: DateTimePicker = () => null;

@@ -1,0 +1,134 @@
+import { getItem } from '@/core/collections/get-item';
+import { getStopAfter, type Route } from '@/features/rail/domain/route';
+
+import type { Challenge } from '../domain/challenge';
+import { TIME_SOURCES_V2 } from '../domain/format-2';
+import {
+  type Attachments,
+  hasAttachments,
+  type SegmentRecord,
+} from '../domain/segment-record';
+import type {
+  AttachmentRow,
+  ChallengeRow,
+  RecordRow,
+  RouteRow,
+} from './storage-format-2';
+
+export interface IdentifiedRoute extends Route {
+  readonly id: string;
+}
+
+export function encodeRoute(
+  challengeNumber: number,
+  route: IdentifiedRoute
+): RouteRow {
+  const { id, lineId, direction, startIndex, legsTotal } = route;
+  return [challengeNumber, id, lineId, direction, startIndex, legsTotal];
+}
+
+export function decodeRoute(row: RouteRow | ChallengeRow): IdentifiedRoute {
+  const [, id, lineId, direction, startIndex, legsTotal] = row;
+  return { id, lineId, direction, startIndex, legsTotal };
+}
+
+export function encodeChallenge(
+  challengeNumber: number,
+  challenge: Challenge,
+  attachmentCount: number | null
+): ChallengeRow {
+  return [
+    ...encodeRoute(challengeNumber, challenge),
+    challenge.legsDone,
+    challenge.currentIndex,
+    challenge.status,
+    challenge.createdAt,
+    challenge.updatedAt,
+    challenge.segmentStartedAt,
+    challenge.pausedAt,
+    challenge.pausedMsInSegment,
+    challenge.completedAt,
+    challenge.isOneStationAtATime,
+    challenge.confirmedMovingMs,
+    challenge.undoableLegCount,
+    challenge.arrivalRecordedAt,
+    attachmentCount,
+  ];
+}
+
+export function decodeChallenge(row: ChallengeRow): Challenge {
+  return {
+    ...decodeRoute(row),
+    legsDone: row[6],
+    currentIndex: row[7],
+    status: row[8],
+    createdAt: row[9],
+    updatedAt: row[10],
+    segmentStartedAt: row[11],
+    pausedAt: row[12],
+    pausedMsInSegment: row[13],
+    completedAt: row[14],
+    isOneStationAtATime: row[15],
+    confirmedMovingMs: row[16],
+    undoableLegCount: row[17],
+    arrivalRecordedAt: row[18],
+  };
+}
+
+export function getAttachmentCount(row: ChallengeRow): number | null {
+  return row[19];
+}
+
+export function encodeRecords(
+  challengeNumber: number,
+  records: readonly SegmentRecord[]
+): RecordRow[] {
+  return records.map((record, legIndex) => [
+    challengeNumber,
+    legIndex,
+    record.id,
+    record.startedAt,
+    record.arrivedAt,
+    record.elapsedSec,
+    record.distanceKm,
+    record.kcal,
+    TIME_SOURCES_V2.indexOf(record.timeSource),
+  ]);
+}
+
+export function decodeRecord(
+  row: RecordRow,
+  route: IdentifiedRoute,
+  attachments: Attachments | undefined
+): SegmentRecord {
+  const legIndex = row[1];
+  return {
+    id: row[2],
+    challengeId: route.id,
+    lineId: route.lineId,
+    fromStationId: getStopAfter(route, legIndex).station.id,
+    toStationId: getStopAfter(route, legIndex + 1).station.id,
+    startedAt: row[3],
+    arrivedAt: row[4],
+    elapsedSec: row[5],
+    distanceKm: row[6],
+    kcal: row[7],
+    timeSource: getItem(TIME_SOURCES_V2, row[8]),
+    note: attachments?.note ?? null,
+    photoId: attachments?.photoId ?? null,
+  };
+}
+
+export function encodeAttachments(
+  challengeNumber: number,
+  records: readonly SegmentRecord[]
+): AttachmentRow[] {
+  return [...records.entries()]
+    .filter(([, record]) => hasAttachments(record))
+    .map(([legIndex, { note, photoId }]) => [
+      challengeNumber,
+      legIndex,
+      note,
+      photoId,
+    ]);
+}

@@ -1,0 +1,53 @@
+import { sumBy } from '@/core/collections/sum-by';
+import {
+  estimateMinutes,
+  STANDARD_SEC_PER_KM,
+} from '@/features/rail/domain/estimates';
+import { sumLegKm } from '@/features/rail/domain/route';
+
+import type { SegmentRecord } from './segment-record';
+
+const OVERDUE_MARGIN_MINUTES = 20;
+const MAX_SPEED_KM_PER_HOUR = 20;
+
+/** Returns the moving time after which a leg of `distanceKm` is overdue. */
+export function calculateOverdueSec(distanceKm: number): number {
+  return (2 * estimateMinutes(distanceKm) + OVERDUE_MARGIN_MINUTES) * 60;
+}
+
+export function calculateSpeedKmPerHour({
+  distanceKm,
+  elapsedSec,
+}: Pick<SegmentRecord, 'distanceKm' | 'elapsedSec'>): number {
+  return (distanceKm * 3600) / elapsedSec;
+}
+
+/**
+ * Returns `estimate` for a time that the app derived, `check` for a timed leg
+ * that is overdue or too fast, and `null` for a reliable time.
+ */
+export function getTimeMark(
+  record: SegmentRecord
+): 'estimate' | 'check' | null {
+  if (record.timeSource === 'walker') return null;
+  if (record.timeSource !== 'timer') return 'estimate';
+
+  const isOverdue = record.elapsedSec > calculateOverdueSec(record.distanceKm);
+  const isTooFast = calculateSpeedKmPerHour(record) > MAX_SPEED_KM_PER_HOUR;
+  return isOverdue || isTooFast ? 'check' : null;
+}
+
+export interface Pace {
+  readonly secPerKm: number;
+  /** False if no leg has a reliable time, and the pace is 5 km/h. */
+  readonly isMeasured: boolean;
+}
+
+export function calculatePace(records: readonly SegmentRecord[]): Pace {
+  const reliableRecords = records.filter((record) => !getTimeMark(record));
+  if (reliableRecords.length === 0) {
+    return { secPerKm: STANDARD_SEC_PER_KM, isMeasured: false };
+  }
+  const movingSec = sumBy(reliableRecords, (record) => record.elapsedSec);
+  return { secPerKm: movingSec / sumLegKm(reliableRecords), isMeasured: true };
+}

@@ -1,0 +1,9 @@
+import * as planner from './planner';
+
+export const en = {
+  planner: planner.en,
+};
+
+export const ja: typeof en = {
+  planner: planner.ja,
+};

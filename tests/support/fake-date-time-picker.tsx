@@ -1,0 +1,3 @@
+import type { DateTimePicker } from '@/core/date-time/date-time-picker';
+
+export const FakeDateTimePicker: DateTimePicker = () => null;
