@@ -21,7 +21,9 @@ const EXPECTED_HISTORY = {
     },
     {
       challenge: { lineId: 'yamanote', legsDone: 1 },
-      records: [{ arrivedAt: '2027-01-09T02:50:10.000Z', note: '神田でカレー 🍛' }],
+      records: [
+        { arrivedAt: '2027-01-09T02:50:10.000Z', note: '神田でカレー 🍛' },
+      ],
     },
   ],
 };

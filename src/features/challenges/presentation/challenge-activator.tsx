@@ -27,7 +27,10 @@ interface ChallengeActivatorProps {
 }
 
 /** Starts or resumes a challenge and opens it, asking first if another is active. */
-export function ChallengeActivator({ line, children }: ChallengeActivatorProps): ReactNode {
+export function ChallengeActivator({
+  line,
+  children,
+}: ChallengeActivatorProps): ReactNode {
   const { t } = useTranslation();
   const { getLineName } = useRailNames();
   const navigateToWalk = useNavigateToWalk();
@@ -56,19 +59,23 @@ export function ChallengeActivator({ line, children }: ChallengeActivatorProps):
     else await runActivation(command);
   }
 
-  return (<>{children({
-    requestStart: (route) => requestActivation(startChallenge(route)),
-    requestResume: (id) => requestActivation(resumeChallenge(id), id),
-})}
-{pendingSwitch && activeChallenge && (
-      <ConfirmDialog
-        title={t('challenge.switchTitle')}
-        message={t('challenge.switchMessage', {
-          line: getLineName(getLine(activeChallenge.lineId)),
-        })}
-        confirmLabel={t('challenge.switchConfirm')}
-        onConfirm={() => runActivation(pendingSwitch.command)}
-        onDismiss={() => setPendingSwitch(null)}
-      />
-    )}</>);
+  return (
+    <>
+      {children({
+        requestStart: (route) => requestActivation(startChallenge(route)),
+        requestResume: (id) => requestActivation(resumeChallenge(id), id),
+      })}
+      {pendingSwitch && activeChallenge && (
+        <ConfirmDialog
+          title={t('challenge.switchTitle')}
+          message={t('challenge.switchMessage', {
+            line: getLineName(getLine(activeChallenge.lineId)),
+          })}
+          confirmLabel={t('challenge.switchConfirm')}
+          onConfirm={() => runActivation(pendingSwitch.command)}
+          onDismiss={() => setPendingSwitch(null)}
+        />
+      )}
+    </>
+  );
 }

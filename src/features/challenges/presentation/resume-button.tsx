@@ -25,13 +25,15 @@ export function ResumeButton({
   const isLocked = useIsLineLocked(line);
 
   return (
-<ChallengeActivator line={line}>{({ requestResume }) => (
-      <Button
-        label={t(isLocked ? 'challenge.unlock' : 'challenge.resume')}
-        icon={isLocked ? LockIcon : PlayIcon}
-        size={size}
-        onPress={() => requestResume(challenge.id)}
-      />
-)}</ChallengeActivator>
+    <ChallengeActivator line={line}>
+      {({ requestResume }) => (
+        <Button
+          label={t(isLocked ? 'challenge.unlock' : 'challenge.resume')}
+          icon={isLocked ? LockIcon : PlayIcon}
+          size={size}
+          onPress={() => requestResume(challenge.id)}
+        />
+      )}
+    </ChallengeActivator>
   );
 }

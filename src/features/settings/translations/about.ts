@@ -7,7 +7,7 @@ export const en = {
     '「国土数値情報（鉄道データ）」（国土交通省）(https://nlftp.mlit.go.jp/ksj/) を加工して作成',
   dataCreditEn:
     'Station positions adapted from National Land Numerical Information (Railway Data), MLIT Japan, CC BY 4.0 (https://creativecommons.org/licenses/by/4.0/).',
-  licensesTitle: 'Font and icon licences',
+  licensesTitle: 'Licences',
 };
 
 export const ja: typeof en = {
@@ -19,5 +19,5 @@ export const ja: typeof en = {
     '「国土数値情報（鉄道データ）」（国土交通省）(https://nlftp.mlit.go.jp/ksj/) を加工して作成',
   dataCreditEn:
     'Station positions adapted from National Land Numerical Information (Railway Data), MLIT Japan, CC BY 4.0 (https://creativecommons.org/licenses/by/4.0/).',
-  licensesTitle: 'フォントとアイコンのライセンス',
+  licensesTitle: 'ライセンス',
 };

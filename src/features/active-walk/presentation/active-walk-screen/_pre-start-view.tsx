@@ -22,8 +22,8 @@ import { getStopAfter, listLegs, sumLegKm } from '@/features/rail/domain/route';
 import { RouteDiagram } from '@/features/rail/presentation/diagram/route-diagram';
 import { StationSign } from '@/features/rail/presentation/station-sign';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
-
 import { useOpenDirections } from '@/features/stations/presentation/use-open-directions';
+
 import { WalkHeader } from './_walk-header';
 
 interface PreStartViewProps {

@@ -37,15 +37,22 @@ export function StartButton({ line }: StartButtonProps): ReactNode {
         label={t('lineDetail.start')}
         onPress={() => setIsPickerOpen(true)}
       />
-<ChallengeActivator line={line}>{({ requestStart }) => isPickerOpen && (
-        <RoutePicker
-          line={line}
-          route={route}
-          onChange={setRoute}
-          onStart={async () => { await requestStart(route); setIsPickerOpen(false); }}
-          onClose={() => setIsPickerOpen(false)}
-        />
-      )}
-</ChallengeActivator>    </>
+      <ChallengeActivator line={line}>
+        {({ requestStart }) =>
+          isPickerOpen && (
+            <RoutePicker
+              line={line}
+              route={route}
+              onChange={setRoute}
+              onStart={async () => {
+                await requestStart(route);
+                setIsPickerOpen(false);
+              }}
+              onClose={() => setIsPickerOpen(false)}
+            />
+          )
+        }
+      </ChallengeActivator>{' '}
+    </>
   );
 }

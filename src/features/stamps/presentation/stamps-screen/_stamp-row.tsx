@@ -8,9 +8,12 @@ import { findSealVisit } from '@/features/challenges/domain/earned-stamps';
 import type { LineTotals } from '@/features/challenges/domain/line-totals';
 import { getLine, listStops, type Stop } from '@/features/rail/domain/line';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
+import {
+  StampSlot,
+  type StampSlotProps,
+} from '@/features/stations/presentation/stamp-slot';
 
 import { SealSlot } from './_seal-slot';
-import { StampSlot, type StampSlotProps } from '@/features/stations/presentation/stamp-slot';
 import { useEarnedLabel } from './_use-earned-label';
 
 const COLUMN_COUNT = 3;

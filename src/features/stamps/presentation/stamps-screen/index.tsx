@@ -16,10 +16,10 @@ import {
 import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
 import { LineProgress } from '@/features/challenges/presentation/line-progress';
 import { type Stop, TOTAL_STOP_COUNT } from '@/features/rail/domain/line';
+import { StationSheet } from '@/features/stations/presentation/station-sheet';
 
 import { countStampRows, StampRow } from './_stamp-row';
 import { StampsOverview } from './_stamps-overview';
-import { StationSheet } from '@/features/stations/presentation/station-sheet';
 
 type ListItem =
   | { readonly type: 'heading'; readonly totals: LineTotals }

@@ -10,7 +10,6 @@ import { spacing } from '@/core/theme/tokens';
 import type { Challenge } from '@/features/challenges/domain/challenge';
 import { getLeg } from '@/features/rail/domain/route';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
-
 import { useOpenDirections } from '@/features/stations/presentation/use-open-directions';
 
 interface DirectionsButtonProps {

@@ -35,15 +35,18 @@ export function PauseControls({ challenge }: PauseControlsProps): ReactNode {
 
   return (
     <Row gap="sm" align="stretch">
-<ChallengeActivator line={getLine(challenge.lineId)}>{({ requestResume }) => (
-      <Button
-        label={t(isPaused ? 'challenge.resume' : 'activeWalk.pause')}
-        icon={isPaused ? PlayIcon : PauseIcon}
-        variant={isPaused ? 'primary' : 'secondary'}
-        size="regular"
-        onPress={isPaused ? () => requestResume(challenge.id) : handlePause}
-        style={styles.pause}
-      />)}</ChallengeActivator>
+      <ChallengeActivator line={getLine(challenge.lineId)}>
+        {({ requestResume }) => (
+          <Button
+            label={t(isPaused ? 'challenge.resume' : 'activeWalk.pause')}
+            icon={isPaused ? PlayIcon : PauseIcon}
+            variant={isPaused ? 'primary' : 'secondary'}
+            size="regular"
+            onPress={isPaused ? () => requestResume(challenge.id) : handlePause}
+            style={styles.pause}
+          />
+        )}
+      </ChallengeActivator>
       <Button
         label={t('activeWalk.stopForToday')}
         icon={MoonIcon}
