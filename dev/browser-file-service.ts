@@ -42,6 +42,9 @@ export const browserFileService: FileService = {
     downloadBlob(blob, fileName);
   },
 
+  // Downloads and picked files leave no copy in the page.
+  async deleteCachedFiles() {},
+
   async pickFile() {
     const { assets } = await getDocumentAsync({ base64: false });
     const file = assets?.[0]?.file;

@@ -4,10 +4,12 @@ import { registerApp } from '@/bootstrap/register-app';
 import { DeviceDateTimePicker } from '@/core/date-time/device-date-time-picker';
 import { deviceDocumentStorage } from '@/core/files/device-document-storage';
 import { deviceFileService } from '@/core/files/device-file-service';
+import { devicePhotoService } from '@/features/attachments/data/device-photo-service';
 
 import { BrowserDateTimePicker } from './browser-date-time-picker';
 import { browserDocumentStorage } from './browser-document-storage';
 import { browserFileService } from './browser-file-service';
+import { createBrowserPhotoService } from './browser-photo-service';
 import { createDevBilling } from './dev-billing';
 
 const isBrowser = Platform.OS === 'web';
@@ -20,6 +22,7 @@ registerApp({
     urlBillingOption ?? process.env.EXPO_PUBLIC_BILLING ?? 'succeed'
   ),
   files: isBrowser ? browserFileService : deviceFileService,
+  photos: isBrowser ? createBrowserPhotoService() : devicePhotoService,
   documents: isBrowser ? browserDocumentStorage : deviceDocumentStorage,
   dateTimePicker: isBrowser ? BrowserDateTimePicker : DeviceDateTimePicker,
 });

@@ -2,11 +2,12 @@ import { PRODUCT_IDS } from '@/features/billing/domain/products';
 
 import { buildHistory } from '../../dev/samples/sample-history';
 import { buildStorageEntries } from '../../dev/samples/storage-entries';
+import { seedPhotos } from './photos';
 
 /** Saturday 9 January 2027, 11:30 in Tokyo. */
 export const NOW = Date.parse('2027-01-09T02:30:00.000Z');
 
-/** Seeds storage, fixes the clock at `NOW` and loads `path`. */
+/** Seeds storage and the photo files, fixes the clock at `NOW` and loads `path`. */
 export async function openApp(
   page,
   {
@@ -14,6 +15,7 @@ export async function openApp(
     history = buildHistory([]),
     settings = {},
     storage = {},
+    missingPhotoIds = [],
     isUnlocked = true,
   } = {}
 ) {
@@ -27,6 +29,7 @@ export async function openApp(
     ...storage,
   };
 
+  await seedPhotos(page, history, missingPhotoIds);
   await page.clock.setFixedTime(NOW);
   await page.addInitScript((seedEntries) => {
     // A reload keeps what the app has stored since.

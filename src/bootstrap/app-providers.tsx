@@ -13,6 +13,7 @@ import { TapGuardStoreContext } from '@/core/tap-guard/tap-guard-store';
 import { TextScaleContext } from '@/core/theme/text-scale';
 import { darkTheme, lightTheme, ThemeContext } from '@/core/theme/use-theme';
 import { ToastStoreContext } from '@/core/toast/toast-store';
+import { PhotoServiceContext } from '@/features/attachments/presentation/photo-service-context';
 import { BillingStoreContext } from '@/features/billing/presentation/billing-store';
 import { ChallengeStoreContext } from '@/features/challenges/presentation/challenge-store';
 import {
@@ -57,7 +58,9 @@ export function AppProviders({
             <BillingStoreContext value={stores.billingStore}>
               <ChallengeStoreContext value={stores.challengeStore}>
                 <DateTimePickerContext value={services.dateTimePicker}>
-                  <AppearanceProviders>{children}</AppearanceProviders>
+                  <PhotoServiceContext value={services.photos}>
+                    <AppearanceProviders>{children}</AppearanceProviders>
+                  </PhotoServiceContext>
                 </DateTimePickerContext>
               </ChallengeStoreContext>
             </BillingStoreContext>

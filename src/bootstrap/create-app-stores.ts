@@ -4,6 +4,7 @@ import uuid from 'react-native-uuid';
 import type { StoreApi } from 'zustand';
 
 import type { DateTimePicker } from '@/core/date-time/date-time-picker';
+import { toAppResult } from '@/core/errors/to-app-result';
 import type { DocumentStorage } from '@/core/files/document-storage';
 import type { FileService } from '@/core/files/file-service';
 import { toLanguage } from '@/core/i18n/language';
@@ -13,6 +14,8 @@ import {
   type TapGuardStore,
 } from '@/core/tap-guard/tap-guard-store';
 import { createToastStore, type ToastStore } from '@/core/toast/toast-store';
+import { addPhotoCleanup } from '@/features/attachments/data/photo-cleanup';
+import type { PhotoService } from '@/features/attachments/domain/photo-service';
 import type { Billing } from '@/features/billing/domain/billing';
 import { isLineLocked } from '@/features/billing/domain/entitlement-cache';
 import {
@@ -38,6 +41,7 @@ import {
 export interface AppServices {
   readonly billing: Billing;
   readonly files: FileService;
+  readonly photos: PhotoService;
   readonly documents: DocumentStorage;
   readonly dateTimePicker: DateTimePicker;
 }
@@ -52,6 +56,8 @@ export interface AppStores {
 
 export function createAppStores({
   billing,
+  files,
+  photos,
   documents,
 }: AppServices): AppStores {
   const storage = createJsonStorage(AsyncStorage);
@@ -76,14 +82,22 @@ export function createAppStores({
     };
   }
 
+  async function eraseFiles(): Promise<void> {
+    await Promise.all([photos.deleteAllPhotos(), files.deleteCachedFiles()]);
+  }
+
   return {
     tapGuardStore: createTapGuardStore(),
     toastStore: createToastStore(),
     settingsStore,
     billingStore: createBillingStore(billing, settingsStore),
     challengeStore: createChallengeStore(
-      createChallengeRepository(storage, snapshotFiles, createCommandContext),
-      createCommandContext
+      addPhotoCleanup(
+        createChallengeRepository(storage, snapshotFiles, createCommandContext),
+        photos
+      ),
+      createCommandContext,
+      async () => toAppResult(eraseFiles(), 'photo_erase_failed', 'eraseFiles')
     ),
   };
 }

@@ -8,6 +8,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { logError } from '@/core/errors/log-error';
 import { useRequiredContext } from '@/core/state/use-required-context';
 import { fontAssets } from '@/core/theme/font-assets';
+import { usePendingPhoto } from '@/features/attachments/presentation/use-pending-photo';
 import { useEntitlementSync } from '@/features/billing/presentation/use-entitlement-sync';
 import { canUndoArrival } from '@/features/challenges/domain/undo-window';
 import {
@@ -73,5 +74,6 @@ function useReopenActiveWalk(): void {
 export function useOpenApp(): void {
   useSnapshotSync();
   useEntitlementSync();
+  usePendingPhoto();
   useReopenActiveWalk();
 }

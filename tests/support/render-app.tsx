@@ -10,18 +10,21 @@ import { advanceTime } from './actions';
 import { buildHistory } from './builders';
 import { getTimestamp } from './clock';
 import { FakeDateTimePicker } from './fake-date-time-picker';
+import { createFakePhotoService } from './fake-photo-service';
 import { createMemoryDocuments } from './memory-storage';
 
-function createServices(billing = createFakeBilling()) {
+function createServices(billing = createFakeBilling(), photoFiles = {}) {
   const files = {
     shareText: jest.fn(async () => {}),
     shareStream: jest.fn(async () => {}),
     shareViewImage: jest.fn(async () => {}),
     pickFile: jest.fn(async () => null),
+    deleteCachedFiles: jest.fn(async () => {}),
   };
   return {
     billing,
     files,
+    photos: createFakePhotoService(photoFiles),
     documents: createMemoryDocuments(),
     dateTimePicker: FakeDateTimePicker,
   };
@@ -45,6 +48,7 @@ export async function renderApp({
   path = '/',
   walks = [],
   notes = {},
+  photoFiles = {},
   settings = {},
   storage = {},
   isUnlocked = true,
@@ -58,7 +62,7 @@ export async function renderApp({
     ...settings,
   });
   await AsyncStorage.multiSet(Object.entries({ ...entries, ...storage }));
-  return launchApp(createServices(billing), path);
+  return launchApp(createServices(billing, photoFiles), path);
 }
 
 /** Force-quits the app, and starts it again after `closedSec`. */

@@ -10,6 +10,9 @@ import { captureRef } from 'react-native-view-shot';
 
 import type { FileService, PickedFile, StreamedFile } from './file-service';
 
+const SHARED_DIRECTORY = 'shared';
+const PICKED_DIRECTORY = 'picked';
+
 /** Deletes the directory's previous content, so that copies do not accumulate. */
 function resetCacheDirectory(...pathSegments: string[]): Directory {
   const directory = new Directory(Paths.cache, ...pathSegments);
@@ -23,7 +26,7 @@ function resetCacheDirectory(...pathSegments: string[]): Directory {
  * the file is kept until the next share of the same `mimeType`.
  */
 function createSharedFile(name: string, mimeType: string): File {
-  const file = new File(resetCacheDirectory('shared', mimeType), name);
+  const file = new File(resetCacheDirectory(SHARED_DIRECTORY, mimeType), name);
   file.create();
   return file;
 }
@@ -140,9 +143,17 @@ export const deviceFileService: FileService = {
     const asset = assets?.[0];
     if (!asset) return null;
 
-    const cacheFile = new File(resetCacheDirectory('picked'), 'document');
+    const cacheFile = new File(
+      resetCacheDirectory(PICKED_DIRECTORY),
+      'document'
+    );
     return Platform.OS === 'ios'
       ? openIosDocument(asset, cacheFile)
       : openAndroidDocument(asset, cacheFile);
+  },
+
+  async deleteCachedFiles() {
+    resetCacheDirectory(SHARED_DIRECTORY);
+    resetCacheDirectory(PICKED_DIRECTORY);
   },
 };

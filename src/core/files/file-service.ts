@@ -32,6 +32,8 @@ export interface FileService {
   shareViewImage(view: View, fileName: string): Promise<void>;
   /** @returns `null` if the picker was cancelled. */
   pickFile(): Promise<PickedFile | null>;
+  /** Deletes the copies that sharing and picking left in the cache. */
+  deleteCachedFiles(): Promise<void>;
 }
 
 export const FileServiceContext = createContext<FileService | null>(null);

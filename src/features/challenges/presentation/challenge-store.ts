@@ -1,4 +1,4 @@
-import { err } from 'neverthrow';
+import { err, ok } from 'neverthrow';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { AppResult } from '@/core/errors/app-error';
@@ -34,6 +34,7 @@ export interface ChallengeStore {
   readonly replaceUnreadableData: (
     history: WalkHistory
   ) => Promise<AppResult<void>>;
+  /** Erases the records, and then every photo and cached file. */
   readonly eraseHistory: () => Promise<AppResult<void>>;
   /** Does nothing until a history has loaded, and only logs a failure. */
   readonly saveSnapshot: (settings: Settings) => Promise<void>;
@@ -43,7 +44,8 @@ export interface ChallengeStore {
 
 export function createChallengeStore(
   repository: ChallengeRepository,
-  createCommandContext: () => CommandContext
+  createCommandContext: () => CommandContext,
+  eraseFiles: () => Promise<AppResult<void>> = async () => ok()
 ): StoreApi<ChallengeStore> {
   const enqueueTask = createTaskQueue();
 
@@ -104,9 +106,10 @@ export function createChallengeStore(
       eraseHistory: () =>
         enqueueTask(async () => {
           const result = await repository.erase();
-          return result.map(() =>
-            set({ loadState: READY, history: createEmptyHistory() })
-          );
+          if (result.isErr()) return result;
+
+          set({ loadState: READY, history: createEmptyHistory() });
+          return eraseFiles();
         }),
 
       saveSnapshot: (settings) =>
