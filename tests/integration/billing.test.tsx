@@ -19,7 +19,7 @@ import {
 } from '../support/actions';
 import { DAY_SEC } from '../support/clock';
 import { relaunchApp, renderApp } from '../support/render-app';
-import { readStoredSettings } from '../support/storage';
+import { delayNextWrite, readStoredSettings } from '../support/storage';
 
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: jest.fn(),
@@ -399,6 +399,18 @@ if (Platform.OS === 'ios') {
       await renderPendingPayment();
 
       expect(screen.queryByText(/within three days/)).toBeNull();
+    });
+
+    it('survives a refresh during its settings write', async () => {
+      const { nativeModule } = await renderUnlock();
+      nativeModule.launchPurchase.mockResolvedValue({ status: 'pending' });
+      delayNextWrite(5);
+      await pressButton(BUY_LABEL);
+
+      await suspendApp(0);
+      await advanceTime(5);
+
+      expect(screen.getByText(PENDING_TEXT)).toBeOnTheScreen();
     });
 
     it('remains for two days', async () => {

@@ -6,19 +6,27 @@ import type { Entitlement } from './billing';
 /** The App Store reports neither the decline nor the expiry of a pending payment. */
 const UNLISTED_PAYMENT_TTL_MS = 2 * MS_PER_DAY;
 
-/** Returns the changes to `settings` that cache the store's response. */
+/**
+ * Returns the changes that cache the store's response. It omits an unchanged
+ * `paymentPendingSince`, which would overwrite a write that is still queued.
+ */
 export function buildEntitlementSettings(
   entitlement: Entitlement,
   settings: Settings
 ): Partial<Settings> {
+  const { active, checkedAt, hasSubscription } = entitlement;
+  const paymentPendingSince = resolvePendingSince(
+    entitlement,
+    settings.paymentPendingSince
+  );
+  const hasPendingChanged =
+    paymentPendingSince !== settings.paymentPendingSince;
+
   return {
-    entitlementActive: entitlement.active,
-    entitlementCheckedAt: entitlement.checkedAt,
-    hasSubscription: entitlement.hasSubscription ?? settings.hasSubscription,
-    paymentPendingSince: resolvePendingSince(
-      entitlement,
-      settings.paymentPendingSince
-    ),
+    entitlementActive: active,
+    entitlementCheckedAt: checkedAt,
+    ...(hasSubscription !== undefined && { hasSubscription }),
+    ...(hasPendingChanged && { paymentPendingSince }),
   };
 }
 
