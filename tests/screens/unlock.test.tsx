@@ -38,6 +38,29 @@ async function startSlowRefresh(billing, fields) {
   await suspendApp(0);
 }
 
+describe('the preview', () => {
+  it('shows the stamp count and sights of the tapped line', async () => {
+    await renderApp({ isUnlocked: false });
+
+    await pressButton(/^Hibiya Line/);
+
+    expect(
+      screen.getByText(/^Hibiya Line: 22 stamps and sights/)
+    ).toBeOnTheScreen();
+    expect(screen.getByText('Tokyo Tower')).toBeOnTheScreen();
+  });
+
+  it.each(['/unlock', '/unlock?lineId=unknown'])(
+    'covers all paid lines at %s',
+    async (path) => {
+      await renderApp({ path, isUnlocked: false });
+
+      expect(screen.getByText(/251 more stamps/)).toBeOnTheScreen();
+      expect(screen.getByText('Meiji Jingu Shrine')).toBeOnTheScreen();
+    }
+  );
+});
+
 describe('offers', () => {
   it('show a loading state while the store is slow', async () => {
     await renderUnlock({ mode: 'delay' });

@@ -5,7 +5,7 @@ export const en = {
   },
   locked: {
     title: 'This line is locked',
-    hint: 'Your walk is kept until you unlock it.',
+    hint: 'Your walk is kept for later.',
   },
   pending: {
     title: 'Your payment is pending',
@@ -45,13 +45,13 @@ export const ja: typeof en = {
   },
   expiring: {
     title: 'まもなく購入の確認が必要です',
-    hint: 'ネットに一度つなぐと完了します。',
+    hint: 'ネットに一度つなぐだけです。',
     message:
       'ストアに接続せずに使えるのは7日間で、残り2日を切りました。ネットに一度つなぐと、購入を確認できます。買い直す必要はありません。',
   },
   expired: {
     title: '購入の確認が必要です',
-    hint: 'ネットに一度つなぐと完了します。',
+    hint: 'ネットに一度つなぐだけです。',
     message:
       'ストアに7日間接続できていません。ネットに一度つなぐと、また全路線を歩けます。買い直す必要はなく、記録もそのままです。',
   },

@@ -1,7 +1,9 @@
 export const en = {
   title: 'Walk all 12 lines',
   subtitle:
-    '{{stations}} stations and {{km}} km of Tokyo,\none station at a time.',
+    '11 more lines, {{stamps}} more stamps,\nand a sight at every station.',
+  lineSubtitle:
+    '{{line}} Line: {{stamps}} stamps and sights.\nTen more lines come with it.',
   loading: 'Getting prices from the store…',
   unavailableHint:
     'The Yamanote Line and your records work without a connection.',
@@ -43,7 +45,10 @@ export const en = {
 
 export const ja: typeof en = {
   title: '12路線すべてを歩こう',
-  subtitle: '東京の{{stations}}駅・{{km}} kmを、ひと駅ずつ。',
+  subtitle:
+    '11路線と{{stamps}}個のスタンプが加わります。\nどの駅にも、見どころがひとつ。',
+  lineSubtitle:
+    '{{line}}{{stamps}}駅のスタンプと見どころ。\nほかの10路線も、まとめて歩けます。',
   loading: 'ストアから価格を取得しています…',
   unavailableHint: '山手線とこれまでの記録は、オフラインでも使えます。',
   offers: '購入方法',
@@ -63,7 +68,7 @@ export const ja: typeof en = {
     year: '/{{number}}年',
   },
   sameFeatures:
-    'どちらを選んでも、使える機能は同じです。\n登録不要。広告やトラッキングもありません。',
+    'どちらも、使える機能は同じです。\n登録不要。広告やトラッキングもありません。',
   renewalTerms:
     'サブスクリプションは{{price}}で自動更新され、ストアのアカウントに請求されます。更新の24時間前までに、ストアの設定から解約できます。山手線はずっと無料です。',
   buy: '{{price}}で購入',

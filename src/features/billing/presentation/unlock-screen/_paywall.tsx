@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { ScreenBody } from '@/core/components/screen';
+import type { Line } from '@/features/rail/domain/line';
 
 import { useBillingStore } from '../billing-store';
 import { useIsPaymentPending } from '../use-entitlement';
@@ -9,7 +10,11 @@ import { UnlockFooter } from './_unlock-footer';
 import { UnlockHero } from './_unlock-hero';
 import { UnlockOffers } from './_unlock-offers';
 
-export function Paywall(): ReactNode {
+interface PaywallProps {
+  readonly line: Line | undefined;
+}
+
+export function Paywall({ line }: PaywallProps): ReactNode {
   const loadOffers = useBillingStore((state) => state.loadOffers);
   const isPaymentPending = useIsPaymentPending();
   const [selectedIndex, setSelectedIndex] = useState(0);
@@ -20,7 +25,7 @@ export function Paywall(): ReactNode {
     <>
       {/* The key resets the scroll position, so that the message is in view. */}
       <ScreenBody key={String(isPaymentPending)} hasFooter>
-        {isPaymentPending ? <PendingMessage /> : <UnlockHero />}
+        {isPaymentPending ? <PendingMessage /> : <UnlockHero line={line} />}
         <UnlockOffers
           selectedIndex={selectedIndex}
           onSelect={setSelectedIndex}

@@ -2,46 +2,50 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/core/components/app-text';
-import { Column, Row } from '@/core/components/flex';
+import { Column } from '@/core/components/flex';
 import { useScreenSize } from '@/core/theme/use-screen-size';
-import { sumKm } from '@/features/rail/domain/estimates';
-import { LINES, TOTAL_STOP_COUNT } from '@/features/rail/domain/line';
-import { LineBadge } from '@/features/rail/presentation/line-badge';
+import { type Line, LINES } from '@/features/rail/domain/line';
+import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
-const BADGE_ROWS = [LINES.slice(0, 6), LINES.slice(6)];
+import { FeaturedSights } from './_featured-sights';
 
-export function UnlockHero(): ReactNode {
+const PAID_LINES = LINES.filter((line) => !line.freeTier);
+const PAID_STAMP_COUNT = PAID_LINES.flatMap((line) => line.stationIds).length;
+
+interface UnlockHeroProps {
+  /** The locked line that the user tapped, if any. */
+  readonly line: Line | undefined;
+}
+
+/** On a short screen, the screen's header shows the title instead. */
+export function UnlockHero({ line }: UnlockHeroProps): ReactNode {
   const { t } = useTranslation();
   const { isShort } = useScreenSize();
+  const { getShortLineName } = useRailNames();
+  const subtitle = line
+    ? t('unlock.lineSubtitle', {
+        line: getShortLineName(line),
+        stamps: line.stationIds.length,
+      })
+    : t('unlock.subtitle', { stamps: PAID_STAMP_COUNT });
 
   return (
-    <Column gap="xl" align="center">
-      {!isShort && (
-        <Column gap="sm">
-          {BADGE_ROWS.map((lines, rowIndex) => (
-            <Row key={rowIndex} gap="sm">
-              {lines.map((line) => (
-                <LineBadge key={line.id} line={line} size="md" />
-              ))}
-            </Row>
-          ))}
-        </Column>
-      )}
+    <Column gap="md">
       <Column gap="xs">
+        {!isShort && (
+          <AppText role="heading" variant="title" align="center">
+            {t('unlock.title')}
+          </AppText>
+        )}
         <AppText
-          role="heading"
-          variant={isShort ? 'heading' : 'title'}
+          variant={isShort ? 'footnote' : 'subhead'}
+          color="textSecondary"
           align="center"
         >
-          {t('unlock.title')}
-        </AppText>
-        <AppText variant="subhead" color="textSecondary" align="center">
-          {t('unlock.subtitle', {
-            stations: TOTAL_STOP_COUNT,
-            km: sumKm(LINES.map((line) => line.totalKm)),
-          })}
+          {subtitle}
         </AppText>
       </Column>
+      <FeaturedSights line={line} />
     </Column>
   );
 }

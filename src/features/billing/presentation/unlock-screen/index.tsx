@@ -10,6 +10,7 @@ import { Screen, ScreenBody } from '@/core/components/screen';
 import { ScreenHeader } from '@/core/components/screen-header';
 import { StatusMessage } from '@/core/components/status-message';
 import { navigateBack } from '@/core/navigation/navigate';
+import { useScreenSize } from '@/core/theme/use-screen-size';
 import { useToastStore } from '@/core/toast/toast-store';
 import { findLine, type Line } from '@/features/rail/domain/line';
 
@@ -40,13 +41,18 @@ export function UnlockScreen(): ReactNode {
   const { lineId } = useLocalSearchParams<{ lineId?: string }>();
   const line = findLine(lineId);
   const status = useEntitlementStatus();
+  const { isShort } = useScreenSize();
+  const isPaywall = status === 'inactive';
 
   useRedirectOnActivation(status === 'active', line);
 
   return (
-    <Screen>
-      <ScreenHeader backIcon={CloseIcon} />
-      {status === 'inactive' && <Paywall />}
+    <Screen tintColor={isPaywall ? line?.colorHex : undefined}>
+      <ScreenHeader
+        backIcon={CloseIcon}
+        title={isPaywall && isShort ? t('unlock.title') : undefined}
+      />
+      {isPaywall && <Paywall line={line} />}
       {(status === 'expiring' || status === 'expired') && (
         <ReconnectView status={status} />
       )}
