@@ -2,6 +2,10 @@ import { serializeBackup } from '@/features/backup/domain/serialize-backup';
 
 import { buildTypicalHistory } from '../../dev/samples/sample-records';
 import { pickFile, pressButton } from '../support/actions';
+import {
+  rejectReadsAfterReload,
+  reloadWithDamagedStorage,
+} from '../support/damage-storage';
 import { NOW } from '../support/open-app';
 
 const history = buildTypicalHistory();
@@ -10,11 +14,19 @@ const backupText = serializeBackup(history, NOW);
 
 const unreadable = {
   history,
-  storage: { segmentRecords: '{"schemaVersion":1,"gro' },
+  storage: { segmentRecords: '{"schemaVersion":2,"old' },
 };
 
 export const SCENES = {
   'recovery-unreadable': unreadable,
+  'recovery-restored': { history, prepare: reloadWithDamagedStorage },
+  'recovery-read-rejected': {
+    history,
+    async prepare(page) {
+      await rejectReadsAfterReload(page);
+      await reloadWithDamagedStorage(page);
+    },
+  },
   'recovery-too-new': { storage: { challenges: '{"schemaVersion":3}' } },
   'recovery-restore': {
     ...unreadable,

@@ -34,7 +34,7 @@ describe('unreadable data', () => {
   });
 
   it('asks for an update if a newer version stored it', async () => {
-    await renderApp({ storage: { challenges: '{"schemaVersion":2}' } });
+    await renderApp({ storage: { challenges: '{"schemaVersion":3}' } });
 
     expect(screen.getByText('Update Hitoeki to continue')).toBeOnTheScreen();
   });
@@ -65,6 +65,7 @@ describe('unreadable data', () => {
   it('says when the shared copy is incomplete', async () => {
     await renderApp({ walks, storage: { challenges: '[' } });
     AsyncStorage.multiGet.mockRejectedValueOnce(new Error('device locked'));
+    await pressButton('Try again');
 
     await pressButton('Save the unreadable data');
 
@@ -72,7 +73,7 @@ describe('unreadable data', () => {
   });
 
   it('is not offered for repair if a newer version stored it', async () => {
-    await renderApp({ storage: { challenges: '{"schemaVersion":2}' } });
+    await renderApp({ storage: { challenges: '{"schemaVersion":3}' } });
 
     expect(screen.queryByText('Keep what is readable')).toBeNull();
   });
@@ -97,7 +98,7 @@ describe('unreadable data', () => {
   it('keeps the readable legs when only the challenges are damaged', async () => {
     await renderApp({ walks, storage: { challenges: '[' } });
 
-    await pressButtons('Keep what is readable', 'Replace');
+    await pressButtons('Keep what is readable', 'Recover');
 
     expect(screen.getByLabelText('Distance: 3.0 km')).toBeOnTheScreen();
   });
@@ -109,12 +110,12 @@ describe('unreadable data', () => {
       serializeBackup(backup, START_TIME)
     );
 
-    await pressButtons('Restore from a backup', 'Replace');
+    await pressButtons('Restore from a backup', 'Recover');
 
     expect(screen.getByLabelText('Distance: 17.2 km')).toBeOnTheScreen();
   });
 
-  it('says how many legs a backup cannot recover', async () => {
+  it('counts the legs that a backup lacks', async () => {
     const backup = buildHistory([buildWalk({ legsDone: 1 })]);
     setPickedFile(
       await renderApp({ walks, storage: { segmentRecords: '' } }),
@@ -123,9 +124,7 @@ describe('unreadable data', () => {
 
     await pressButton('Restore from a backup');
 
-    expect(
-      screen.getByText(/^2 legs on this phone can’t be recovered/)
-    ).toBeOnTheScreen();
+    expect(screen.getByText(/^2 legs get estimated times/)).toBeOnTheScreen();
   });
 });
 
