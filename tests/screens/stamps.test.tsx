@@ -51,8 +51,8 @@ it('shows a station’s lines, visits and notes', async () => {
 
   await pressButton(/^JY02 Kanda/);
 
-  expect(getButton('Ginza Line')).toBeOnTheScreen();
-  expect(screen.getByText('Arrived at 11:58')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: /^Ginza Line/ })).toBeOnTheScreen();
+  expect(screen.getByText('Yamanote · Arrived at 11:58')).toBeOnTheScreen();
   expect(screen.getByText('Curry')).toBeOnTheScreen();
 });
 

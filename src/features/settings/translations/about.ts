@@ -7,6 +7,9 @@ export const en = {
     '「国土数値情報（鉄道データ）」（国土交通省）(https://nlftp.mlit.go.jp/ksj/) を加工して作成',
   dataCreditEn:
     'Station positions adapted from National Land Numerical Information (Railway Data), MLIT Japan, CC BY 4.0 (https://creativecommons.org/licenses/by/4.0/).',
+  sightsTitle: 'Sights and stories',
+  sightsNote:
+    'The stories were written by an AI model from public sources, and may contain mistakes. Places change, move and close, so check before you make a special trip.',
   licensesTitle: 'Licences',
 };
 
@@ -19,5 +22,8 @@ export const ja: typeof en = {
     '「国土数値情報（鉄道データ）」（国土交通省）(https://nlftp.mlit.go.jp/ksj/) を加工して作成',
   dataCreditEn:
     'Station positions adapted from National Land Numerical Information (Railway Data), MLIT Japan, CC BY 4.0 (https://creativecommons.org/licenses/by/4.0/).',
+  sightsTitle: '見どころの紹介',
+  sightsNote:
+    '紹介文は、公開されている情報をもとにAIが書いたもので、誤りを含むことがあります。街は変わり、移転や閉鎖もあります。お目当ての場所は、お出かけ前にご確認ください。',
   licensesTitle: 'ライセンス',
 };

@@ -10,15 +10,6 @@ export const en = {
   lineSeal: 'Line seal',
   finalSeal: 'Final seal',
   sealName: '{{line}} seal',
-  earnedLabel: '{{name}}, earned {{date}}',
-  unearnedLabel: '{{name}}, not earned yet',
-  lines: 'Lines',
-  visits: 'Visits',
-  noVisits: 'Walk to this station to earn its stamp.',
-  visitKind: {
-    start: 'Set off at {{time}}',
-    arrival: 'Arrived at {{time}}',
-  },
 };
 
 export const ja: typeof en = {
@@ -33,13 +24,4 @@ export const ja: typeof en = {
   lineSeal: '完歩印',
   finalSeal: '全線完歩印',
   sealName: '{{line}}の完歩印',
-  earnedLabel: '{{name}}、{{date}}に獲得',
-  unearnedLabel: '{{name}}、未獲得',
-  lines: '路線',
-  visits: '訪問の記録',
-  noVisits: 'この駅まで歩くと、スタンプが押されます。',
-  visitKind: {
-    start: '{{time}} 出発',
-    arrival: '{{time}} 到着',
-  },
 };

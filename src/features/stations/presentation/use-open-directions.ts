@@ -4,7 +4,7 @@ import { openUrl } from '@/core/device/open-url';
 import { useReportResult } from '@/core/toast/use-report-result';
 import type { Station } from '@/features/rail/domain/station';
 
-import { buildDirectionsUrl } from '../domain/directions-url';
+import { buildDirectionsUrl } from '../domain/maps-urls';
 
 export function useOpenDirections(): (station: Station) => Promise<void> {
   const reportResult = useReportResult();

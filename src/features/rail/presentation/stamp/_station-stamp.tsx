@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
 
 import { useTheme } from '@/core/theme/use-theme';
@@ -9,7 +8,7 @@ import { ArcText } from './_arc-text';
 import { CenteredText } from './_centered-text';
 import { DottedArcs } from './_dotted-arcs';
 import { StampCanvas } from './_stamp-canvas';
-import { CANVAS_SIZE } from './geometry';
+import { StampMotif } from './_stamp-motif';
 import { deriveInkColor, TINT_OPACITY } from './ink-color';
 import { selectStampDesign } from './stamp-design';
 import { calculateArcLayout, fitFontSize } from './text-layout';
@@ -35,28 +34,23 @@ export const StationStamp = memo(function StationStamp({
 }: StationStampProps): ReactElement {
   const theme = useTheme();
   const { line, station, code } = stop;
-  const { frame, motif: MotifIcon, rotationDeg } = selectStampDesign(stop);
+  const { frame, motif, rotationDeg } = selectStampDesign(stop);
   const inkColor = deriveInkColor(line.colorHex, theme);
   const nameLayout = calculateArcLayout(station.nameEn, NAME_ARC);
   const dateLayout = calculateArcLayout(dateLabel, DATE_ARC);
-  const scale = size / CANVAS_SIZE;
-  const motifSize = Math.round(MOTIF_SIZE * scale);
 
-  // An overlay, because a nested `Svg` ignores `x` and `y` on native.
-  const motif = (
-    <View style={{ top: MOTIF_CENTER_Y * scale }}>
-      <MotifIcon
-        width={motifSize}
-        height={motifSize}
-        stroke={inkColor}
-        color={inkColor}
-        strokeWidth={1.7}
-      />
-    </View>
+  const overlay = (
+    <StampMotif
+      motif={motif}
+      stampSize={size}
+      size={MOTIF_SIZE}
+      centerY={MOTIF_CENTER_Y}
+      color={inkColor}
+    />
   );
 
   return (
-    <StampCanvas size={size} rotationDeg={rotationDeg} overlay={motif}>
+    <StampCanvas size={size} rotationDeg={rotationDeg} overlay={overlay}>
       <Path
         d={frame.outlinePath}
         fill={line.colorHex}

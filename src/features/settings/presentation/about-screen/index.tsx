@@ -1,3 +1,4 @@
+/** About: the version, the legal pages, the data's origin and the licences. */
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import TermsIcon from 'lucide-static/icons/file-text.svg';
@@ -55,6 +56,11 @@ export function AboutScreen(): ReactNode {
               {t('about.dataCreditEn')}
             </AppText>
           </Column>
+        </ListSection>
+        <ListSection title={t('about.sightsTitle')}>
+          <AppText variant="footnote" style={styles.credit}>
+            {t('about.sightsNote')}
+          </AppText>
         </ListSection>
         <LicenseList />
       </ScreenBody>

@@ -14,8 +14,7 @@ import {
   LineSeal,
 } from '@/features/rail/presentation/stamp';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
-
-import { useEarnedLabel } from './_use-earned-label';
+import { useEarnedLabel } from '@/features/stations/presentation/use-earned-label';
 
 interface SealSlotProps {
   /** `null` for the final seal of all 12 lines. */

@@ -8,17 +8,16 @@ import { findSealVisit } from '@/features/challenges/domain/earned-stamps';
 import type { LineTotals } from '@/features/challenges/domain/line-totals';
 import { getLine, listStops, type Stop } from '@/features/rail/domain/line';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
-import {
-  StampSlot,
-  type StampSlotProps,
-} from '@/features/stations/presentation/stamp-slot';
+import type { StopStamp } from '@/features/stations/domain/stop-stamp';
+import { StampSlot } from '@/features/stations/presentation/stamp-slot';
+import { useEarnedLabel } from '@/features/stations/presentation/use-earned-label';
 
 import { SealSlot } from './_seal-slot';
-import { useEarnedLabel } from './_use-earned-label';
 
 const COLUMN_COUNT = 3;
 
-interface StampButtonProps extends StampSlotProps {
+interface StampButtonProps extends StopStamp {
+  readonly size: number;
   readonly onSelect: (stop: Stop) => void;
 }
 
@@ -44,7 +43,7 @@ function StampButton({ onSelect, ...slotProps }: StampButtonProps): ReactNode {
       label={useEarnedLabel(name, firstVisit)}
       onPress={() => onSelect(stop)}
     >
-      <StampSlot {...slotProps} />
+      <StampSlot stamp={slotProps} size={slotProps.size} />
     </AppPressable>
   );
 }

@@ -5,12 +5,15 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/core/components/app-text';
 import { Column, Row } from '@/core/components/flex';
 import { formatClockTime, formatDate } from '@/core/format/dates';
+import { joinPhrases } from '@/core/format/join-phrases';
 import { useLanguage } from '@/core/i18n/use-language';
 import { spacing } from '@/core/theme/tokens';
 import { NoteText } from '@/features/attachments/presentation/note-text';
+import { getTimeMark } from '@/features/challenges/domain/pace';
 import type { Visit } from '@/features/challenges/domain/visits';
 import { getLine } from '@/features/rail/domain/line';
 import { LineBadge } from '@/features/rail/presentation/line-badge';
+import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
 interface VisitRowProps {
   readonly visit: Visit;
@@ -21,17 +24,24 @@ export function VisitRow({
 }: VisitRowProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { getShortLineName } = useRailNames();
+  const line = getLine(record.lineId);
+  const timeKey =
+    getTimeMark(record) === 'estimate' ? 'estimatedVisitTime' : 'visitTime';
+  const timeLabel = t(`stations.${timeKey}.${kind}`, {
+    time: formatClockTime(visitedAt),
+  });
   const note = kind === 'arrival' ? record.note : null;
 
   return (
     <Row accessible gap="md" align="flex-start" style={styles.row}>
-      <LineBadge line={getLine(record.lineId)} size="sm" />
+      <LineBadge line={line} size="sm" />
       <Column flex={1}>
         <AppText variant="subhead" weight="semibold">
           {formatDate(visitedAt, language)}
         </AppText>
         <AppText variant="footnote" color="textSecondary">
-          {t(`stamps.visitKind.${kind}`, { time: formatClockTime(visitedAt) })}
+          {joinPhrases([getShortLineName(line), timeLabel])}
         </AppText>
         {note !== null && <NoteText note={note} />}
       </Column>

@@ -1,104 +1,74 @@
-import { router } from 'expo-router';
+/**
+ * The sheet for one station: its stamp on each line, the nearby sight, the
+ * visits on all lines, and Walk from here on the selected line.
+ */
 import StampIcon from 'lucide-static/icons/stamp.svg';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { AppPressable } from '@/core/components/app-pressable';
 import { AppText } from '@/core/components/app-text';
-import { Column, Row } from '@/core/components/flex';
+import { Column } from '@/core/components/flex';
 import { Notice } from '@/core/components/notice';
-import { joinPhrases } from '@/core/format/join-phrases';
 import { ListSheet } from '@/core/overlays/list-sheet';
-import { radii, sizes, spacing } from '@/core/theme/tokens';
-import { useTheme } from '@/core/theme/use-theme';
-import { getLineTotals } from '@/features/challenges/domain/line-totals';
+import { spacing } from '@/core/theme/tokens';
 import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
-import { listStopsAtStation, type Stop } from '@/features/rail/domain/line';
-import { StopBadge } from '@/features/rail/presentation/line-badge';
+import type { Stop } from '@/features/rail/domain/line';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
 import { listStationVisits } from '../../domain/station-visits';
-import { StampSlot } from '../stamp-slot';
+import { SightCard } from './_sight-card';
+import { StationStamps } from './_station-stamps';
 import { VisitRow } from './_visit-row';
+import { WalkFromHereButton } from './_walk-from-here-button';
 
 interface StationSheetProps {
+  /** The station, and the line that is selected at first. */
   readonly stop: Stop;
   readonly onClose: () => void;
 }
 
-export function StationSheet({ stop, onClose }: StationSheetProps): ReactNode {
+function StationSheetContent({ stop, onClose }: StationSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { getLineName, getShortLineName, getStationName, getSecondaryName } =
-    useRailNames();
+  const { getStationName } = useRailNames();
   const walks = useChallengeStore((state) => state.history.walks);
-  const { id, nameKana } = stop.station;
-  const firstVisit = getLineTotals(walks, stop.line.id).firstVisits.get(id);
-
-  function renderLineLink(lineStop: Stop): ReactNode {
-    return (
-      <AppPressable
-        key={lineStop.code}
-        label={getLineName(lineStop.line)}
-        onPress={() => {
-          onClose();
-          router.navigate(`/lines/${lineStop.line.id}`);
-        }}
-        style={[styles.lineLink, { backgroundColor: colors.fill }]}
-      >
-        <StopBadge stop={lineStop} size="sm" />
-        <AppText variant="subhead" weight="semibold">
-          {getShortLineName(lineStop.line)}
-        </AppText>
-      </AppPressable>
-    );
-  }
-
-  const header = (
-    <Column gap="md" style={styles.header}>
-      <Column gap="sm" align="center">
-        <StampSlot stop={stop} firstVisit={firstVisit} size={168} />
-        <AppText variant="subhead" color="textSecondary" align="center">
-          {joinPhrases([getSecondaryName(id), nameKana])}
-        </AppText>
-      </Column>
-      <AppText role="heading" weight="semibold">
-        {t('stamps.lines')}
-      </AppText>
-      <Row gap="sm" style={styles.lines}>
-        {listStopsAtStation(id).map(renderLineLink)}
-      </Row>
-      <AppText role="heading" weight="semibold">
-        {t('stamps.visits')}
-      </AppText>
-    </Column>
-  );
+  const [selectedStop, setSelectedStop] = useState(stop);
+  const { station } = stop;
 
   return (
     <ListSheet
-      title={getStationName(id)}
+      title={getStationName(station.id)}
       onClose={onClose}
-      ListHeaderComponent={header}
-      ListEmptyComponent={
-        <Notice icon={StampIcon} message={t('stamps.noVisits')} />
+      ListHeaderComponent={
+        <Column gap="lg">
+          <StationStamps
+            walks={walks}
+            selectedStop={selectedStop}
+            onSelect={setSelectedStop}
+          />
+          <SightCard station={station} />
+          <AppText role="heading" weight="semibold">
+            {t('stations.visits')}
+          </AppText>
+        </Column>
       }
-      data={listStationVisits(walks, id)}
+      ListEmptyComponent={
+        <View style={styles.empty}>
+          <Notice icon={StampIcon} message={t('stations.noVisits')} />
+        </View>
+      }
+      data={listStationVisits(walks, station.id)}
       renderItem={({ item }) => <VisitRow visit={item} />}
+      footer={<WalkFromHereButton stop={selectedStop} onNavigate={onClose} />}
     />
   );
 }
 
+export function StationSheet(props: StationSheetProps): ReactNode {
+  // The key resets the selected line when `stop` changes.
+  return <StationSheetContent key={props.stop.code} {...props} />;
+}
+
 const styles = StyleSheet.create({
-  header: { paddingBottom: spacing.sm },
-  lines: { flexWrap: 'wrap' },
-  lineLink: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: sizes.touchTarget,
-    paddingLeft: spacing.xs,
-    paddingRight: spacing.md,
-    borderRadius: radii.control,
-  },
+  empty: { paddingTop: spacing.sm },
 });

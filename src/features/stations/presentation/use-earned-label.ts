@@ -10,9 +10,9 @@ export function useEarnedLabel(name: string, visit: Visit | undefined): string {
   const language = useLanguage();
 
   return visit
-    ? t('stamps.earnedLabel', {
+    ? t('stations.earnedLabel', {
         name,
         date: formatDate(visit.visitedAt, language),
       })
-    : t('stamps.unearnedLabel', { name });
+    : t('stations.unearnedLabel', { name });
 }
