@@ -18,8 +18,8 @@ function toPlanePoint(stationId: StationId): Point {
   return [lon * LONGITUDE_SCALE, -lat];
 }
 
-function calculateBounds(line: Line): Bounds {
-  const points = line.stationIds.map(toPlanePoint);
+function calculateBounds(stationIds: readonly StationId[]): Bounds {
+  const points = stationIds.map(toPlanePoint);
   const xValues = points.map(([x]) => x);
   const yValues = points.map(([, y]) => y);
   const [minX, maxX] = [Math.min(...xValues), Math.max(...xValues)];
@@ -33,17 +33,17 @@ function calculateBounds(line: Line): Bounds {
 
 /** True for a line that runs east to west, and needs a full-width diagram. */
 export function isWideLine(line: Line): boolean {
-  const { width, height } = calculateBounds(line);
+  const { width, height } = calculateBounds(line.stationIds);
   return width > 1.5 * height;
 }
 
-/** Centres `line` in `size`, as large as `padding` allows, with north up. */
+/** Centres `stationIds` in `size`, as large as `padding` allows, with north up. */
 export function fitProjection(
-  line: Line,
+  { stationIds }: Pick<Line, 'stationIds'>,
   size: Size,
   padding: number
 ): Projection {
-  const { width, height, center } = calculateBounds(line);
+  const { width, height, center } = calculateBounds(stationIds);
   const scale = Math.min(
     (size.width - 2 * padding) / width,
     (size.height - 2 * padding) / height

@@ -21,6 +21,8 @@ interface RouteDiagramProps {
   readonly line: Line;
   readonly walkedSegmentIndices: ReadonlySet<number>;
   readonly markedStop?: Stop;
+  /** Omits the station labels and their margin, for a small diagram. */
+  readonly isCompact?: boolean;
   /** Must give the diagram its size. */
   readonly style: StyleProp<ViewStyle>;
 }
@@ -35,6 +37,7 @@ export function RouteDiagram({
   line,
   walkedSegmentIndices,
   markedStop,
+  isCompact = false,
   style,
 }: RouteDiagramProps): ReactNode {
   const { t } = useTranslation();
@@ -44,8 +47,11 @@ export function RouteDiagram({
     total: line.segmentKm.length,
   });
 
+  const padding = isCompact ? spacing.md : spacing.xl;
+  const labelStationIds = isCompact ? [] : line.labelStationIds;
+
   function renderDiagram(size: Size): ReactNode {
-    const project = fitProjection(line, size, spacing.xl);
+    const project = fitProjection(line, size, padding);
     const strokeWidth = calculateStrokeWidth(line, size);
     const trackProps = { line, project, strokeWidth };
 
@@ -62,7 +68,7 @@ export function RouteDiagram({
           <WalkedTrack {...trackProps} segmentIndices={walkedSegmentIndices} />
           {markedStop && <StopMarker stop={markedStop} project={project} />}
         </Svg>
-        {line.labelStationIds.map((stationId) => (
+        {labelStationIds.map((stationId) => (
           <StationLabel
             key={stationId}
             line={line}
