@@ -1,0 +1,1 @@
+export { FindWalkScreen as default } from '@/features/planner/presentation/find-walk-screen';
