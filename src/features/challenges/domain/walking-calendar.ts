@@ -1,7 +1,12 @@
 import { groupBy } from '@/core/collections/group-by';
 import { memoizeByReference } from '@/core/collections/memoize-by-reference';
 import { DAYS_PER_WEEK, getWeekStart, listDays } from '@/core/time/calendar';
-import { type DayNumber, toDayNumber } from '@/core/time/japan-time';
+import {
+  type DayNumber,
+  getDayStartMs,
+  toDayNumber,
+} from '@/core/time/japan-time';
+import { toTimestamp } from '@/core/time/timestamp';
 
 import type { SegmentRecord } from './segment-record';
 import { sumRecords, type Totals } from './totals';
@@ -18,6 +23,18 @@ export const buildWalkingCalendar = memoizeByReference(
   (walks: readonly Walk[]): WalkingCalendar =>
     groupBy(listRecords(walks), (record) => toDayNumber(record.arrivedAt))
 );
+
+/** Builds the calendar from `firstDay` on, and parses no earlier timestamp. */
+export function buildCalendarSince(
+  walks: readonly Walk[],
+  firstDay: DayNumber
+): WalkingCalendar {
+  const firstTimestamp = toTimestamp(getDayStartMs(firstDay));
+  const recentRecords = walks.flatMap(({ records }) =>
+    records.filter((record) => record.arrivedAt >= firstTimestamp)
+  );
+  return groupBy(recentRecords, (record) => toDayNumber(record.arrivedAt));
+}
 
 export function summarizeDays(
   calendar: WalkingCalendar,

@@ -1,3 +1,45 @@
-export const en = {};
+export const en = {
+  title: 'Weekly goal',
+  explanation:
+    'One station is enough for a day to count. Each week starts afresh on Monday.',
+  notSet: 'Not set',
+  save: 'Set goal',
+  remove: 'Remove goal',
+  met: 'Weekly goal met',
+  daysPerWeek_one: '{{count}} day a week',
+  daysPerWeek_other: '{{count}} days a week',
+  thisWeek: 'This week',
+  daysThisWeek_one: '{{count}} day this week',
+  daysThisWeek_other: '{{count}} days this week',
+  daysOfGoal_one: '{{walked}} of {{count}} day',
+  daysOfGoal_other: '{{walked}} of {{count}} days',
+  daysMet_one: 'Goal met · {{count}} day',
+  daysMet_other: 'Goal met · {{count}} days',
+  today: 'Today {{km}} km · {{duration}}',
+  setHint: 'Tap to set a goal',
+  walkHint: 'One station counts',
+  openHint: 'Opens the weekly goal',
+};
 
-export const ja: typeof en = {};
+export const ja: typeof en = {
+  title: '週の目標',
+  explanation:
+    'ひと駅でも歩けば、1日と数えます。毎週月曜日に新しい週が始まります。',
+  notSet: '未設定',
+  save: 'この目標にする',
+  remove: '目標をなしにする',
+  met: '今週の目標達成！',
+  daysPerWeek_one: '週{{count}}日',
+  daysPerWeek_other: '週{{count}}日',
+  thisWeek: '今週',
+  daysThisWeek_one: '今週は{{count}}日',
+  daysThisWeek_other: '今週は{{count}}日',
+  daysOfGoal_one: '今週{{walked}}日・目標{{count}}日',
+  daysOfGoal_other: '今週{{walked}}日・目標{{count}}日',
+  daysMet_one: '今週{{count}}日・目標達成',
+  daysMet_other: '今週{{count}}日・目標達成',
+  today: '今日 {{km}} km・{{duration}}',
+  setHint: 'タップして目標を設定',
+  walkHint: 'ひと駅でも1日に',
+  openHint: '週の目標を開きます',
+};

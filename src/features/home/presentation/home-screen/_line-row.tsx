@@ -4,15 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppPressable } from '@/core/components/app-pressable';
+import { Column } from '@/core/components/flex';
 import { spacing } from '@/core/theme/tokens';
 import { useIsLineLocked } from '@/features/billing/presentation/use-entitlement';
 import {
   calculateCompletionPercent,
+  isLineComplete,
   type LineTotals,
 } from '@/features/challenges/domain/line-totals';
 import { LineProgress } from '@/features/challenges/presentation/line-progress';
 import { getLine } from '@/features/rail/domain/line';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
+
+import { RowSeal } from './_row-seal';
 
 interface LineRowProps {
   readonly totals: LineTotals;
@@ -36,11 +40,19 @@ export function LineRow({ totals }: LineRowProps): ReactNode {
       onPress={() => router.navigate(href)}
       style={styles.row}
     >
-      <LineProgress totals={totals} isLocked={isLocked} />
+      <Column flex={1}>
+        <LineProgress totals={totals} isLocked={isLocked} />
+      </Column>
+      {isLineComplete(totals) && <RowSeal line={line} />}
     </AppPressable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
 });

@@ -28,6 +28,9 @@ import { fitProjection } from '@/features/rail/presentation/diagram/projection';
 const TOP_OVERFLOW = 52;
 const BOTTOM_OVERFLOW = 200;
 
+const UNWALKED_STROKE_WIDTH = 2;
+const WALKED_STROKE_WIDTH = 6;
+
 interface NetworkDiagramProps {
   readonly lineTotals: readonly LineTotals[];
   readonly markedStop: Stop | undefined;
@@ -67,8 +70,8 @@ export function NetworkDiagram({
                 key={line.id}
                 line={line}
                 project={project}
-                strokeWidth={3}
-                isFaint={walkedCount > 0}
+                strokeWidth={UNWALKED_STROKE_WIDTH}
+                isFaint={false}
               />
             ))}
             {lineTotals.map(({ lineId, walkedSegmentIndices }) => (
@@ -76,7 +79,7 @@ export function NetworkDiagram({
                 key={lineId}
                 line={getLine(lineId)}
                 project={project}
-                strokeWidth={4.5}
+                strokeWidth={WALKED_STROKE_WIDTH}
                 segmentIndices={walkedSegmentIndices}
               />
             ))}

@@ -1,8 +1,11 @@
+/**
+ * Home: the network diagram and the totals, above a sheet with the active
+ * challenge, this week's days and the 12 lines.
+ */
 import { memo, type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/core/components/app-text';
 import { BlurPanel } from '@/core/components/blur-panel';
 import { Screen } from '@/core/components/screen';
 import { SheetPage } from '@/core/components/sheet-page';
@@ -12,6 +15,7 @@ import { useScreenSize } from '@/core/theme/use-screen-size';
 import { EntitlementNotice } from '@/features/billing/presentation/entitlement-notice';
 import { getTargetStop } from '@/features/challenges/domain/challenge';
 import {
+  countWalkedStops,
   isLineComplete,
   listLineTotals,
 } from '@/features/challenges/domain/line-totals';
@@ -26,9 +30,11 @@ import {
   buildCountStat,
   buildTotalsStats,
 } from '@/features/challenges/presentation/stats';
+import { WeekRow } from '@/features/weekly-goal/presentation/week-row';
 
 import { HomeHeader } from './_home-header';
 import { LineRow } from './_line-row';
+import { LinesHeading } from './_lines-heading';
 import { NetworkDiagram } from './_network-diagram';
 
 interface HomeContentProps {
@@ -43,9 +49,14 @@ const HomeContent = memo(function HomeContent({
   const activeChallenge = findActiveWalk(history)?.challenge;
   const lineTotals = listLineTotals(history.walks);
   const completeLineCount = lineTotals.filter(isLineComplete).length;
+  const hasWalked = countWalkedStops(lineTotals) > 0;
   const stats = [
     ...buildTotalsStats(sumTotals(lineTotals), t),
-    buildCountStat(t('home.lines'), completeLineCount, `/${lineTotals.length}`),
+    buildCountStat(
+      t('home.completeLines'),
+      completeLineCount,
+      `/${lineTotals.length}`
+    ),
   ];
 
   const hero = (
@@ -68,20 +79,9 @@ const HomeContent = memo(function HomeContent({
     <Screen>
       <SheetPage hero={hero}>
         <EntitlementNotice />
-        {activeChallenge ? (
-          <OpenChallengeCard challenge={activeChallenge} />
-        ) : (
-          <View>
-            <AppText role="heading" variant="heading">
-              {t('home.pickTitle')}
-            </AppText>
-            {history.walks.length === 0 && (
-              <AppText variant="footnote" color="textSecondary">
-                {t('home.pickHint')}
-              </AppText>
-            )}
-          </View>
-        )}
+        {activeChallenge && <OpenChallengeCard challenge={activeChallenge} />}
+        {hasWalked && <WeekRow walks={history.walks} />}
+        <LinesHeading hasHint={history.walks.length === 0} />
         {lineTotals.map((totals) => (
           <LineRow key={totals.lineId} totals={totals} />
         ))}

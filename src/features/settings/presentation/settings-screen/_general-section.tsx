@@ -12,6 +12,7 @@ import { SegmentedControl } from '@/core/components/segmented-control';
 import { LANGUAGES } from '@/core/i18n/language';
 import { useSettingsStore } from '@/features/stored-settings/presentation/settings-store';
 import { useUpdateSettings } from '@/features/stored-settings/presentation/use-update-settings';
+import { GoalRow } from '@/features/weekly-goal/presentation/goal-row';
 
 export function GeneralSection(): ReactNode {
   const { t } = useTranslation();
@@ -48,6 +49,7 @@ export function GeneralSection(): ReactNode {
           />
         }
       />
+      <GoalRow />
       <ListRow
         icon={TutorialIcon}
         label={t('settings.replayTutorial')}
