@@ -1,6 +1,7 @@
 const ES_MODULE_PACKAGES = [
   '@shopify/flash-list',
   '@gorhom',
+  '@zip.js',
   'd3-shape',
   'd3-path',
 ];
@@ -31,6 +32,8 @@ function createProject(platform) {
     ],
     moduleNameMapper: {
       '\\.svg$': '<rootDir>/tests/support/svg-stub.tsx',
+      // The package exports this subpath only under the `import` condition.
+      '^@zip.js/zip.js/(.*)$': '<rootDir>/node_modules/@zip.js/zip.js/$1',
       '^@/assets/(.*)$': '<rootDir>/assets/$1',
       '^@/(.*)$': '<rootDir>/src/$1',
     },

@@ -65,12 +65,21 @@ export function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
-export function setPickedFile(services, text, sizeBytes = text.length) {
-  const readText = jest.fn(async () => text);
-  services.files.pickFile.mockResolvedValue({ sizeBytes, readText });
+/** @param content - a string or bytes. */
+export function setPickedFile(services, content, sizeBytes = content.length) {
+  const buffer = Buffer.from(content);
+  const readText = jest.fn(async () => buffer.toString());
+  const readBytes = async (offset, length) =>
+    Uint8Array.from(buffer.subarray(offset, offset + length));
+  services.files.pickFile.mockResolvedValue({ sizeBytes, readText, readBytes });
   return readText;
 }
 
 export function getSharedFile(services) {
   return services.files.shareText.mock.lastCall[0];
+}
+
+/** Returns the `name`, `mimeType` and `bytes` of the last completed stream. */
+export function getStreamedFile(services) {
+  return services.files.streamedFiles.at(-1);
 }

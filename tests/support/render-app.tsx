@@ -16,7 +16,16 @@ import { createMemoryDocuments } from './memory-storage';
 function createServices(billing = createFakeBilling(), photoFiles = {}) {
   const files = {
     shareText: jest.fn(async () => {}),
-    shareStream: jest.fn(async () => {}),
+    streamedFiles: [],
+    shareStream: jest.fn(async ({ name, mimeType, writeContent }) => {
+      const chunks = [];
+      await writeContent((bytes) => chunks.push(Buffer.from(bytes)));
+      files.streamedFiles.push({
+        name,
+        mimeType,
+        bytes: Buffer.concat(chunks),
+      });
+    }),
     shareViewImage: jest.fn(async () => {}),
     pickFile: jest.fn(async () => null),
     deleteCachedFiles: jest.fn(async () => {}),

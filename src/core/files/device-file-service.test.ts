@@ -238,3 +238,14 @@ if (Platform.OS === 'android') {
     });
   });
 }
+
+describe('deleteCachedFiles', () => {
+  it('deletes the shared and the picked copies', async () => {
+    await deviceFileService.shareText(CSV_FILE);
+    await (await pickDocument('{}')).readText();
+
+    await deviceFileService.deleteCachedFiles();
+
+    expect(listCacheFileNames()).toEqual([]);
+  });
+});

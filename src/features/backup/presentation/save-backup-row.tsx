@@ -1,54 +1,64 @@
 import BackupIcon from 'lucide-static/icons/upload.svg';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { AppText } from '@/core/components/app-text';
 import { ListRow } from '@/core/components/list-row';
-import { useShare } from '@/core/files/use-share';
 import { formatDate } from '@/core/format/dates';
 import { useLanguage } from '@/core/i18n/use-language';
-import { toTimestamp } from '@/core/time/timestamp';
+import { iconSizes, spacing } from '@/core/theme/tokens';
 import { useToastStore } from '@/core/toast/toast-store';
 import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
 import { useSettingsStore } from '@/features/stored-settings/presentation/settings-store';
-import { useUpdateSettings } from '@/features/stored-settings/presentation/use-update-settings';
 
-import { buildFileName } from '../domain/file-name';
-import { serializeBackup } from '../domain/serialize-backup';
+import { ProgressDialog } from './progress-dialog';
+import { useProgressTask } from './use-progress-task';
+import { useSaveBackup } from './use-save-backup';
 
 export function SaveBackupRow(): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const shareFile = useShare();
-  const updateSettings = useUpdateSettings();
+  const task = useProgressTask();
+  const saveBackup = useSaveBackup(task);
   const showToast = useToastStore((state) => state.showToast);
   const history = useChallengeStore((state) => state.history);
   const lastBackupAt = useSettingsStore((state) => state.settings.lastBackupAt);
 
   async function handlePress(): Promise<void> {
-    if (history.walks.length === 0)
-      return showToast('info', 'backup.nothingToExport');
-
-    const now = Date.now();
-    const file = {
-      name: buildFileName('backup', 'json', now),
-      mimeType: 'application/json',
-      text: serializeBackup(history, now),
-    };
-    if (await shareFile((files) => files.shareText(file))) {
-      await updateSettings({ lastBackupAt: toTimestamp(now) });
-    }
+    if (history.walks.length === 0) showToast('info', 'backup.nothingToExport');
+    else await saveBackup(history);
   }
 
   return (
-    <ListRow
-      icon={BackupIcon}
-      label={t('backup.save')}
-      hint={
-        lastBackupAt
-          ? t('backup.lastSaved', { date: formatDate(lastBackupAt, language) })
-          : t('backup.neverSaved')
-      }
-      onPress={handlePress}
-    />
+    <>
+      <ListRow
+        icon={BackupIcon}
+        label={t('backup.save')}
+        hint={
+          lastBackupAt
+            ? t('backup.lastSaved', {
+                date: formatDate(lastBackupAt, language),
+              })
+            : t('backup.neverSaved')
+        }
+        onPress={handlePress}
+      />
+      <AppText
+        variant="footnote"
+        color="textSecondary"
+        style={styles.photoHint}
+      >
+        {t('backup.photoHint')}
+      </AppText>
+      <ProgressDialog title={t('backup.saving')} task={task} />
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  photoHint: {
+    paddingLeft: iconSizes.md + spacing.md,
+    paddingBottom: spacing.xs,
+  },
+});

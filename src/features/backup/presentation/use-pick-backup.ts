@@ -1,43 +1,53 @@
 import { err, ok } from 'neverthrow';
 
-import { AppError, type AppResult } from '@/core/errors/app-error';
+import type { AppResult } from '@/core/errors/app-error';
 import { toAppResult } from '@/core/errors/to-app-result';
-import {
-  type FileService,
-  FileServiceContext,
-} from '@/core/files/file-service';
+import { FileServiceContext } from '@/core/files/file-service';
 import { useRequiredContext } from '@/core/state/use-required-context';
-import { useReportResult } from '@/core/toast/use-report-result';
+import { PhotoServiceContext } from '@/features/attachments/presentation/photo-service-context';
 
-import { type Backup, parseBackup } from '../domain/parse-backup';
+import { openBackup } from '../domain/open-backup';
+import type { OpenedBackup } from '../domain/opened-backup';
+import type { ProgressTask } from './use-progress-task';
+import { useReportTaskResult } from './use-report-task-result';
 
-const MAX_BACKUP_BYTES = 20_000_000;
-
-async function pickBackup(
-  files: FileService
-): Promise<AppResult<Backup | null>> {
-  const picked = await toAppResult(
-    files.pickFile(),
-    'file_unreadable',
-    'pickFile'
-  );
-  if (picked.isErr()) return err(picked.error);
-  if (picked.value === null) return ok(null);
-
-  const { sizeBytes, readText } = picked.value;
-  if (sizeBytes > MAX_BACKUP_BYTES) {
-    const message = `sizeBytes ${sizeBytes} exceeds ${MAX_BACKUP_BYTES}`;
-    return err(new AppError('backup_too_large', message));
-  }
-  return toAppResult(readText(), 'file_unreadable', 'readText').andThen(
-    parseBackup
-  );
+export interface PickedBackup extends OpenedBackup {
+  /** The photos that had a local file when the backup was picked. */
+  readonly storedIds: ReadonlySet<string>;
 }
 
-/** The returned function resolves to `null` on cancel, or after showing an error. */
-export function usePickBackup(): () => Promise<Backup | null> {
+/**
+ * Picks a file and validates it as `task`. The returned function resolves to
+ * `null` on cancel, or after showing an error.
+ */
+export function usePickBackup(
+  task: ProgressTask
+): () => Promise<PickedBackup | null> {
   const files = useRequiredContext(FileServiceContext);
-  const reportResult = useReportResult();
+  const photos = useRequiredContext(PhotoServiceContext);
+  const reportResult = useReportTaskResult();
 
-  return async () => reportResult(await pickBackup(files)).unwrapOr(null);
+  async function pickBackup(): Promise<AppResult<PickedBackup | null>> {
+    const picked = await toAppResult(
+      files.pickFile(),
+      'file_unreadable',
+      'pickFile'
+    );
+    if (picked.isErr()) return err(picked.error);
+    const file = picked.value;
+    if (file === null) return ok(null);
+
+    return task.runTask(async (reportProgress, signal) => {
+      const opened = await openBackup(file, reportProgress);
+      if (opened.isErr()) return err(opened.error);
+      if (signal.aborted) return ok(null);
+      return toAppResult(
+        photos.listStoredIds(),
+        'save_failed',
+        'listStoredIds'
+      ).map((storedIds) => ({ ...opened.value, storedIds }));
+    });
+  }
+
+  return async () => reportResult(await pickBackup()).unwrapOr(null);
 }

@@ -41,6 +41,18 @@ export const en = {
   shareDamagedData: 'Save the unreadable data',
   confirm: 'Restore',
   restored: 'Backup restored',
+  photoHint:
+    'A saved backup includes your photos. Your phone’s own backup may leave them out.',
+  saving: 'Saving the backup',
+  checking: 'Checking the backup',
+  restoring: 'Restoring your records',
+  keepOpen: 'Keep Hitoeki open until this finishes.',
+  working: 'One moment…',
+  photoProgress: 'Photos: {{doneCount, number}} of {{totalCount, number}}',
+  savedWithMissingPhotos:
+    'The backup has all your records, but not the photos that are missing from this phone.',
+  restoredWithMissingPhotos:
+    'Backup restored. Some photos are missing, because the backup doesn’t have them.',
   nothingNew: 'Everything in this backup is already on this phone',
 };
 
@@ -87,5 +99,17 @@ export const ja: typeof en = {
   shareDamagedData: '読めないデータを保存',
   confirm: '復元する',
   restored: 'バックアップを復元しました',
+  photoHint:
+    '写真も一緒に保存します。端末の自動バックアップには、写真が含まれないことがあります。',
+  saving: 'バックアップを作成中',
+  checking: 'バックアップを確認中',
+  restoring: '記録を復元中',
+  keepOpen: 'アプリを開いたままお待ちください。',
+  working: '準備しています…',
+  photoProgress: '写真 {{doneCount, number}} / {{totalCount, number}}枚',
+  savedWithMissingPhotos:
+    '記録はすべて書き出しました。この端末に見つからない写真は含まれていません。',
+  restoredWithMissingPhotos:
+    '記録を復元しました。バックアップにない写真は、見つからないままです。',
   nothingNew: 'このバックアップの記録は、すべてこの端末にあります',
 };

@@ -6,15 +6,15 @@ export const en = {
   },
   storage: {
     title: 'What stays on your phone',
-    body: 'Your challenges, legs, notes and settings are stored on this phone. If you use the phone’s own backup, such as iCloud or Google backup, they are included in it.',
+    body: 'Your challenges, legs, notes, photos and settings are stored on this phone. If you use the phone’s own backup, they are included in it, except that Google backup leaves out the photos. Hitoeki receives only the photos that you take or choose, and saves them without their location or other metadata. Reminders are scheduled on this phone, with no push service.',
   },
   sharing: {
     title: 'What you share',
-    body: 'Backups, CSV files and images leave the app only through the share sheet, to the place you choose. Backups and CSV files include your notes and are not encrypted.',
+    body: 'Backups, CSV files, photos and images leave the app only through the share sheet, to the place you choose. Backups include your notes and photos, CSV files include your notes, and neither is encrypted.',
   },
   directions: {
-    title: 'Directions',
-    body: 'Directions opens your phone’s maps app and passes it only the station’s position. That app’s own privacy policy applies there.',
+    title: 'Directions and sights',
+    body: 'Directions opens your phone’s maps app and passes it only the station’s position. A sight’s link sends the sight’s name to the maps app. That app’s own privacy policy applies there.',
   },
   purchases: {
     title: 'Purchases',
@@ -34,15 +34,15 @@ export const ja: typeof en = {
   },
   storage: {
     title: '端末に保存されるもの',
-    body: 'チャレンジ、区間の記録、メモ、設定はこの端末に保存されます。iCloudやGoogleなど端末のバックアップを使っている場合は、その対象になります。',
+    body: 'チャレンジ、区間の記録、メモ、写真、設定はこの端末に保存されます。端末のバックアップを使っている場合はその対象になりますが、Googleのバックアップに写真は含まれません。アプリが受け取る写真は撮影または選択したものだけで、位置情報などの付帯情報を除いて保存します。リマインダーは端末内で予約され、プッシュ通知サービスは使いません。',
   },
   sharing: {
     title: '共有するもの',
-    body: 'バックアップ、CSV、画像は、共有シートであなたが選んだ先にだけ渡されます。バックアップとCSVにはメモが含まれ、暗号化はされません。',
+    body: 'バックアップ、CSV、写真、画像は、共有シートであなたが選んだ先にだけ渡されます。バックアップにはメモと写真が、CSVにはメモが含まれ、どちらも暗号化はされません。',
   },
   directions: {
-    title: '道順',
-    body: '「道順」は端末の地図アプリを開き、駅の位置だけを渡します。地図アプリでは、そのアプリのプライバシーポリシーが適用されます。',
+    title: '道順と見どころ',
+    body: '「道順」は端末の地図アプリを開き、駅の位置だけを渡します。見どころのリンクは、その名前を地図アプリに渡します。地図アプリでは、そのアプリのプライバシーポリシーが適用されます。',
   },
   purchases: {
     title: '購入',

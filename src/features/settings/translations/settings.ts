@@ -17,7 +17,7 @@ export const en = {
   erase: 'Erase all records',
   eraseTitle: 'Erase all records?',
   eraseMessage:
-    'Every challenge, leg, stamp and note will be gone for good. Settings and purchases stay.',
+    'All challenges, legs, stamps, notes and photos will be gone for good. Settings and purchases stay.',
   eraseField: 'Type ERASE to confirm',
   eraseMismatch: 'That doesn’t match. Type ERASE.',
   eraseConfirm: 'Erase',
@@ -46,7 +46,7 @@ export const ja: typeof en = {
   erase: 'すべての記録を削除',
   eraseTitle: '全記録を削除しますか？',
   eraseMessage:
-    'チャレンジ、区間、スタンプ、メモがすべて消え、元には戻せません。設定と購入は残ります。',
+    'チャレンジ、区間、スタンプ、メモ、写真がすべて消え、元には戻せません。設定と購入は残ります。',
   eraseField: '確認のため「削除」と入力',
   eraseMismatch: '一致しません。「削除」と入力してください。',
   eraseConfirm: '削除する',

@@ -13,8 +13,12 @@ import { useLanguage } from '@/core/i18n/use-language';
 import { ConfirmDialog } from '@/core/overlays/confirm-dialog';
 import { useToastStore } from '@/core/toast/toast-store';
 import { useReportResult } from '@/core/toast/use-report-result';
-import type { Backup } from '@/features/backup/domain/parse-backup';
-import { usePickBackup } from '@/features/backup/presentation/use-pick-backup';
+import { ProgressDialog } from '@/features/backup/presentation/progress-dialog';
+import {
+  type PickedBackup,
+  usePickBackup,
+} from '@/features/backup/presentation/use-pick-backup';
+import { useProgressTask } from '@/features/backup/presentation/use-progress-task';
 import { useShareDamagedText } from '@/features/backup/presentation/use-share-damaged-text';
 import type { UnreadableData } from '@/features/challenges/domain/challenge-repository';
 import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
@@ -32,23 +36,26 @@ export function RecoveryOptions({ data }: RecoveryOptionsProps): ReactNode {
   const language = useLanguage();
   const shareDamagedText = useShareDamagedText();
   const showToast = useToastStore((state) => state.showToast);
-  const pickBackup = usePickBackup();
+  const task = useProgressTask();
+  const pickBackup = usePickBackup(task);
   const reportResult = useReportResult();
   const eraseHistory = useChallengeStore((state) => state.eraseHistory);
   const createContext = useChallengeStore(
     (state) => state.createCommandContext
   );
   const [plan, setPlan] = useState<RecoveryPlan | null>(null);
+  const [pickedBackup, setPickedBackup] = useState<PickedBackup | null>(null);
   const [isConfirmingErase, setIsConfirmingErase] = useState(false);
   const { cause, snapshot, storedText } = data;
 
-  function showPlan(backup: Backup | null): void {
-    setPlan(planRecovery(data, backup, createContext()));
+  function showPlan(picked: PickedBackup | null): void {
+    setPickedBackup(picked);
+    setPlan(planRecovery(data, picked?.backup ?? null, createContext()));
   }
 
   async function handleRestore(): Promise<void> {
-    const backup = await pickBackup();
-    if (backup) showPlan(backup);
+    const picked = await pickBackup();
+    if (picked) showPlan(picked);
   }
 
   async function handleShare(): Promise<void> {
@@ -58,7 +65,13 @@ export function RecoveryOptions({ data }: RecoveryOptionsProps): ReactNode {
   }
 
   async function handleErase(): Promise<void> {
-    reportResult((await eraseHistory()).mapErr(createIncompleteError));
+    reportResult(
+      (await eraseHistory()).mapErr((error) =>
+        error.code === 'photo_erase_failed'
+          ? error
+          : createIncompleteError(error)
+      )
+    );
   }
 
   return (
@@ -94,8 +107,13 @@ export function RecoveryOptions({ data }: RecoveryOptionsProps): ReactNode {
         accessory={null}
         onPress={() => setIsConfirmingErase(true)}
       />
+      <ProgressDialog title={t('backup.checking')} task={task} />
       {plan && (
-        <RecoveryPlanDialog plan={plan} onDismiss={() => setPlan(null)} />
+        <RecoveryPlanDialog
+          plan={plan}
+          pickedBackup={pickedBackup}
+          onDismiss={() => setPlan(null)}
+        />
       )}
       {isConfirmingErase && (
         <ConfirmDialog
