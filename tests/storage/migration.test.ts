@@ -189,6 +189,30 @@ describe('damaged format 1', () => {
     );
   });
 
+  it('returns a group with a damaged id to its challenge', async () => {
+    const entries = replaceInKey(
+      'segmentRecords',
+      '"challengeId":"ginza"',
+      '"challengeId":"gimza"',
+      ENTRIES
+    );
+
+    expect(await loadRecords(createMemoryStorage(entries))).toEqual(RECORDS);
+  });
+
+  it('reports that the note of a lost record may be missing', async () => {
+    const entries = replaceInKey(
+      'segmentRecords',
+      /\["yamanote-5".*/,
+      '',
+      ENTRIES
+    );
+
+    const { plan } = await openRecovery(createMemoryStorage(entries));
+
+    expect(plan.isComplete).toBe(false);
+  });
+
   it('keeps one completed loop, and the note of its damaged leg', async () => {
     const walks = await recoverWalks(
       replaceInKey('segmentRecords', '"komagome","sugamo"', '7', ENTRIES)

@@ -142,6 +142,21 @@ describe('a snapshot that is one change behind', () => {
   });
 });
 
+it('restores a commit that storage has lost', async () => {
+  const walk = buildWalk({ legsDone: 5 });
+  const history = buildHistory([walk]);
+  const { storage, repository } = await createStorageWithSnapshot(history);
+  const { challenges } = storage.values;
+  await repository.save(
+    runCommand(history, recordArrival(walk.challenge)).value
+  );
+  await repository.saveSnapshot(SETTINGS);
+
+  storage.values.challenges = challenges;
+
+  expect((await loadHistory(storage)).walks[0].records).toHaveLength(6);
+});
+
 describe('after a rejected read', () => {
   async function createLockedStorage() {
     const { storage } = await createStorageWithSnapshot();

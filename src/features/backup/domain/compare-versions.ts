@@ -5,6 +5,7 @@ import {
   fillAttachments,
   type SegmentRecord,
 } from '@/features/challenges/domain/segment-record';
+import { markChallengeUpdated } from '@/features/challenges/domain/transitions';
 import { listRecords, type Walk } from '@/features/challenges/domain/walk';
 
 import type { Versions, VersionSource } from './match-versions';
@@ -30,10 +31,32 @@ function getLegKey(record: SegmentRecord): string {
   return `${record.fromStationId} ${record.toStationId}`;
 }
 
-function indexByLeg(walks: readonly Walk[]): Map<string, SegmentRecord> {
-  return new Map(
-    listRecords(walks).map((record) => [getLegKey(record), record])
+/** Pairs each record of `walks` with its id in `otherWalks`, or else with its leg. */
+function pairRecords(
+  walks: readonly Walk[],
+  otherWalks: readonly Walk[]
+): Map<SegmentRecord, SegmentRecord | undefined> {
+  const records = listRecords(walks);
+  const otherRecords = listRecords(otherWalks);
+  const ids = new Set(records.map((record) => record.id));
+  const othersById = new Map(otherRecords.map((other) => [other.id, other]));
+  const unpairedByLeg = new Map(
+    otherRecords
+      .filter((other) => !ids.has(other.id))
+      .map((other) => [getLegKey(other), other])
   );
+
+  return new Map(
+    records.map((record) => [
+      record,
+      othersById.get(record.id) ?? unpairedByLeg.get(getLegKey(record)),
+    ])
+  );
+}
+
+/** A recovered record stands for the lost one, whatever id that had. */
+function isRecovered(record: SegmentRecord): boolean {
+  return record.timeSource === 'recovery';
 }
 
 function getOtherVersion(
@@ -43,24 +66,13 @@ function getOtherVersion(
   return source === 'local' ? versions.backup : versions.local;
 }
 
-/** A recovered record stands for the lost one, so it matches any id on its leg. */
-function isSameRecord(
-  record: SegmentRecord,
-  other: SegmentRecord | undefined
-): boolean {
-  return (
-    other !== undefined &&
-    (record.id === other.id || record.timeSource === 'recovery')
-  );
-}
-
 function containsRecords(
   container: readonly Walk[],
   walks: readonly Walk[]
 ): boolean {
-  const recordsByLeg = indexByLeg(container);
-  return listRecords(walks).every((record) =>
-    isSameRecord(record, recordsByLeg.get(getLegKey(record)))
+  return [...pairRecords(walks, container)].every(
+    ([record, other]) =>
+      other && (other.id === record.id || isRecovered(record))
   );
 }
 
@@ -125,14 +137,21 @@ export function resolveVersions(
   versions: Versions,
   source: VersionSource
 ): Walk[] {
-  const otherRecordsByLeg = indexByLeg(getOtherVersion(versions, source));
+  const pairs = pairRecords(
+    versions[source],
+    getOtherVersion(versions, source)
+  );
+  // Just after both versions, so that a later backup is still the newer one.
+  const updatedMs =
+    Date.parse(getLastUpdatedAt([...versions.local, ...versions.backup])) + 1;
 
   return versions[source].map(({ challenge, records }) => ({
-    challenge,
+    challenge: markChallengeUpdated(challenge, updatedMs),
     records: records.map((record) => {
-      const other = otherRecordsByLeg.get(getLegKey(record));
+      const other = pairs.get(record);
       const { note, photoId } = fillAttachments(record, other);
-      const base = other && record.timeSource === 'recovery' ? other : record;
+      const base =
+        other && isRecovered(record) && !isRecovered(other) ? other : record;
       return { ...base, challengeId: challenge.id, note, photoId };
     }),
   }));
@@ -140,13 +159,18 @@ export function resolveVersions(
 
 /** Compares the other version with the result of choosing `source`. */
 export function countLosses(versions: Versions, source: VersionSource): Losses {
-  const keptByLeg = indexByLeg(resolveVersions(versions, source));
+  const pairs = pairRecords(
+    getOtherVersion(versions, source),
+    resolveVersions(versions, source)
+  );
   const losses = { legs: 0, times: 0, notes: 0, photos: 0 };
 
-  for (const record of listRecords(getOtherVersion(versions, source))) {
-    const kept = keptByLeg.get(getLegKey(record));
+  for (const [record, kept] of pairs) {
     if (!kept) losses.legs += 1;
-    else if (TIME_FIELDS.some((field) => kept[field] !== record[field]))
+    else if (
+      !isRecovered(record) &&
+      TIME_FIELDS.some((field) => kept[field] !== record[field])
+    )
       losses.times += 1;
     if (record.note !== null && record.note !== kept?.note) losses.notes += 1;
     if (record.photoId !== null && record.photoId !== kept?.photoId)

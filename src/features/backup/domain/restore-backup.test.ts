@@ -154,16 +154,38 @@ describe('a challenge that release 1.0 split', () => {
   ];
 
   it('is replaced by the whole challenge of a backup', () => {
-    expect(
-      restoreBackup(buildHistory(splitWalks), buildBackup([wholeWalk])).walks
-    ).toEqual([wholeWalk]);
+    const { walks } = restoreBackup(
+      buildHistory(splitWalks),
+      buildBackup([wholeWalk])
+    );
+
+    expect(walks.map((walk) => walk.records)).toEqual([wholeWalk.records]);
   });
 
   it('adds no leg to the whole local challenge', () => {
-    expect(
-      restoreBackup(buildHistory([wholeWalk]), buildBackup(splitWalks)).walks
-    ).toEqual([wholeWalk]);
+    const { walks } = restoreBackup(
+      buildHistory([wholeWalk]),
+      buildBackup(splitWalks)
+    );
+
+    expect(walks.map((walk) => walk.records)).toEqual([wholeWalk.records]);
   });
+
+  it('counts a leg that its second part walked again as a separate leg', () => {
+    const longerPart = buildPausedWalk(28, { id: 'yamanote-4', startIndex: 3 });
+    const records = [...splitWalks[1].records, ...longerPart.records.slice(2)];
+    const local = buildHistory([splitWalks[0], { ...longerPart, records }]);
+
+    const [conflict] = planRestore(local, buildBackup([wholeWalk])).conflicts;
+
+    expect(countLosses(conflict, 'backup').legs).toBe(26);
+  });
+});
+
+it('sets updatedAt of a resolved challenge after that of both versions', () => {
+  const history = restoreBackup(edited, buildBackup([buildPausedWalk(3)]));
+
+  expect(history.walks[0].challenge.updatedAt).toBe('2027-01-09T02:59:50.001Z');
 });
 
 it('plans nothing for a backup of the running challenge', () => {

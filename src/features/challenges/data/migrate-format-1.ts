@@ -11,6 +11,7 @@ import {
   type Route,
 } from '@/features/rail/domain/route';
 
+import type { Challenge } from '../domain/challenge';
 import { ChallengeV1Schema, migrateChallenge } from '../domain/format-1';
 import { TIME_SOURCES_V2 } from '../domain/format-2';
 import { isChallengeConsistent } from '../domain/walk';
@@ -130,7 +131,29 @@ function migrateGroup(
   };
 }
 
-/** @param hasAllChallenges - if true, a group without a challenge was deleted. */
+/**
+ * A group without a challenge was deleted, unless a challenge on its line lacks
+ * records. Then its id is damaged, or an interrupted recovery split it off.
+ */
+function reassignOrphanGroups(
+  groups: readonly RecordGroupV1[],
+  challenges: readonly Challenge[]
+): RecordGroupV1[] {
+  const groupsById = new Map(groups.map((group) => [group.challengeId, group]));
+  const challengeIds = new Set(challenges.map(({ id }) => id));
+  const orphanGroups = groups.filter(
+    (group) => !challengeIds.has(group.challengeId)
+  );
+
+  return challenges.map(({ id, lineId, legsDone }) => {
+    const records = groupsById.get(id)?.records ?? [];
+    const orphanRecords = orphanGroups
+      .filter((group) => group.lineId === lineId && records.length < legsDone)
+      .flatMap((group) => group.records);
+    return { challengeId: id, lineId, records: records.concat(orphanRecords) };
+  });
+}
+
 export function migrateRecordsKey(
   json: unknown,
   challengeRows: readonly ChallengeRow[],
@@ -141,17 +164,16 @@ export function migrateRecordsKey(
 
   const rowsById = new Map(challengeRows.map((row) => [row[1], row]));
   const firstUnusedNumber = (challengeRows.at(-1)?.[0] ?? -1) + 1;
-  const groups = key.output.groups.flatMap((item, groupIndex) => {
+  const validGroups = key.output.groups.flatMap((item) => {
     const group = v.safeParse(RecordGroupV1Schema, item);
-    if (!group.success) return INVALID_GROUP;
-
-    const row = rowsById.get(group.output.challengeId);
-    if (!row && hasAllChallenges) return [];
-    return migrateGroup(
-      group.output,
-      row?.[0] ?? firstUnusedNumber + groupIndex,
-      row
-    );
+    return group.success ? group.output : [];
+  });
+  const ownedGroups = hasAllChallenges
+    ? reassignOrphanGroups(validGroups, challengeRows.map(decodeChallenge))
+    : validGroups;
+  const groups = ownedGroups.map((group, groupIndex) => {
+    const row = rowsById.get(group.challengeId);
+    return migrateGroup(group, row?.[0] ?? firstUnusedNumber + groupIndex, row);
   });
   return {
     ...HEADER,

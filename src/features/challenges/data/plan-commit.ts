@@ -1,6 +1,7 @@
 import { hasAttachments } from '../domain/segment-record';
 import type { Walk } from '../domain/walk';
 import type { WalkHistory } from '../domain/walk-history';
+import { assignNumbers, getChallengeNumber } from './challenge-numbers';
 import {
   encodeAttachments,
   encodeChallenge,
@@ -35,18 +36,22 @@ function diffRows<Row extends readonly [number, ...unknown[]]>(
   changedNumbers: ReadonlySet<number>,
   nextRows: readonly Row[]
 ): RowChange<Row> {
-  const addedByJson = new Map(
-    nextRows.map((row) => [JSON.stringify(row), row])
-  );
-  const kept: Row[] = [];
-  const removed: Row[] = [];
+  const oldRows = storedRows.filter((row) => changedNumbers.has(row[0]));
+  const removedRows = new Set(subtractRows(oldRows, nextRows));
 
-  for (const row of storedRows) {
-    const isKept =
-      !changedNumbers.has(row[0]) || addedByJson.delete(JSON.stringify(row));
-    (isKept ? kept : removed).push(row);
-  }
-  return { kept, added: [...addedByJson.values()], removed };
+  return {
+    kept: storedRows.filter((row) => !removedRows.has(row)),
+    added: subtractRows(nextRows, oldRows),
+    removed: [...removedRows],
+  };
+}
+
+function subtractRows<Row>(
+  rows: readonly Row[],
+  others: readonly Row[]
+): Row[] {
+  const otherTexts = new Set(others.map((row) => JSON.stringify(row)));
+  return rows.filter((row) => !otherTexts.has(JSON.stringify(row)));
 }
 
 function hasChange({ added, removed }: RowChange<unknown>): boolean {
@@ -70,14 +75,9 @@ export function planCommit(
   history: WalkHistory
 ): CommitPlan {
   const { tables } = state;
-  const numbersById = new Map(state.numbersById);
-  let { nextNumber } = state;
-
-  function getNumber({ challenge }: Walk): number {
-    const challengeNumber = numbersById.get(challenge.id) ?? nextNumber++;
-    numbersById.set(challenge.id, challengeNumber);
-    return challengeNumber;
-  }
+  const numbering = assignNumbers(state, history.walks);
+  const getNumber = (walk: Walk): number =>
+    getChallengeNumber(numbering, walk.challenge.id);
 
   // Walks are immutable, so only those that are not in both lists can differ.
   const newWalks = subtractWalks(history.walks, state.walks);
@@ -145,8 +145,7 @@ export function planCommit(
     ),
     nextState: {
       walks: history.walks,
-      numbersById,
-      nextNumber,
+      ...numbering,
       tables: {
         ...commit,
         routes: routes.kept.concat(routes.added),

@@ -71,9 +71,11 @@ function joinWalks({ tables, invalidKeys }: TablesReading): PartialWalk[] {
           decodeRecord(row, route, attachmentsByLegIndex.get(row[1])),
         ])
     );
+    // Format 1 has no count, and cannot assign the note of a lost record.
     const hasAllAttachments =
       attachmentCount === null
-        ? !invalidKeys.includes('arrivalNotes')
+        ? !invalidKeys.includes('arrivalNotes') &&
+          recordsByLegIndex.size >= (challenge?.legsDone ?? 0)
         : attachmentsByLegIndex.size >= attachmentCount;
 
     return {

@@ -16,15 +16,26 @@ interface KeyReading<Value> {
   readonly schemaVersion: number;
 }
 
+/** A row, up to the bracket that the next row or the end of its list follows. */
+const ROW_PATTERN = /\[["\d].*?\](?=,\[["\d]|\][,}])/g;
+
+/** Keeps one malformed row from hiding the rows after it. */
+function replaceMalformedRows(text: string): string {
+  return text.replace(ROW_PATTERN, (row) =>
+    parseJson(row).isOk() ? row : 'null'
+  );
+}
+
 /** Parses and migrates as much of a key's `text` as is there. */
 export function readKey<Value>(
-  text: string | undefined,
+  text = '',
   schema: v.GenericSchema<unknown, Value>,
   migrateKey: (json: unknown) => unknown
 ): KeyReading<Value> {
-  const completeJson = parseJson(text ?? '');
+  const completeJson = parseJson(text);
   const json = completeJson
-    .orElse(() => parseTruncatedJson(text ?? ''))
+    .orElse(() => parseJson(replaceMalformedRows(text)))
+    .orElse(() => parseTruncatedJson(text))
     .unwrapOr(null);
   const key = v.safeParse(schema, migrateKey(json));
 
@@ -45,7 +56,7 @@ interface RowsReading<Row> {
   readonly hasUnusedRows: boolean;
 }
 
-/** Reads the rows of `revision`, or of the key's new one if it lacks that. */
+/** Reads the rows of `revision` or, if the key lacks it, of both, oldest first. */
 export function readRows<Row>(
   key:
     { readonly oldRevision: number; readonly newRevision: number } | undefined,
@@ -56,7 +67,7 @@ export function readRows<Row>(
   const { kept = [], added = [], removed = [] } = change ?? {};
   const isNew = revision === key?.newRevision;
   const isOld = revision === key?.oldRevision && !isNew;
-  const items = kept.concat(isOld ? removed : added);
+  const items = kept.concat(isNew ? [] : removed, isOld ? [] : added);
   const rows = items.filter((item) => v.is(schema, item));
 
   return {

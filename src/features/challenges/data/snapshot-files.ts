@@ -52,15 +52,16 @@ function parseSnapshot(fileText: string): SnapshotTexts | null {
 
 export function createSnapshotFiles(documents: DocumentStorage): SnapshotFiles {
   async function readSnapshot(): Promise<SnapshotTexts | null> {
-    const rejections: unknown[] = [];
+    let rejection: unknown;
     for (const path of SNAPSHOT_PATHS) {
-      const text = await documents
-        .readText(path)
-        .catch((cause) => void rejections.push(cause));
-      const snapshot = text ? parseSnapshot(text) : null;
-      if (snapshot) return snapshot;
+      try {
+        const snapshot = parseSnapshot((await documents.readText(path)) ?? '');
+        if (snapshot) return snapshot;
+      } catch (error) {
+        rejection = error;
+      }
     }
-    if (rejections.length > 0) throw rejections[0];
+    if (rejection) throw rejection;
     return null;
   }
 

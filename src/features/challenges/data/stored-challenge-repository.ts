@@ -10,18 +10,21 @@ import type {
   LoadOutcome,
   UnreadableData,
 } from '../domain/challenge-repository';
+import { buildCompleteHistory } from '../domain/recovery/partial-history';
 import { recoverHistory } from '../domain/recovery/recover-history';
 import type { RecoveryContext } from '../domain/recovery/recover-walk';
 import { createEmptyHistory, type WalkHistory } from '../domain/walk-history';
+import { collectNumbers } from './challenge-numbers';
 import { planCommit, serializeState } from './plan-commit';
 import { type HistoryReading, readHistory } from './read-history';
+import { isSnapshotAhead, readSnapshot } from './read-snapshot';
 import type { SnapshotFiles } from './snapshot-files';
 import {
   STORAGE_KEYS,
   type StorageKey,
   type StoredTexts,
 } from './storage-format-2';
-import { collectNumbers, createReplacementState } from './stored-state';
+import { createReplacementState } from './stored-state';
 
 async function readTexts(
   storage: JsonStorage
@@ -93,19 +96,7 @@ export function createChallengeRepository(
     isRejected: boolean
   ): Promise<LoadOutcome> {
     const context = createContext();
-    const snapshotResult = await snapshotFiles
-      .readSnapshot()
-      .map((snapshotTexts) => {
-        const reading =
-          snapshotTexts && readHistory(snapshotTexts, context.now);
-        if (!snapshotTexts || reading?.status !== 'valid') return null;
-        const history = recoverHistory(reading.partial, null, context);
-        return {
-          savedAt: snapshotTexts.savedAt,
-          tables: reading.tables,
-          history,
-        };
-      });
+    const snapshotResult = await readSnapshot(snapshotFiles, context.now);
     const snapshot = snapshotResult.unwrapOr(null);
     const storedText = JSON.stringify(texts);
     const rejectData = (cause: UnreadableData['cause']): LoadOutcome => ({
@@ -131,15 +122,21 @@ export function createChallengeRepository(
 
   return {
     async load() {
-      const context = createContext();
+      const { now } = createContext();
       const { texts, isRejected } = await readTexts(storage);
-      const reading = readHistory(texts, context.now);
+      const reading = readHistory(texts, now);
+      const { status, tables, outdatedKeys, partial } = reading;
       challengesText = texts.challenges;
-      if (isRejected || reading.status !== 'valid')
-        return loadWithSnapshot(reading, texts, isRejected);
 
-      const { tables, outdatedKeys, partial } = reading;
-      const history = recoverHistory(partial, null, context);
+      // Uncommitted rows remain after an interrupted write, or a lost commit.
+      const isCommitLost =
+        outdatedKeys.length > 0 &&
+        (await isSnapshotAhead(snapshotFiles, tables, now));
+      if (isRejected || status !== 'valid' || isCommitLost) {
+        return loadWithSnapshot(reading, texts, isRejected);
+      }
+
+      const history = buildCompleteHistory(partial, now);
       state = {
         ...collectNumbers([tables]),
         walks: history.walks,

@@ -1,4 +1,5 @@
 import type { Walk } from '../domain/walk';
+import { type ChallengeNumbering, collectNumbers } from './challenge-numbers';
 import {
   FIRST_REVISION,
   STORAGE_KEYS,
@@ -7,34 +8,11 @@ import {
 } from './storage-format-2';
 
 /** What storage has committed. */
-export interface StoredState {
+export interface StoredState extends ChallengeNumbering {
   readonly walks: readonly Walk[];
   readonly tables: Tables;
-  readonly numbersById: ReadonlyMap<string, number>;
-  /** No stored row has this challenge number, or a higher one. */
-  readonly nextNumber: number;
   /** Keys that the next commit writes even if their rows are unchanged. */
   readonly outdatedKeys: readonly StorageKey[];
-}
-
-/** A later item of `sources` overrides an earlier one. */
-export function collectNumbers(
-  sources: readonly Tables[]
-): Pick<StoredState, 'numbersById' | 'nextNumber'> {
-  const idsByNumber = new Map<number, string>();
-  let nextNumber = 0;
-
-  for (const { routes, challenges, records, attachments } of sources) {
-    for (const row of [...routes, ...challenges])
-      idsByNumber.set(row[0], row[1]);
-    for (const row of [...routes, ...challenges, ...records, ...attachments]) {
-      nextNumber = Math.max(nextNumber, row[0] + 1);
-    }
-  }
-  const numbersById = new Map(
-    [...idsByNumber].map(([number, id]) => [id, number])
-  );
-  return { numbersById, nextNumber };
 }
 
 /**

@@ -1,5 +1,9 @@
+import { countLosses } from '@/features/backup/domain/compare-versions';
 import type { Backup } from '@/features/backup/domain/parse-backup';
-import { restoreBackup } from '@/features/backup/domain/restore-backup';
+import {
+  planRestore,
+  restoreBackup,
+} from '@/features/backup/domain/restore-backup';
 import type { UnreadableData } from '@/features/challenges/domain/challenge-repository';
 import { recoverHistory } from '@/features/challenges/domain/recovery/recover-history';
 import type { RecoveryContext } from '@/features/challenges/domain/recovery/recover-walk';
@@ -14,6 +18,19 @@ export interface RecoveryPlan {
   readonly isComplete: boolean;
 }
 
+/** Keeps the local version wherever the backup's would replace one of its values. */
+function addFromBackup(history: WalkHistory, backup: Backup): WalkHistory {
+  const lossyConflicts = planRestore(history, backup).conflicts.filter(
+    (conflict) =>
+      Object.values(countLosses(conflict, 'backup')).some((count) => count > 0)
+  );
+  return restoreBackup(
+    history,
+    backup,
+    new Map(lossyConflicts.map(({ id }) => [id, 'local']))
+  );
+}
+
 /** Combines the valid stored parts with the snapshot, and then with `backup`. */
 export function planRecovery(
   { partial, snapshot }: UnreadableData,
@@ -21,7 +38,7 @@ export function planRecovery(
   context: RecoveryContext
 ): RecoveryPlan {
   const recovered = recoverHistory(partial, snapshot?.history ?? null, context);
-  const history = backup ? restoreBackup(recovered, backup) : recovered;
+  const history = backup ? addFromBackup(recovered, backup) : recovered;
 
   return {
     history,

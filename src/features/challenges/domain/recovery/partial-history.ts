@@ -2,6 +2,7 @@ import type { Route } from '@/features/rail/domain/route';
 
 import type { Challenge } from '../challenge';
 import type { Attachments, SegmentRecord } from '../segment-record';
+import { createHistory, type WalkHistory } from '../walk-history';
 
 /** The valid stored parts of one walk. */
 export interface PartialWalk {
@@ -24,20 +25,39 @@ export interface PartialHistory {
   readonly hasAllChallenges: boolean;
 }
 
-/** Counts the legs for which storage has any evidence. */
-export function countKnownLegs(walk: PartialWalk): number {
-  const lastLegIndex = Math.max(
+function getLastLegIndex(walk: PartialWalk): number {
+  return Math.max(
+    -1,
     ...walk.recordsByLegIndex.keys(),
     ...walk.attachmentsByLegIndex.keys()
   );
-  return Math.max(lastLegIndex + 1, walk.challenge?.legsDone ?? 0);
+}
+
+/** Counts the challenge's legs and the records that follow them without a gap. */
+export function countKnownLegs(walk: PartialWalk): number {
+  let legCount = walk.challenge?.legsDone ?? getLastLegIndex(walk) + 1;
+  while (walk.recordsByLegIndex.has(legCount)) legCount += 1;
+  return legCount;
 }
 
 export function isWalkComplete(walk: PartialWalk): boolean {
-  const legCount = countKnownLegs(walk);
   return (
-    walk.challenge?.legsDone === legCount &&
-    walk.recordsByLegIndex.size === legCount &&
+    walk.recordsByLegIndex.size === walk.challenge?.legsDone &&
+    getLastLegIndex(walk) < walk.challenge.legsDone &&
     walk.hasAllAttachments
   );
+}
+
+/** Every walk of `partial` must be complete. */
+export function buildCompleteHistory(
+  partial: PartialHistory,
+  now: number
+): WalkHistory {
+  const walks = partial.walks.flatMap(({ challenge, recordsByLegIndex }) => {
+    const records = [...recordsByLegIndex]
+      .sort(([firstIndex], [secondIndex]) => firstIndex - secondIndex)
+      .map(([, record]) => record);
+    return challenge ? { challenge, records } : [];
+  });
+  return createHistory(walks, partial.activeChallengeId, now);
 }

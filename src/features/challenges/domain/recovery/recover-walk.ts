@@ -14,6 +14,7 @@ import {
   createChallenge,
   markChallengeAbandoned,
   markChallengePaused,
+  markChallengeUpdated,
   setLegsDone,
   startNextLeg,
 } from '../transitions';
@@ -108,5 +109,6 @@ export function recoverWalk(
     return { challenge: walk.challenge, records };
   }
   if (records.length === 0) return null;
-  return { challenge: rebuildChallenge(walk, records), records };
+  const challenge = rebuildChallenge(walk, records);
+  return { challenge: markChallengeUpdated(challenge, context.now), records };
 }

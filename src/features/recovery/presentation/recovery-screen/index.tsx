@@ -7,6 +7,7 @@ import { StatusMessage } from '@/core/components/status-message';
 import { useToastStore } from '@/core/toast/toast-store';
 import type { UnreadableData } from '@/features/challenges/domain/challenge-repository';
 import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
+import { useSettingsStore } from '@/features/stored-settings/presentation/settings-store';
 
 import { RecoveryOptions } from './_recovery-options';
 
@@ -20,9 +21,11 @@ export function RecoveryScreen({ data }: RecoveryScreenProps): ReactNode {
   const showToast = useToastStore((state) => state.showToast);
   const dismissToast = useToastStore((state) => state.dismissToast);
   const loadHistory = useChallengeStore((state) => state.loadHistory);
+  const loadSettings = useSettingsStore((state) => state.loadSettings);
   const isTooNew = data.cause === 'tooNew';
 
   async function handleRetry(): Promise<void> {
+    await loadSettings();
     const { status } = await loadHistory();
     if (status === 'ready') dismissToast();
     else
