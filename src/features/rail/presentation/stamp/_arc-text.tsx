@@ -1,42 +1,36 @@
 import type { ReactElement } from 'react';
-import { G, Text } from 'react-native-svg';
+import { Text } from 'react-native-svg';
 
 import { fontFamilies } from '@/core/theme/typography';
 
-import { CAP_HEIGHT_EM } from './glyph-metrics';
-import type { ArcLayout } from './text-layout';
+import { type ArcLayout, type ArcSide, listGlyphOrigins } from './text-layout';
 
 interface ArcTextProps {
   readonly layout: ArcLayout;
-  readonly side: 'top' | 'bottom';
+  readonly side: ArcSide;
   readonly color: string;
 }
 
 /**
- * Rotates each glyph about the origin. A `TextPath` would need `letterSpacing`,
- * which react-native-svg measures differently on iOS and Android.
+ * One element with a position and a rotation for each glyph. A `TextPath` would
+ * need `letterSpacing`, which react-native-svg measures differently on iOS and
+ * Android.
  */
 export function ArcText({ layout, side, color }: ArcTextProps): ReactElement {
-  const { radius, fontSize, glyphs } = layout;
-  const direction = side === 'top' ? 1 : -1;
-  const baselineY = -direction * radius + (fontSize * CAP_HEIGHT_EM) / 2;
+  const origins = listGlyphOrigins(layout, side);
 
   return (
-    <G>
-      {glyphs.map(({ character, angleDeg }, index) => (
-        <Text
-          key={index}
-          x={0}
-          y={baselineY}
-          transform={`rotate(${(direction * angleDeg).toFixed(2)})`}
-          textAnchor="middle"
-          fontFamily={fontFamilies.latin.bold}
-          fontSize={fontSize}
-          fill={color}
-        >
-          {character}
-        </Text>
-      ))}
-    </G>
+    <Text
+      x={origins.map((origin) => origin.x)}
+      y={origins.map((origin) => origin.y)}
+      rotate={origins.map((origin) => origin.rotationDeg)}
+      // Android adds automatic kerning to an explicit `x`.
+      kerning={0}
+      fontFamily={fontFamilies.latin.bold}
+      fontSize={layout.fontSize}
+      fill={color}
+    >
+      {layout.glyphs.map((glyph) => glyph.character).join('')}
+    </Text>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { G, Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 
 import { formatPoint } from './geometry';
 
@@ -38,9 +38,9 @@ export function Laurel({
   }).join('');
 
   return (
-    <G>
+    <>
       <Path d={branchPath} fill={color} />
       <Path d={branchPath} fill={color} transform="scale(-1 1)" />
-    </G>
+    </>
   );
 }

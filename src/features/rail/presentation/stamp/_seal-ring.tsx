@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Circle, G } from 'react-native-svg';
+import { Circle } from 'react-native-svg';
 
 import { useTheme } from '@/core/theme/use-theme';
 
@@ -27,7 +27,7 @@ export function SealRing({
   const dateLayout = calculateArcLayout(dateLabel, TEXT_ARC);
 
   return (
-    <G>
+    <>
       <Circle r={85} fill={inkColor} stroke={surface} strokeWidth={2} />
       <Circle r={59} fill={surface} />
       <Circle r={55.5} fill="none" stroke={inkColor} strokeWidth={1.2} />
@@ -39,6 +39,6 @@ export function SealRing({
         baseDeg={180 - dateLayout.sweepDeg / 2 - LAUREL_GAP_DEG}
         color={surface}
       />
-    </G>
+    </>
   );
 }

@@ -34,7 +34,9 @@ export function StampCanvas({
       <Svg width={side} height={side} viewBox={VIEW_BOX}>
         <G transform={CENTER_TRANSFORM}>{children}</G>
       </Svg>
-      <View style={[StyleSheet.absoluteFill, styles.overlay]}>{overlay}</View>
+      {overlay !== undefined && (
+        <View style={[StyleSheet.absoluteFill, styles.overlay]}>{overlay}</View>
+      )}
     </View>
   );
 }

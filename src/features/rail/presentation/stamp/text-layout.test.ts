@@ -1,4 +1,8 @@
-import { calculateArcLayout, fitFontSize } from './text-layout';
+import {
+  calculateArcLayout,
+  fitFontSize,
+  listGlyphOrigins,
+} from './text-layout';
 
 const ARC = { radius: 75, maxFontSize: 16, maxSweepDeg: 120 };
 
@@ -46,4 +50,28 @@ describe('fitFontSize', () => {
   it('shrinks a long name to maxWidth', () => {
     expect(fitFontSize('高輪ゲートウェイ', 128, 27)).toBe(16);
   });
+});
+
+describe('listGlyphOrigins', () => {
+  // At this size, `A` is 7.5 wide and 7.3 high.
+  const layout = { radius: 70, fontSize: 10, sweepDeg: 180 };
+
+  it.each([
+    ['top', 0, { x: -3.75, y: -66.35, rotationDeg: 0 }],
+    ['top', 90, { x: 66.35, y: -3.75, rotationDeg: 90 }],
+    ['bottom', 90, { x: 73.65, y: 3.75, rotationDeg: -90 }],
+  ])(
+    'centres a glyph on the %s arc at %d degrees',
+    (side, angleDeg, expected) => {
+      const glyphs = [{ character: 'A', angleDeg }];
+
+      const [origin] = listGlyphOrigins({ ...layout, glyphs }, side);
+
+      expect(origin).toEqual({
+        x: expect.closeTo(expected.x),
+        y: expect.closeTo(expected.y),
+        rotationDeg: expected.rotationDeg,
+      });
+    }
+  );
 });

@@ -1,6 +1,6 @@
 import { sumBy } from '@/core/collections/sum-by';
 
-import { getAdvanceEm } from './glyph-metrics';
+import { CAP_HEIGHT_EM, getAdvanceEm } from './glyph-metrics';
 
 const LETTER_SPACING_EM = 0.1;
 
@@ -22,6 +22,15 @@ export interface ArcLayout {
   readonly fontSize: number;
   readonly sweepDeg: number;
   readonly glyphs: readonly ArcGlyph[];
+}
+
+export type ArcSide = 'top' | 'bottom';
+
+/** The left end of a glyph's baseline, and the glyph's rotation about it. */
+interface GlyphOrigin {
+  readonly x: number;
+  readonly y: number;
+  readonly rotationDeg: number;
 }
 
 function measureWidthEm(characters: readonly string[]): number {
@@ -51,6 +60,26 @@ export function calculateArcLayout(
     return { character, angleDeg: (centerEm - widthEm / 2) * degPerEm };
   });
   return { radius, fontSize, sweepDeg: widthEm * degPerEm, glyphs };
+}
+
+/** Positions each glyph so that the text reads left to right on `side`. */
+export function listGlyphOrigins(
+  { radius, fontSize, glyphs }: ArcLayout,
+  side: ArcSide
+): GlyphOrigin[] {
+  const direction = side === 'top' ? 1 : -1;
+  const baselineY = -direction * radius + (fontSize * CAP_HEIGHT_EM) / 2;
+
+  return glyphs.map(({ character, angleDeg }) => {
+    const leftX = (-getAdvanceEm(character) * fontSize) / 2;
+    const rotationDeg = direction * angleDeg;
+    const rotationRad = (rotationDeg * Math.PI) / 180;
+    return {
+      x: leftX * Math.cos(rotationRad) - baselineY * Math.sin(rotationRad),
+      y: leftX * Math.sin(rotationRad) + baselineY * Math.cos(rotationRad),
+      rotationDeg,
+    };
+  });
 }
 
 /** Returns the largest size at which full-width `text` fits `maxWidth`. */

@@ -1,94 +1,65 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useState } from 'react';
+/**
+ * The stamp book: the latest stamps, a seal for each line that opens the line's
+ * page, and the final seal.
+ */
+import StampIcon from 'lucide-static/icons/stamp.svg';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { ContentSheet } from '@/core/components/content-sheet';
 import { Screen } from '@/core/components/screen';
 import { ScreenHeader } from '@/core/components/screen-header';
-import { spacing } from '@/core/theme/tokens';
-import { useBottomPadding } from '@/core/theme/use-bottom-padding';
+import { SheetPage } from '@/core/components/sheet-page';
+import { StatusMessage } from '@/core/components/status-message';
+import { joinPhrases } from '@/core/format/join-phrases';
+import { navigateHome } from '@/core/navigation/navigate';
+import { findSealVisit } from '@/features/challenges/domain/earned-stamps';
 import {
   countWalkedStops,
-  type LineTotals,
+  isLineComplete,
   listLineTotals,
 } from '@/features/challenges/domain/line-totals';
 import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
-import { LineProgress } from '@/features/challenges/presentation/line-progress';
-import { type Stop, TOTAL_STOP_COUNT } from '@/features/rail/domain/line';
-import { StationSheet } from '@/features/stations/presentation/station-sheet';
+import { TOTAL_STOP_COUNT } from '@/features/rail/domain/line';
 
-import { countStampRows, StampRow } from './_stamp-row';
-import { StampsOverview } from './_stamps-overview';
-
-type ListItem =
-  | { readonly type: 'heading'; readonly totals: LineTotals }
-  | {
-      readonly type: 'row';
-      readonly totals: LineTotals;
-      readonly rowIndex: number;
-    };
-
-function listLineItems(totals: LineTotals): ListItem[] {
-  const rows = Array.from(
-    { length: countStampRows(totals) },
-    (_, rowIndex): ListItem => ({ type: 'row', totals, rowIndex })
-  );
-  return [{ type: 'heading', totals }, ...rows];
-}
+import { FinalSealRow } from './_final-seal-row';
+import { LatestStamps } from './_latest-stamps';
+import { SealGrid } from './_seal-grid';
 
 export function StampsScreen(): ReactNode {
   const { t } = useTranslation();
-  const paddingBottom = useBottomPadding();
   const lineTotals = listLineTotals(
     useChallengeStore((state) => state.history.walks)
   );
-  const [selectedStop, setSelectedStop] = useState<Stop | null>(null);
+  const stampCount = countWalkedStops(lineTotals);
+  const finalSealVisit = findSealVisit(lineTotals);
 
-  function renderItem({ item }: { item: ListItem }): ReactElement {
-    return item.type === 'row' ? (
-      <StampRow
-        totals={item.totals}
-        rowIndex={item.rowIndex}
-        onSelect={setSelectedStop}
-      />
+  const subtitle = joinPhrases([
+    t('stamps.progress', { earned: stampCount, total: TOTAL_STOP_COUNT }),
+    t('stamps.sealProgress', {
+      earned: lineTotals.filter(isLineComplete).length,
+      total: lineTotals.length,
+    }),
+  ]);
+  const hero =
+    stampCount > 0 ? (
+      <LatestStamps lineTotals={lineTotals} />
     ) : (
-      <View accessible role="heading" style={styles.heading}>
-        <LineProgress totals={item.totals} />
-      </View>
+      <StatusMessage
+        icon={StampIcon}
+        title={t('stamps.emptyTitle')}
+        message={t('stamps.emptyMessage')}
+        action={{ label: t('stamps.emptyAction'), onPress: navigateHome }}
+      />
     );
-  }
 
   return (
     <Screen>
-      <ScreenHeader
-        title={t('stamps.title')}
-        subtitle={t('stamps.progress', {
-          earned: countWalkedStops(lineTotals),
-          total: TOTAL_STOP_COUNT,
-        })}
-      />
-      <ContentSheet style={styles.sheet}>
-        <FlashList
-          data={lineTotals.flatMap(listLineItems)}
-          renderItem={renderItem}
-          getItemType={(item) => item.type}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingBottom }}
-          ListHeaderComponent={<StampsOverview lineTotals={lineTotals} />}
-        />
-      </ContentSheet>
-      {selectedStop && (
-        <StationSheet
-          stop={selectedStop}
-          onClose={() => setSelectedStop(null)}
-        />
-      )}
+      <ScreenHeader title={t('stamps.title')} subtitle={subtitle} />
+      <SheetPage hero={hero}>
+        {finalSealVisit && <FinalSealRow sealVisit={finalSealVisit} />}
+        <SealGrid lineTotals={lineTotals} />
+        {!finalSealVisit && <FinalSealRow />}
+      </SheetPage>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  sheet: { flex: 1, marginTop: spacing.xs, padding: 0, overflow: 'hidden' },
-  heading: { padding: spacing.lg },
-});

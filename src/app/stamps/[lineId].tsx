@@ -1,0 +1,1 @@
+export { LineStampsScreen as default } from '@/features/stamps/presentation/line-stamps-screen';
