@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
-import { formatPoint } from './geometry';
+import { buildDotPath } from './geometry';
 import type { ArcLayout } from './text-layout';
 
 const DOT_STEP_DEG = 7;
 const TEXT_GAP_DEG = 5;
-/** A circle centred on the current point. */
-const DOT_PATH = 'm-2 0a2 2 0 0 1 4 0a2 2 0 0 1 -4 0Z';
+const DOT_RADIUS = 2;
 
 interface DottedArcsProps {
   readonly textLayout: ArcLayout;
@@ -30,9 +29,7 @@ export function DottedArcs({
     (_, index) => endDeg - index * DOT_STEP_DEG
   )
     .flatMap((angleDeg) => [angleDeg, -angleDeg])
-    .map(
-      (angleDeg) => `M${formatPoint(textLayout.radius, angleDeg)}${DOT_PATH}`
-    )
+    .map((angleDeg) => buildDotPath(textLayout.radius, angleDeg, DOT_RADIUS))
     .join('');
   return <Path d={path} fill={color} />;
 }

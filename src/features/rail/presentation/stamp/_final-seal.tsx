@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { Circle, G, Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 
 import { useTheme } from '@/core/theme/use-theme';
 
@@ -7,11 +7,15 @@ import { LINES } from '../../domain/line';
 import { CenteredText } from './_centered-text';
 import { SealRing } from './_seal-ring';
 import { StampCanvas } from './_stamp-canvas';
-import { buildArcPath } from './geometry';
+import { buildArcPath, buildDotPath } from './geometry';
 import { SEAL_TEXT } from './seal-text';
 
 const TRACK_RADIUS = 92;
 const SEGMENT_DEG = 360 / LINES.length;
+const DOT_RADIUS = 3.2;
+const DOTS_PATH = LINES.map((_, index) =>
+  buildDotPath(TRACK_RADIUS, index * SEGMENT_DEG, DOT_RADIUS)
+).join('');
 
 interface FinalSealProps {
   readonly dateLabel: string;
@@ -33,16 +37,19 @@ export const FinalSeal = memo(function FinalSeal({
         inkColor={colors.text}
       />
       {LINES.map((line, index) => (
-        <G key={line.id} transform={`rotate(${index * SEGMENT_DEG})`}>
-          <Path
-            d={buildArcPath(TRACK_RADIUS, -SEGMENT_DEG / 2, SEGMENT_DEG / 2)}
-            fill="none"
-            stroke={line.colorHex}
-            strokeWidth={12}
-          />
-          <Circle cy={-TRACK_RADIUS} r={3.2} fill={colors.badge} />
-        </G>
+        <Path
+          key={line.id}
+          d={buildArcPath(
+            TRACK_RADIUS,
+            (index - 0.5) * SEGMENT_DEG,
+            (index + 0.5) * SEGMENT_DEG
+          )}
+          fill="none"
+          stroke={line.colorHex}
+          strokeWidth={12}
+        />
       ))}
+      <Path d={DOTS_PATH} fill={colors.badge} />
       <CenteredText
         text={SEAL_TEXT.allLines}
         centerY={-18.5}

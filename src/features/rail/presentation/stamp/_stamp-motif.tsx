@@ -30,7 +30,10 @@ export function StampMotif({
 
   return (
     <View
-      style={{ top: centerY * scale, opacity: isFaint ? opacities.faint : 1 }}
+      style={{
+        top: centerY * scale,
+        opacity: isFaint ? opacities.disabled : 1,
+      }}
     >
       <MotifIcon
         width={length}

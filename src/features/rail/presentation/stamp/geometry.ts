@@ -23,6 +23,17 @@ export function buildArcPath(
   return `M${start}A${radius} ${radius} 0 0 1 ${end}`;
 }
 
+/** Builds a circle of `dotRadius`, centred at `radius` and `angleDeg`. */
+export function buildDotPath(
+  radius: number,
+  angleDeg: number,
+  dotRadius: number
+): string {
+  const arc = `a${dotRadius} ${dotRadius} 0 0 1`;
+  const diameter = 2 * dotRadius;
+  return `M${formatPoint(radius, angleDeg)}m${-dotRadius} 0${arc} ${diameter} 0${arc} ${-diameter} 0Z`;
+}
+
 /** Builds a regular polygon with a horizontal top side. */
 export function buildPolygonPath(sideCount: number, radius: number): string {
   const vertices = Array.from({ length: sideCount }, (_, index) =>

@@ -7,7 +7,7 @@ import { useBottomPadding } from '@/core/theme/use-bottom-padding';
 import { useScreenSize } from '@/core/theme/use-screen-size';
 import { useTheme } from '@/core/theme/use-theme';
 import { getLineTotals } from '@/features/challenges/domain/line-totals';
-import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
+import type { Walk } from '@/features/challenges/domain/walk';
 import { type Line, listStops, type Stop } from '@/features/rail/domain/line';
 import { getStopStamp } from '@/features/stations/domain/stop-stamp';
 
@@ -20,18 +20,19 @@ const INITIAL_ROW_COUNT = 4;
 
 interface StampGridProps {
   readonly line: Line;
+  readonly walks: readonly Walk[];
   readonly onSelect: (stop: Stop) => void;
 }
 
 export const StampGrid = memo(function StampGrid({
   line,
+  walks,
   onSelect,
 }: StampGridProps): ReactNode {
   const backgroundColor = useTheme().colors.surface;
   const paddingBottom = useBottomPadding();
   const columnCount = useScreenSize().isLargeText ? 2 : 3;
   const size = useColumnWidth(columnCount, spacing.md);
-  const walks = useChallengeStore((state) => state.history.walks);
 
   function renderStamp({ item }: { item: Stop }): ReactElement {
     return (

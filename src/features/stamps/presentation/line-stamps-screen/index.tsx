@@ -12,11 +12,13 @@ import { findLine, type Stop } from '@/features/rail/domain/line';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 import { StationSheet } from '@/features/stations/presentation/station-sheet';
 
+import { useDeferredWalks } from '../use-deferred-walks';
 import { StampGrid } from './_stamp-grid';
 
 export function LineStampsScreen(): ReactNode {
   const { lineId } = useLocalSearchParams<{ lineId: string }>();
   const { getLineName } = useRailNames();
+  const walks = useDeferredWalks();
   const [selectedStop, setSelectedStop] = useState<Stop | null>(null);
   const line = findLine(lineId);
   if (!line) return <NotFoundScreen />;
@@ -24,7 +26,7 @@ export function LineStampsScreen(): ReactNode {
   return (
     <Screen tintColor={line.colorHex}>
       <ScreenHeader title={getLineName(line)} />
-      <StampGrid line={line} onSelect={setSelectedStop} />
+      <StampGrid line={line} walks={walks} onSelect={setSelectedStop} />
       {selectedStop && (
         <StationSheet
           stop={selectedStop}

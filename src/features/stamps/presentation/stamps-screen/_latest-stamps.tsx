@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -20,7 +20,9 @@ interface LatestStampsProps {
   readonly lineTotals: readonly LineTotals[];
 }
 
-export function LatestStamps({ lineTotals }: LatestStampsProps): ReactNode {
+export const LatestStamps = memo(function LatestStamps({
+  lineTotals,
+}: LatestStampsProps): ReactNode {
   const { t } = useTranslation();
   const size = useColumnWidth(SLOT_COUNT, spacing.sm);
   const [selectedStop, setSelectedStop] = useState<Stop | null>(null);
@@ -57,7 +59,7 @@ export function LatestStamps({ lineTotals }: LatestStampsProps): ReactNode {
       )}
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   section: { padding: spacing.lg, paddingTop: spacing.xs },

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,6 +17,8 @@ import { SealSlot } from '../seal-slot';
 import { useColumnWidth } from '../use-column-width';
 
 const SEAL_SIZE = 86;
+/** The seals of the first frame. The others follow while the screen slides in. */
+const INITIAL_SEAL_COUNT = 6;
 
 interface SealButtonProps {
   readonly totals: LineTotals;
@@ -62,18 +64,24 @@ function SealButton({ totals, width }: SealButtonProps): ReactNode {
   );
 }
 
-export function SealGrid({ lineTotals }: SealGridProps): ReactNode {
+export const SealGrid = memo(function SealGrid({
+  lineTotals,
+}: SealGridProps): ReactNode {
   const { isLargeText } = useScreenSize();
   const width = useColumnWidth(isLargeText ? 2 : 3, 0);
+  const deferredTotals = useDeferredValue(
+    lineTotals,
+    lineTotals.slice(0, INITIAL_SEAL_COUNT)
+  );
 
   return (
     <View style={styles.grid}>
-      {lineTotals.map((totals) => (
+      {deferredTotals.map((totals) => (
         <SealButton key={totals.lineId} totals={totals} width={width} />
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: {

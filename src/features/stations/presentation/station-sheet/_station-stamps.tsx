@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/core/components/app-text';
 import { Column, Row } from '@/core/components/flex';
 import { Notice } from '@/core/components/notice';
-import { joinPhrases } from '@/core/format/join-phrases';
 import { spacing } from '@/core/theme/tokens';
 import { useScreenSize } from '@/core/theme/use-screen-size';
 import type { Walk } from '@/features/challenges/domain/walk';
@@ -60,9 +59,14 @@ export function StationStamps({
           size={isNarrow ? NARROW_STAMP_SIZE : STAMP_SIZE}
         />
         <Column flex={1} gap="xs">
-          <AppText variant="footnote" color="textSecondary">
-            {joinPhrases([station.nameKana, getSecondaryName(station.id)])}
-          </AppText>
+          <Row style={styles.names}>
+            <AppText variant="footnote" weight="semibold" color="textSecondary">
+              {getSecondaryName(station.id)}
+            </AppText>
+            <AppText variant="footnote" color="textSecondary">
+              {station.nameKana}
+            </AppText>
+          </Row>
           <Row
             role="radiogroup"
             aria-label={t('stations.lines')}
@@ -99,5 +103,6 @@ export function StationStamps({
 
 const styles = StyleSheet.create({
   section: { paddingTop: spacing.xs },
+  names: { flexWrap: 'wrap', columnGap: spacing.sm },
   options: { flexWrap: 'wrap' },
 });

@@ -3,7 +3,7 @@
  * visits on all lines, and Walk from here on the selected line.
  */
 import StampIcon from 'lucide-static/icons/stamp.svg';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,6 +22,9 @@ import { StationStamps } from './_station-stamps';
 import { VisitRow } from './_visit-row';
 import { WalkFromHereButton } from './_walk-from-here-button';
 
+/** The visits that fit in view. The others follow the first frame. */
+const INITIAL_VISIT_COUNT = 3;
+
 interface StationSheetProps {
   /** The station, and the line that is selected at first. */
   readonly stop: Stop;
@@ -34,6 +37,14 @@ function StationSheetContent({ stop, onClose }: StationSheetProps): ReactNode {
   const walks = useChallengeStore((state) => state.history.walks);
   const [selectedStop, setSelectedStop] = useState(stop);
   const { station } = stop;
+  const visits = useMemo(
+    () => listStationVisits(walks, station.id),
+    [walks, station.id]
+  );
+  const deferredVisits = useDeferredValue(
+    visits,
+    visits.slice(0, INITIAL_VISIT_COUNT)
+  );
 
   return (
     <ListSheet
@@ -57,7 +68,7 @@ function StationSheetContent({ stop, onClose }: StationSheetProps): ReactNode {
           <Notice icon={StampIcon} message={t('stations.noVisits')} />
         </View>
       }
-      data={listStationVisits(walks, station.id)}
+      data={deferredVisits}
       renderItem={({ item }) => <VisitRow visit={item} />}
       footer={<WalkFromHereButton stop={selectedStop} onNavigate={onClose} />}
     />
