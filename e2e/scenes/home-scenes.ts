@@ -24,6 +24,10 @@ export const SCENES = {
   'home-active': { history: typical },
   'home-walking': { history: walking, presses: ['common.back'] },
   'home-ten-years': { history: TEN_YEAR_HISTORY },
+  'home-seals': {
+    history: TEN_YEAR_HISTORY,
+    prepare: (page) => page.getByRole('button').last().scrollIntoViewIfNeeded(),
+  },
   'home-locked-challenge': {
     ...buildCurrentWalk({ lineId: 'ginza', status: 'paused' }),
     path: '/',

@@ -137,6 +137,14 @@ describe('station search', () => {
     expect(countRoutes()).toBe(3);
   });
 
+  it('counts the matches beyond the first six', async () => {
+    await renderApp({ path: '/find' });
+
+    typeText('Start station', 'JY0');
+
+    expect(screen.getByText(/^3 more\./)).toBeOnTheScreen();
+  });
+
   it('shows an empty state for an unknown name', async () => {
     await renderApp({ path: '/find' });
 

@@ -6,6 +6,7 @@ export const en = {
   searchLabel: 'Start station',
   searchPlaceholder: 'Start from any station',
   clearSearch: 'Clear search',
+  moreMatches: '{{count}} more. Keep typing to narrow it down.',
   noMatchTitle: 'No station found',
   noMatchMessage:
     'Try a name or code on the 12 lines, such as Shibuya or JY20.',
@@ -50,8 +51,9 @@ export const ja: typeof en = {
   stationsToGo_other: '全線完歩まであと{{count}}駅',
   allWalked: '全線完歩',
   searchLabel: '出発駅',
-  searchPlaceholder: '出発駅を駅名・駅番号で検索',
+  searchPlaceholder: '出発駅を検索',
   clearSearch: '入力を消す',
+  moreMatches: 'ほかに{{count}}駅。続けて入力すると絞り込めます',
   noMatchTitle: '駅が見つかりません',
   noMatchMessage:
     '「渋谷」「しぶや」「JY20」のように、12路線の駅名か駅番号を入力してください。',
@@ -71,10 +73,10 @@ export const ja: typeof en = {
     resumesChallenge: 'チャレンジの続きを再開',
     continuesLastWalk: '前回の続きから',
     wholeLine: '端から端まで一気に完歩',
-    mostStamps: 'スタンプがいちばん集まる',
+    mostStamps: '新スタンプが最多',
     unstartedLine: 'まだ歩いていない路線',
-    mostStampsOnLine: 'この路線でスタンプ最多',
-    allStationsNew: 'どの駅でも新しいスタンプ',
+    mostStampsOnLine: '路線内でスタンプ最多',
+    allStationsNew: 'どの駅も新スタンプ',
     newStamps: 'スタンプが増える',
     revisit: '前回は{{date}}',
     longer: '予定より長めの1区間',
@@ -87,7 +89,6 @@ export const ja: typeof en = {
     'この時間で行ける新しい駅がないため、長めの1区間をご案内します。',
   allWalkedNotice:
     'スタンプはすべて集まりました。しばらく歩いていない順にご案内します。',
-  measuredPace:
-    '所要時間は、あなたのペース（時速{{speed}}km）で休まず歩いた場合の目安です。',
-  standardPace: '歩いた記録ができるまでは、時速{{speed}}kmで計算します。',
+  measuredPace: 'いつものペース（時速{{speed}}km）で計算・休憩は別',
+  standardPace: '記録ができるまでは時速{{speed}}kmで計算します。',
 };

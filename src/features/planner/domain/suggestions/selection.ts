@@ -24,6 +24,16 @@ function areRoutesDistinct(first: Candidate, second: Candidate): boolean {
   );
 }
 
+/** Keeps the candidates that differ from every route in `selected`. */
+export function filterDistinct(
+  candidates: readonly Candidate[],
+  selected: readonly Candidate[]
+): Candidate[] {
+  return candidates.filter((candidate) =>
+    selected.every((other) => areRoutesDistinct(candidate, other))
+  );
+}
+
 /** Returns the candidates with new stamps, or all of them if none has any. */
 function preferNewStamps(
   candidates: readonly Candidate[]
@@ -38,9 +48,7 @@ function findNextCandidate(
   ranked: readonly Candidate[],
   selected: readonly Candidate[]
 ): Candidate | undefined {
-  const distinct = ranked.filter((candidate) =>
-    selected.every((other) => areRoutesDistinct(candidate, other))
-  );
+  const distinct = filterDistinct(ranked, selected);
   const isShortAllowed =
     selected.filter(isShortRoute).length < MAX_SHORT_ROUTE_COUNT;
   const isOnOtherLine = ({ route }: Candidate): boolean =>

@@ -198,6 +198,16 @@ it('puts two Yamanote routes before one locked route without an entitlement', ()
   expect(listLineIds(suggestions)).toEqual(['yamanote', 'yamanote', 'ginza']);
 });
 
+it('omits a locked route that runs parallel to a free one', () => {
+  const suggestions = suggestRoutes([], {
+    ...QUERY,
+    startStationId: 'uguisudani',
+    isEntitled: false,
+  });
+
+  expect(listLineIds(suggestions)).toEqual(['yamanote', 'yamanote']);
+});
+
 it('returns the shortest longer leg when no unwalked station fits', () => {
   const suggestions = suggestRoutes([], {
     ...QUERY,

@@ -3,7 +3,7 @@ import { getLine } from '@/features/rail/domain/line';
 
 import { type Candidate, listCandidates, type RouteQuery } from './candidates';
 import { type Reason, selectReason } from './reasons';
-import { selectCandidates } from './selection';
+import { filterDistinct, selectCandidates } from './selection';
 import { buildWalkerProfile } from './walker-profile';
 
 const MAX_SUGGESTION_COUNT = 3;
@@ -27,17 +27,19 @@ export function suggestRoutes(
     !query.isEntitled && !getLine(route.lineId).freeTier;
 
   const candidates = listCandidates(buildWalkerProfile(walks), query);
-  const locked = selectCandidates(
-    candidates.filter(isLocked),
-    MAX_LOCKED_COUNT
-  );
   const unlocked = selectCandidates(
     candidates.filter((candidate) => !isLocked(candidate)),
-    MAX_SUGGESTION_COUNT - locked.length
+    MAX_SUGGESTION_COUNT
   );
+  const leading = unlocked.slice(0, MAX_SUGGESTION_COUNT - MAX_LOCKED_COUNT);
+  const locked = selectCandidates(
+    filterDistinct(candidates.filter(isLocked), leading),
+    MAX_LOCKED_COUNT
+  );
+  const selected = locked.length > 0 ? [...leading, ...locked] : unlocked;
 
   const suggestions: Suggestion[] = [];
-  for (const candidate of [...unlocked, ...locked]) {
+  for (const candidate of selected) {
     const usedReasons = suggestions.map(({ reason }) => reason);
     suggestions.push({
       ...candidate,

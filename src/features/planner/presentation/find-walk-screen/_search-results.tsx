@@ -1,8 +1,9 @@
 import NoMatchIcon from 'lucide-static/icons/search-x.svg';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
+import { AppText } from '@/core/components/app-text';
 import { StatusMessage } from '@/core/components/status-message';
 import { spacing } from '@/core/theme/tokens';
 import { useBottomPadding } from '@/core/theme/use-bottom-padding';
@@ -11,9 +12,8 @@ import type { StationId } from '@/features/rail/domain/station';
 import { searchStations } from '../../domain/search/search-stations';
 import { ResultRow } from './_result-row';
 
-/** The rows that fit above the keyboard. */
-const INITIAL_ROW_COUNT = 6;
-const MAX_ROW_COUNT = 20;
+/** About as many rows as fit above the keyboard. */
+const MAX_ROW_COUNT = 6;
 
 interface SearchResultsProps {
   readonly query: string;
@@ -28,35 +28,45 @@ export function SearchResults({
 }: SearchResultsProps): ReactNode {
   const { t } = useTranslation();
   const paddingBottom = useBottomPadding();
+  const stationIds = searchStations(query);
+  const hiddenCount = stationIds.length - MAX_ROW_COUNT;
 
   return (
-    <FlatList
-      // A new query starts at the top, and renders only the initial rows at once.
-      key={query}
-      data={searchStations(query).slice(0, MAX_ROW_COUNT)}
-      keyExtractor={(stationId) => stationId}
-      renderItem={({ item }) => (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={[styles.list, { paddingBottom }]}
+    >
+      {stationIds.slice(0, MAX_ROW_COUNT).map((stationId) => (
         <ResultRow
-          stationId={item}
-          onSelect={() => onSelect(item)}
-          onOpen={() => onOpen(item)}
+          key={stationId}
+          stationId={stationId}
+          onSelect={() => onSelect(stationId)}
+          onOpen={() => onOpen(stationId)}
         />
+      ))}
+      {hiddenCount > 0 && (
+        <AppText
+          variant="footnote"
+          color="textSecondary"
+          align="center"
+          style={styles.hint}
+        >
+          {t('planner.moreMatches', { count: hiddenCount })}
+        </AppText>
       )}
-      ListEmptyComponent={
+      {stationIds.length === 0 && (
         <StatusMessage
           icon={NoMatchIcon}
           title={t('planner.noMatchTitle')}
           message={t('planner.noMatchMessage')}
         />
-      }
-      initialNumToRender={INITIAL_ROW_COUNT}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={[styles.list, { paddingBottom }]}
-    />
+      )}
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   list: { gap: spacing.xs, paddingHorizontal: spacing.lg },
+  hint: { paddingTop: spacing.sm },
 });

@@ -35,6 +35,7 @@ export function StartStation({
     <Row style={[styles.field, { backgroundColor: colors.primaryTint }]}>
       <Icon source={PinIcon} color="accent" />
       <AppText
+        variant="subhead"
         weight="semibold"
         maxScale={FIXED_AREA_TEXT_SCALE}
         style={styles.name}
