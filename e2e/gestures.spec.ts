@@ -51,7 +51,7 @@ test.describe('picker sheet', () => {
   });
 
   test('closes when dragged down', async ({ page }) => {
-    await dragElement(page, page.getByRole('heading', { name: 'Direction' }), {
+    await dragElement(page, page.getByRole('dialog').getByRole('heading'), {
       y: 600,
     });
 

@@ -5,7 +5,7 @@ import { openScene, SCENES } from './scenes';
 // What a 260 pt keyboard leaves of a 320 × 568 phone, below its status bar.
 const VIEWPORT_ABOVE_KEYBOARD = { width: 320, height: 288 };
 
-for (const name of ['settings-erase', 'note-editor', 'challenge-edit-time']) {
+for (const name of ['settings-erase', 'note-editor']) {
   test(`${name} keeps its field and buttons above the keyboard`, async ({
     page,
   }) => {
@@ -19,5 +19,15 @@ for (const name of ['settings-erase', 'note-editor', 'challenge-edit-time']) {
     await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport({
       ratio: 1,
     });
+  });
+}
+
+for (const name of ['edit-times-neighbor', 'fix-break', 'past-walk-form']) {
+  test(`${name} keeps its field above the keyboard`, async ({ page }) => {
+    await openScene(page, SCENES[name], 'en');
+
+    await page.setViewportSize(VIEWPORT_ABOVE_KEYBOARD);
+
+    await expect(page.getByRole('textbox').last()).toBeInViewport({ ratio: 1 });
   });
 }

@@ -68,7 +68,8 @@ export function buildSampleWalk({
       MS_PER_SECOND;
     walk = appendLegs(walk, {
       legCount: 1,
-      now,
+      arrivalMs: now,
+      timeSource: 'timer',
       createId: () => `${id}-${legIndex + 1}`,
     });
   }

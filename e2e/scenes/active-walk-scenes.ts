@@ -3,7 +3,7 @@ import {
   buildPacedWalk,
   buildTypicalHistory,
 } from '../../dev/samples/sample-records';
-import { pressButton, rejectWrites } from '../support/actions';
+import { getButton, pressButton, rejectWrites } from '../support/actions';
 
 const typical = buildTypicalHistory();
 
@@ -43,11 +43,32 @@ export const SCENES = {
     history: walking,
     presses: ['common.more', 'activeWalk.abandon'],
   },
+  'walk-finish-here': {
+    history: walking,
+    presses: ['common.more', 'activeWalk.finishHere'],
+  },
+  'walk-undo-note': {
+    history: buildHistory(
+      [
+        buildPacedWalk({
+          legsDone: 1,
+          status: 'walking',
+          startedAt: '2027-01-09T11:13+09:00',
+        }),
+      ],
+      { 'yamanote-1': 'Curry' }
+    ),
+    presses: ['activeWalk.undo'],
+  },
+  'walk-line-complete': {
+    ...buildCurrentWalk({ legsDone: 28, startedAt: '2027-01-09T04:15+09:00' }),
+    presses: ['activeWalk.arrived'],
+  },
   'walk-abandoned': { path: '/walk/tozai', history: typical },
   'walk-save-failed': {
     history: walking,
     async prepare(page, t) {
-      await page.getByRole('timer').waitFor();
+      await getButton(page, t('activeWalk.arrived')).waitFor();
       await rejectWrites(page);
       await pressButton(page, t('activeWalk.arrived'));
     },

@@ -17,7 +17,9 @@ describe('Line Detail', () => {
     await pressButton(/^Yamanote Line/);
 
     expect(screen.getByText('30 stations · 34.5 km')).toBeOnTheScreen();
-    expect(screen.getByText('About 414 min at 5 km/h')).toBeOnTheScreen();
+    expect(
+      screen.getByText('About 414 min (6 h 54 min) at 5 km/h')
+    ).toBeOnTheScreen();
     expect(screen.getAllByLabelText(/^JY\d\d /)).toHaveLength(30);
   });
 
@@ -34,6 +36,45 @@ describe('Line Detail', () => {
     });
 
     expect(screen.getAllByLabelText(/, Walked/)).toHaveLength(3);
+  });
+
+  it('shows the stations and the distance left', async () => {
+    await renderApp({
+      path: '/lines/yamanote',
+      walks: [buildWalk({ legsDone: 2 })],
+    });
+
+    expect(screen.getByText('27 stations and 32.5 km left')).toBeOnTheScreen();
+  });
+
+  it('shows the origin, direction and progress of an open challenge', async () => {
+    await renderApp({
+      path: '/lines/yamanote',
+      walks: [buildWalk({ legsDone: 11 })],
+    });
+
+    expect(screen.getByText('From Otsuka to')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Counter-clockwise · 11 of 30 legs')
+    ).toBeOnTheScreen();
+  });
+
+  it('returns to a running timer with "Back to walk"', async () => {
+    await renderApp({ path: '/lines/yamanote', walks: [buildWalk()] });
+
+    await pressButton('Back to walk');
+
+    expect(screen).toHavePathname('/walk/yamanote');
+  });
+
+  it('opens the station sheet from a row', async () => {
+    await renderApp({ path: '/lines/yamanote' });
+
+    await pressButton(/^JY03 Akihabara/);
+
+    expect(
+      screen.getByRole('heading', { name: 'Akihabara' })
+    ).toBeOnTheScreen();
   });
 
   it('names the other lines at a station', async () => {
@@ -71,6 +112,17 @@ describe('direction and start picker', () => {
     expect(getButton('Start from Asakusa')).toBeOnTheScreen();
   });
 
+  it('marks the walked stations', async () => {
+    await renderApp({
+      path: '/lines/yamanote',
+      walks: [buildWalk({ legsDone: 2 })],
+    });
+
+    await pressButton('Start challenge');
+
+    expect(screen.getAllByRole('radio', { name: /, Walked$/ })).toHaveLength(3);
+  });
+
   it('does not offer the last station of the direction', async () => {
     await renderApp({ path: '/lines/ginza' });
 
@@ -79,7 +131,7 @@ describe('direction and start picker', () => {
     expect(
       screen.getByRole('radio', { name: 'Tawaramachi' })
     ).toBeOnTheScreen();
-    expect(screen.queryByRole('radio', { name: 'Asakusa' })).toBeNull();
+    expect(screen.queryByLabelText('Asakusa')).toBeNull();
   });
 
   it('starts a challenge with the chosen direction and station', async () => {

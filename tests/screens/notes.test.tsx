@@ -81,7 +81,7 @@ describe('a note', () => {
   it('goes away with an undone leg', async () => {
     await renderApp(withNote);
 
-    await pressButton('Undo');
+    await pressButtons('Undo', 'Undo and delete');
 
     expect(await readStoredNotes()).toEqual({});
   });

@@ -1,5 +1,6 @@
 import { ok } from 'neverthrow';
 
+import { toDayNumber } from '@/core/time/japan-time';
 import { saveNote } from '@/features/attachments/domain/note-commands';
 import { restoreBackup } from '@/features/backup/domain/restore-backup';
 import {
@@ -9,19 +10,27 @@ import {
 import {
   abandonChallenge,
   deleteChallenge,
+  finishChallenge,
+  setOneStationAtATime,
   startChallenge,
 } from '@/features/challenges/domain/commands/challenge-commands';
-import {
-  editLegTime,
-  removeLastArrival,
-} from '@/features/challenges/domain/commands/correction-commands';
+import { removeLastArrival } from '@/features/challenges/domain/commands/correction-commands';
 import {
   confirmLongLeg,
   pauseAtLegStart,
   pauseChallenge,
+  pauseLongLeg,
+  restartLeg,
   resumeChallenge,
   startFirstLeg,
 } from '@/features/challenges/domain/commands/timer-commands';
+import {
+  confirmLegTimes,
+  editLegTimes,
+} from '@/features/corrections/domain/edit-times';
+import { recordMissedArrival } from '@/features/corrections/domain/missed-arrival';
+import { setMovingTime } from '@/features/corrections/domain/moving-time';
+import { addPastWalk } from '@/features/corrections/domain/past-walk';
 
 import { buildBackup, buildHistory, buildWalk } from '../support/builders';
 import { describeInterruptedWrites } from '../support/describe-interrupted-writes';
@@ -59,13 +68,19 @@ const OPERATIONS = [
   },
   { name: 'arrival', command: recordArrival(current.challenge), writeCount: 2 },
   {
-    name: 'further along',
-    command: recordArrival(current.challenge, 3),
+    name: 'a missed arrival',
+    command: recordMissedArrival(current.challenge, {
+      legCount: 3,
+      arrivalMs: null,
+    }),
     writeCount: 2,
   },
   {
     name: 'completion',
-    command: recordArrival(current.challenge, 28),
+    command: recordMissedArrival(current.challenge, {
+      legCount: 28,
+      arrivalMs: null,
+    }),
     writeCount: 2,
   },
   { name: 'undo', command: undoArrival('yamanote'), writeCount: 6 },
@@ -81,10 +96,46 @@ const OPERATIONS = [
     command: pauseAtLegStart('yamanote'),
     writeCount: 1,
   },
+  {
+    name: 'pause a long leg',
+    command: pauseLongLeg('yamanote'),
+    writeCount: 1,
+  },
+  { name: 'restart a leg', command: restartLeg('yamanote'), writeCount: 1 },
+  {
+    name: 'set the moving time',
+    command: setMovingTime('yamanote', 20),
+    writeCount: 1,
+  },
+  {
+    name: 'one station at a time',
+    command: setOneStationAtATime('yamanote', true),
+    writeCount: 1,
+  },
+  { name: 'finish here', command: finishChallenge('yamanote'), writeCount: 4 },
+  {
+    name: 'confirm a leg',
+    command: confirmLegTimes(current.records[0]),
+    writeCount: 4,
+  },
+  {
+    name: 'add a past walk',
+    command: addPastWalk({
+      route: pausedGinza.challenge,
+      day: toDayNumber('2026-11-03'),
+      startOffsetMs: null,
+      durationSec: null,
+    }),
+    writeCount: 2,
+  },
   { name: 'abandon', command: abandonChallenge('yamanote'), writeCount: 1 },
   {
-    name: 'edit a leg',
-    command: editLegTime(current.records[0], 5),
+    name: 'edit a leg and its neighbor',
+    command: editLegTimes(current.records[0], {
+      arrivalMs: Date.parse('2027-01-09T11:45+09:00'),
+      elapsedSec: 300,
+      timeSource: 'walker',
+    }),
     writeCount: 4,
   },
   {

@@ -27,7 +27,8 @@ async function assertProperty(checkSequence) {
 function getLegCountChange(action, walk) {
   const changes = {
     arrive: 1,
-    furtherAlong: 2,
+    missedArrival: 2,
+    pastWalk: 4,
     undo: -walk?.challenge.undoableLegCount,
     removeLast: -1,
     delete: -walk?.records.length,
@@ -37,6 +38,12 @@ function getLegCountChange(action, walk) {
 
 function listRecordIds(history) {
   return history.walks.flatMap((walk) => walk.records.map(({ id }) => id));
+}
+
+function areArrivalsOrdered({ records }) {
+  return records
+    .slice(1)
+    .every((record, index) => records[index].arrivedAt <= record.arrivedAt);
 }
 
 const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
@@ -67,6 +74,22 @@ it('removes no record in a restore or a recovery', () =>
       expect(listRecordIds(history)).toEqual(
         expect.arrayContaining(listRecordIds(previousHistory))
       );
+    }
+  }));
+
+it('puts no ordered arrivals out of order in a correction', () =>
+  assertProperty(async (outcomes) => {
+    for await (const { action, previousHistory, history } of outcomes) {
+      if (['arrive', 'restore', 'recover'].includes(action)) continue;
+      const previouslyOrdered = history.walks.filter(({ challenge }) =>
+        areArrivalsOrdered(
+          findWalk(previousHistory, challenge.id) ?? { records: [] }
+        )
+      );
+
+      expect(
+        previouslyOrdered.filter((walk) => !areArrivalsOrdered(walk))
+      ).toEqual([]);
     }
   }));
 

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { ok } from 'neverthrow';
 
+import { toDayNumber } from '@/core/time/japan-time';
 import { saveNote } from '@/features/attachments/domain/note-commands';
 import { parseBackup } from '@/features/backup/domain/parse-backup';
 import { restoreBackup } from '@/features/backup/domain/restore-backup';
@@ -12,20 +13,29 @@ import {
 import {
   abandonChallenge,
   deleteChallenge,
+  finishChallenge,
+  setOneStationAtATime,
   startChallenge,
 } from '@/features/challenges/domain/commands/challenge-commands';
+import { removeLastArrival } from '@/features/challenges/domain/commands/correction-commands';
 import {
-  editLegTime,
-  removeLastArrival,
-} from '@/features/challenges/domain/commands/correction-commands';
-import {
+  confirmLongLeg,
   pauseAtLegStart,
   pauseChallenge,
+  pauseLongLeg,
+  restartLeg,
   resumeChallenge,
   startFirstLeg,
 } from '@/features/challenges/domain/commands/timer-commands';
 import { findActiveWalk } from '@/features/challenges/domain/walk-history';
 import { createChallengeStore } from '@/features/challenges/presentation/challenge-store';
+import {
+  confirmLegTimes,
+  editLegTimes,
+} from '@/features/corrections/domain/edit-times';
+import { recordMissedArrival } from '@/features/corrections/domain/missed-arrival';
+import { setMovingTime } from '@/features/corrections/domain/moving-time';
+import { addPastWalk } from '@/features/corrections/domain/past-walk';
 import { planRecovery } from '@/features/recovery/domain/recovery-plan';
 
 import { buildStorageEntries } from '../../dev/samples/storage-entries';
@@ -49,7 +59,26 @@ const ROUTES = [
 const WALK_COMMANDS = {
   firstLeg: ({ challenge }) => startFirstLeg(challenge.id),
   arrive: ({ challenge }) => recordArrival(challenge),
-  furtherAlong: ({ challenge }) => recordArrival(challenge, 2),
+  missedArrival: ({ challenge }, { now, offsetSec }) =>
+    recordMissedArrival(challenge, {
+      legCount: 2,
+      arrivalMs: now + offsetSec * 1000,
+    }),
+  pastWalk: (_walk, { now, durationSec }) =>
+    addPastWalk({
+      route: ROUTES[2],
+      day: toDayNumber(now) - 1,
+      startOffsetMs: null,
+      durationSec,
+    }),
+  keep: ({ challenge }) => confirmLongLeg(challenge.id),
+  pauseLongLeg: ({ challenge }) => pauseLongLeg(challenge.id),
+  restartLeg: ({ challenge }) => restartLeg(challenge.id),
+  setMovingTime: ({ challenge }, { durationSec }) =>
+    setMovingTime(challenge.id, durationSec),
+  toggleOneStation: ({ challenge }) =>
+    setOneStationAtATime(challenge.id, !challenge.isOneStationAtATime),
+  finish: ({ challenge }) => finishChallenge(challenge.id),
   undo: ({ challenge }) => undoArrival(challenge.id),
   pause: ({ challenge }) => pauseChallenge(challenge.id),
   pauseAtZero: ({ challenge }) => pauseAtLegStart(challenge.id),
@@ -57,7 +86,18 @@ const WALK_COMMANDS = {
   abandon: ({ challenge }) => abandonChallenge(challenge.id),
   delete: ({ challenge }) => deleteChallenge(challenge.id),
   removeLast: ({ records }) => records[0] && removeLastArrival(records.at(-1)),
-  editTime: ({ records }) => records[0] && editLegTime(records[0], 1),
+  editTimes({ records }, { legIndex, offsetSec, durationSec }) {
+    const record = records[legIndex % records.length];
+    return (
+      record &&
+      editLegTimes(record, {
+        arrivalMs: Date.parse(record.arrivedAt) + offsetSec * 1000,
+        elapsedSec: durationSec,
+        timeSource: 'walker',
+      })
+    );
+  },
+  confirmTimes: ({ records }) => records[0] && confirmLegTimes(records[0]),
   saveNote: ({ records }) => records[0] && saveNote(records.at(-1), 'note'),
 };
 
@@ -70,11 +110,14 @@ const stepArbitrary = fc.record({
         'arrive',
         'resume',
         'firstLeg',
-        'undo'
+        'undo',
+        'missedArrival',
+        'editTimes',
+        'editTimes'
       ),
     },
     {
-      weight: 1,
+      weight: 2,
       arbitrary: fc.constantFrom(
         'start',
         'start',
@@ -91,6 +134,12 @@ const stepArbitrary = fc.record({
   ),
   /** `null` selects the active challenge. */
   targetIndex: fc.option(fc.nat(5), { freq: 2 }),
+  /** The values that the walker enters in a form. */
+  input: fc.record({
+    legIndex: fc.nat(3),
+    offsetSec: fc.constantFrom(0, 0, -5, -300, 300, -2000, -DAY_SEC, DAY_SEC),
+    durationSec: fc.constantFrom(1, 60, 480, 1200, 7200),
+  }),
   clockJumpSec: fc.constantFrom(
     0,
     10,
@@ -165,7 +214,7 @@ export async function* runSequence(steps) {
   }
 
   /** @returns the action's `Result`, or `undefined` if it does not apply. */
-  function runAction(action, walk, targetIndex) {
+  function runAction(action, walk, targetIndex, input) {
     const { history, executeCommand, eraseHistory } = store.getState();
     switch (action) {
       case 'start':
@@ -185,7 +234,7 @@ export async function* runSequence(steps) {
       case 'recover':
         return recoverFromTruncation(targetIndex);
       default: {
-        const command = walk && WALK_COMMANDS[action](walk);
+        const command = walk && WALK_COMMANDS[action](walk, { ...input, now });
         return command && executeCommand(command);
       }
     }
@@ -194,6 +243,7 @@ export async function* runSequence(steps) {
   for (const {
     action,
     targetIndex,
+    input,
     clockJumpSec,
     fault,
     relaunches,
@@ -207,7 +257,7 @@ export async function* runSequence(steps) {
 
     now += clockJumpSec * 1000;
     storage.setFault(fault);
-    const result = await runAction(action, walk, targetIndex ?? 0);
+    const result = await runAction(action, walk, targetIndex ?? 0, input);
     storage.setFault(null);
     if (!result) continue;
 

@@ -5,6 +5,7 @@ export interface DateTimePickerProps {
   readonly mode: 'date' | 'time';
   /** Epoch milliseconds, shown in Japan time. */
   readonly valueMs: number;
+  /** Only the part of `valueMs` that `mode` names is meaningful. */
   readonly onSelect: (valueMs: number) => void;
   readonly onDismiss: () => void;
 }

@@ -1,35 +1,47 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ScreenFooter } from '../components/screen';
+import { TextScaleLimit } from '../theme/text-scale';
 import { spacing } from '../theme/tokens';
+import { FIXED_AREA_TEXT_SCALE } from '../theme/typography';
 import { useScreenSize } from '../theme/use-screen-size';
 import { SheetFrame, type SheetProps, SheetTitle } from './sheet-frame';
 
-const SNAP_POINTS = ['84%'];
+const SNAP_POINTS = ['90%'];
 const SHORT_SCREEN_SNAP_POINTS = ['100%'];
 
 type SheetListProps<Item> = Pick<
   FlashListProps<Item>,
-  'data' | 'renderItem' | 'ListHeaderComponent' | 'ListEmptyComponent'
+  | 'data'
+  | 'renderItem'
+  | 'ListHeaderComponent'
+  | 'ListEmptyComponent'
+  | 'initialScrollIndex'
 >;
 
 interface ListSheetProps<Item>
   extends Omit<SheetProps, 'children'>, SheetListProps<Item> {
+  readonly header?: ReactNode;
   readonly footer?: ReactNode;
+  /** A change remounts the list, at `initialScrollIndex`. */
+  readonly listKey?: string;
 }
 
 function SheetList<Item>(listProps: SheetListProps<Item>): ReactNode {
   const renderScrollComponent = useBottomSheetScrollableCreator();
   // The sheet has no height at first, and an unbounded list renders every row.
   const maxHeight = useWindowDimensions().height;
+  // FlashList scrolls again if this prop changes soon after it mounts.
+  const [initialScrollIndex] = useState(listProps.initialScrollIndex);
 
   return (
     <View style={{ flex: 1, maxHeight }}>
       <FlashList
         {...listProps}
+        initialScrollIndex={initialScrollIndex}
         renderScrollComponent={renderScrollComponent}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
@@ -38,11 +50,13 @@ function SheetList<Item>(listProps: SheetListProps<Item>): ReactNode {
   );
 }
 
-/** A tall draggable sheet with a list, and a footer that stays in view. */
+/** A tall draggable sheet with a list, and a header and footer that stay in view. */
 export function ListSheet<Item>({
   title,
   onClose,
+  header,
   footer,
+  listKey,
   ...listProps
 }: ListSheetProps<Item>): ReactNode {
   const { isShort } = useScreenSize();
@@ -54,12 +68,22 @@ export function ListSheet<Item>({
       onClose={onClose}
     >
       <SheetTitle title={title} onClose={onClose} />
-      <SheetList {...listProps} />
+      {header !== undefined && (
+        <View style={styles.header}>
+          <TextScaleLimit max={FIXED_AREA_TEXT_SCALE}>{header}</TextScaleLimit>
+        </View>
+      )}
+      <SheetList key={listKey} {...listProps} />
       <ScreenFooter>{footer}</ScreenFooter>
     </SheetFrame>
   );
 }
 
 const styles = StyleSheet.create({
+  header: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
   list: { paddingHorizontal: spacing.lg },
 });

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ListRow, type ListRowProps } from '../components/list-row';
+import { spacing } from '../theme/tokens';
 import { Sheet } from './sheet';
 
 interface MenuItem extends Omit<ListRowProps, 'accessory' | 'onPress'> {
@@ -12,6 +13,8 @@ interface MenuItem extends Omit<ListRowProps, 'accessory' | 'onPress'> {
 export interface MenuSheetProps {
   readonly title: string;
   readonly items: readonly MenuItem[];
+  /** Shown above the items. */
+  readonly header?: ReactNode;
   /** Also called before the selected item's `onSelect`. */
   readonly onClose: () => void;
 }
@@ -19,11 +22,13 @@ export interface MenuSheetProps {
 export function MenuSheet({
   title,
   items,
+  header,
   onClose,
 }: MenuSheetProps): ReactNode {
   return (
     <Sheet title={title} onClose={onClose}>
       <View>
+        {header !== undefined && <View style={styles.header}>{header}</View>}
         {items
           .filter((item) => !item.isHidden)
           .map((item) => (
@@ -41,3 +46,7 @@ export function MenuSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.sm },
+});

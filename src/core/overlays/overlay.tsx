@@ -13,8 +13,11 @@ import { SetOverlayCountContext } from './overlay-host';
 
 interface OverlayProps {
   readonly label: string;
-  /** Called for a tap outside, Android Back and the VoiceOver escape gesture. */
-  readonly onDismiss: () => void;
+  /**
+   * Called for a tap outside, Android Back and the VoiceOver escape gesture.
+   * If it is `undefined`, Android Back leaves the screen instead.
+   */
+  readonly onDismiss: (() => void) | undefined;
   readonly children: ReactNode;
 }
 
@@ -28,7 +31,7 @@ export function Overlay({
   const setOverlayCount = useRequiredContext(SetOverlayCountContext);
   // The portal host renders overlays as an array without keys.
   const overlayKey = useId();
-  const handleScrimPress = useGuardedPress(onDismiss);
+  const handleScrimPress = useGuardedPress(() => onDismiss?.());
 
   useEffect(() => {
     setOverlayCount((count) => count + 1);
@@ -38,8 +41,8 @@ export function Overlay({
   useEffect(() => announceText(label), [label]);
 
   useAndroidBack(() => {
-    onDismiss();
-    return true;
+    onDismiss?.();
+    return onDismiss !== undefined;
   });
 
   return (

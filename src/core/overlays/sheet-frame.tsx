@@ -2,20 +2,26 @@ import BottomSheet from '@gorhom/bottom-sheet';
 import CloseIcon from 'lucide-static/icons/x.svg';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  StyleSheet,
+  View,
+  type ViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../components/app-text';
 import { ContentSheet } from '../components/content-sheet';
 import { Row } from '../components/flex';
 import { IconButton } from '../components/icon-button';
-import { radii, spacing } from '../theme/tokens';
+import { radii, sizes, spacing } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
 import { Overlay } from './overlay';
 
 export interface SheetProps {
   readonly title: string;
-  readonly onClose: () => void;
+  /** `undefined` for a question that must be answered. */
+  readonly onClose: (() => void) | undefined;
   readonly children: ReactNode;
 }
 
@@ -49,12 +55,14 @@ export function SheetTitle({
       <AppText role="heading" variant="heading" style={styles.title}>
         {title}
       </AppText>
-      <IconButton
-        icon={CloseIcon}
-        label={t('common.close')}
-        variant="plain"
-        onPress={onClose}
-      />
+      {onClose && (
+        <IconButton
+          icon={CloseIcon}
+          label={t('common.close')}
+          variant="plain"
+          onPress={onClose}
+        />
+      )}
     </Row>
   );
 }
@@ -69,27 +77,36 @@ export function SheetFrame({
 
   return (
     <Overlay label={title} onDismiss={onClose}>
-      <BottomSheet
-        snapPoints={snapPoints}
-        enableDynamicSizing={!snapPoints}
-        enablePanDownToClose
-        topInset={insets.top + spacing.sm}
-        onClose={onClose}
-        handleComponent={SheetHandle}
-        backgroundComponent={SheetBackground}
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel=""
-      >
-        {children}
-      </BottomSheet>
+      <KeyboardAvoidingView behavior="padding" style={styles.area}>
+        <View style={styles.area}>
+          <BottomSheet
+            snapPoints={snapPoints}
+            enableDynamicSizing={!snapPoints}
+            enablePanDownToClose={onClose !== undefined}
+            topInset={insets.top + spacing.sm}
+            onClose={onClose}
+            handleComponent={SheetHandle}
+            backgroundComponent={SheetBackground}
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel=""
+          >
+            {children}
+          </BottomSheet>
+        </View>
+      </KeyboardAvoidingView>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
+  area: { flex: 1, pointerEvents: 'box-none' },
   handleArea: { alignItems: 'center', paddingTop: spacing.sm },
   handle: { width: 40, height: 5, borderRadius: radii.pill },
-  titleRow: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  titleRow: {
+    minHeight: sizes.touchTarget,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+  },
   title: { flex: 1 },
 });

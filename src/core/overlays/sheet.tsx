@@ -13,7 +13,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
 
   return (
     <SheetFrame title={title} onClose={onClose}>
-      <BottomSheetScrollView>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <SheetTitle title={title} onClose={onClose} />
         <Column gap="lg" style={[styles.content, { paddingBottom }]}>
           {children}

@@ -16,7 +16,9 @@ import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 const COMPLETION_GUARD_MS = 1000;
 
 interface ArrivalActions {
-  readonly handleArrival: (legCount: number) => Promise<void>;
+  readonly handleArrival: () => Promise<void>;
+  /** Gives the feedback for a saved arrival that brought the count to `legsDone`. */
+  readonly acknowledgeArrival: (legsDone: number) => void;
   readonly handleUndo: () => Promise<void>;
 }
 
@@ -40,13 +42,19 @@ export function useArrivalActions(challenge: Challenge): ArrivalActions {
     return `${arrival} ${next}`;
   }
 
+  function acknowledgeArrival(legsDone: number): void {
+    if (legsDone === challenge.legsTotal) blockTaps(COMPLETION_GUARD_MS);
+    playSuccessHaptic();
+    announceText(buildAnnouncement(legsDone));
+  }
+
   return {
-    async handleArrival(legCount) {
-      if (!(await runCommand(recordArrival(challenge, legCount)))) return;
-      const legsDone = challenge.legsDone + legCount;
-      if (legsDone === challenge.legsTotal) blockTaps(COMPLETION_GUARD_MS);
-      playSuccessHaptic();
-      announceText(buildAnnouncement(legsDone));
+    acknowledgeArrival,
+
+    async handleArrival() {
+      if (await runCommand(recordArrival(challenge))) {
+        acknowledgeArrival(challenge.legsDone + 1);
+      }
     },
 
     async handleUndo() {

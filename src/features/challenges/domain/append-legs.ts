@@ -3,14 +3,19 @@ import { MS_PER_SECOND, toTimestamp } from '@/core/time/timestamp';
 import { type Leg, sumLegKm } from '@/features/rail/domain/route';
 
 import { type Challenge, listRemainingLegs } from './challenge';
-import { calculateMovingMs } from './leg-timer';
-import { createRecord, type SegmentRecord } from './segment-record';
+import { calculateMovingMs, getLegStartMs } from './leg-timer';
+import {
+  createRecord,
+  type SegmentRecord,
+  type TimeSource,
+} from './segment-record';
 import { setLegsDone, startNextLeg } from './transitions';
 import type { Walk } from './walk';
 
 interface Arrival {
   readonly legCount: number;
-  readonly now: number;
+  readonly arrivalMs: number;
+  readonly timeSource: TimeSource;
   readonly createId: () => string;
 }
 
@@ -30,15 +35,11 @@ function splitByDistance(
 
 function createRecords(
   challenge: Challenge,
-  { legCount, now, createId }: Arrival
+  { legCount, arrivalMs, timeSource, createId }: Arrival
 ): SegmentRecord[] {
-  const { segmentStartedAt } = challenge;
-  if (segmentStartedAt === null) {
-    throw new Error(`segmentStartedAt is null for challenge "${challenge.id}"`);
-  }
-  const movingMs = calculateMovingMs(challenge, now);
+  const movingMs = calculateMovingMs(challenge, arrivalMs);
   // Pauses count toward the first leg, so that no leg is dated on a rest day.
-  const startMs = now - movingMs;
+  const startMs = arrivalMs - movingMs;
   const legs = listRemainingLegs(challenge).slice(0, legCount);
   const clockRanges = splitByDistance(movingMs, legs);
   const movingRanges = splitByDistance(movingMs / MS_PER_SECOND, legs);
@@ -47,13 +48,12 @@ function createRecords(
     const clockRange = getItem(clockRanges, index);
     const movingRange = getItem(movingRanges, index);
     return createRecord({ id: createId(), challengeId: challenge.id }, leg, {
-      startedAt:
-        index === 0
-          ? segmentStartedAt
-          : toTimestamp(startMs + clockRange.start),
+      startedAt: toTimestamp(
+        index === 0 ? getLegStartMs(challenge) : startMs + clockRange.start
+      ),
       arrivedAt: toTimestamp(startMs + clockRange.end),
       elapsedSec: Math.max(1, movingRange.end - movingRange.start),
-      timeSource: legCount === 1 ? 'timer' : 'estimate',
+      timeSource,
     });
   });
 }
@@ -64,9 +64,9 @@ export function appendLegs(walk: Walk, arrival: Arrival): Walk {
   const advanced = setLegsDone(walk.challenge, records.length);
   return {
     challenge: {
-      ...startNextLeg(advanced, arrival.now),
+      ...startNextLeg(advanced, arrival.arrivalMs),
       undoableLegCount: arrival.legCount,
-      arrivalRecordedAt: toTimestamp(arrival.now),
+      arrivalRecordedAt: toTimestamp(arrival.arrivalMs),
     },
     records,
   };

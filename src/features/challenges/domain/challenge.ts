@@ -45,6 +45,16 @@ export function isBeforeFirstLeg(challenge: Challenge): boolean {
   return isChallengeOpen(challenge) && challenge.segmentStartedAt === null;
 }
 
+/** True while the current leg's timer is running or paused. */
+export function hasLegTimer(challenge: Challenge): boolean {
+  return isChallengeOpen(challenge) && challenge.segmentStartedAt !== null;
+}
+
+/** A challenge that never began is replaced by a new one on the same line. */
+export function isReplacedByRoute(challenge: Challenge, route: Route): boolean {
+  return challenge.lineId === route.lineId && isBeforeFirstLeg(challenge);
+}
+
 /** Returns the stop that the walker of an open challenge is heading for. */
 export function getTargetStop(challenge: Challenge): Stop {
   const legCount = isBeforeFirstLeg(challenge) ? 0 : challenge.legsDone + 1;

@@ -1,6 +1,7 @@
 import { compareTimestamps } from '@/core/time/timestamp';
 
 import { getLineTotals, isLineComplete, type LineTotals } from './line-totals';
+import { listLastArrivalRecords } from './undo-window';
 import type { Visit } from './visits';
 import type { Walk } from './walk';
 
@@ -13,15 +14,30 @@ export function findSealVisit(lines: readonly LineTotals[]): Visit | undefined {
     .at(-1);
 }
 
-/** True if `walk` covered the whole line, or reached its last unwalked station. */
+/** True if `walk` reached the line's last unwalked station, or completed the whole line. */
 export function hasCompletedLine(walks: readonly Walk[], walk: Walk): boolean {
-  const totals = getLineTotals(walks, walk.challenge.lineId);
+  const { id, lineId, status } = walk.challenge;
+  const totals = getLineTotals(walks, lineId);
   const sealVisit = findSealVisit([totals]);
-  if (!sealVisit || walk.challenge.status !== 'completed') return false;
+  if (!sealVisit) return false;
 
   const coversEveryStation =
     walk.records.length + 1 >= totals.walkedStationIds.length;
   return (
-    coversEveryStation || sealVisit.record.challengeId === walk.challenge.id
+    sealVisit.record.challengeId === id ||
+    (status === 'completed' && coversEveryStation)
+  );
+}
+
+/** True if the last arrival of `walk` earned the line's seal. */
+export function hasJustCompletedLine(
+  walks: readonly Walk[],
+  walk: Walk
+): boolean {
+  const sealVisit = findSealVisit([
+    getLineTotals(walks, walk.challenge.lineId),
+  ]);
+  return listLastArrivalRecords(walk).some(
+    ({ id }) => id === sealVisit?.record.id
   );
 }

@@ -1,16 +1,31 @@
 import { MS_PER_HOUR, MS_PER_SECOND } from '@/core/time/timestamp';
+import { getLeg } from '@/features/rail/domain/route';
 
-import type { Challenge } from './challenge';
+import { type Challenge, hasLegTimer } from './challenge';
+import { calculateOverdueSec } from './pace';
 
 const ARRIVAL_GUARD_MS = 30 * MS_PER_SECOND;
-const LONG_LEG_MS = 6 * MS_PER_HOUR;
+export const LONG_LEG_MS = 6 * MS_PER_HOUR;
+
+/** Throws if `challenge` has no leg timer. */
+export function getLegStartMs({ id, segmentStartedAt }: Challenge): number {
+  if (segmentStartedAt === null) {
+    throw new Error(`segmentStartedAt is null for challenge "${id}"`);
+  }
+  return Date.parse(segmentStartedAt);
+}
+
+/** Returns the time at which the timer was paused, or `now` while it runs. */
+export function getTimerEndMs({ pausedAt }: Challenge, now: number): number {
+  return pausedAt === null ? now : Date.parse(pausedAt);
+}
 
 /** Returns the current leg's time without its pauses. It is never negative. */
 export function calculateMovingMs(challenge: Challenge, now: number): number {
-  const { segmentStartedAt, pausedAt, pausedMsInSegment } = challenge;
+  const { segmentStartedAt, pausedMsInSegment } = challenge;
   if (segmentStartedAt === null) return 0;
 
-  const endMs = pausedAt === null ? now : Date.parse(pausedAt);
+  const endMs = getTimerEndMs(challenge, now);
   return Math.max(0, endMs - Date.parse(segmentStartedAt) - pausedMsInSegment);
 }
 
@@ -34,5 +49,17 @@ export function isLongLegUnconfirmed(
     challenge.status === 'walking' &&
     calculateMovingMs(challenge, now) >
       challenge.confirmedMovingMs + LONG_LEG_MS
+  );
+}
+
+/** True if the current leg is overdue, and Keep was not chosen since it became so. */
+export function isLegOverdue(challenge: Challenge, now: number): boolean {
+  if (!hasLegTimer(challenge)) return false;
+
+  const { distanceKm } = getLeg(challenge, challenge.legsDone);
+  const overdueMs = calculateOverdueSec(distanceKm) * MS_PER_SECOND;
+  return (
+    calculateMovingMs(challenge, now) > overdueMs &&
+    challenge.confirmedMovingMs <= overdueMs
   );
 }

@@ -10,16 +10,31 @@ import type { SegmentRecord } from './segment-record';
 const OVERDUE_MARGIN_MINUTES = 20;
 const MAX_SPEED_KM_PER_HOUR = 20;
 
+/** Returns the time at 5 km/h, in the whole minutes that the screens show. */
+export function estimateDurationSec(distanceKm: number): number {
+  return estimateMinutes(distanceKm) * 60;
+}
+
 /** Returns the moving time after which a leg of `distanceKm` is overdue. */
 export function calculateOverdueSec(distanceKm: number): number {
   return (2 * estimateMinutes(distanceKm) + OVERDUE_MARGIN_MINUTES) * 60;
 }
 
+type TimedDistance = Pick<SegmentRecord, 'distanceKm' | 'elapsedSec'>;
+
 export function calculateSpeedKmPerHour({
   distanceKm,
   elapsedSec,
-}: Pick<SegmentRecord, 'distanceKm' | 'elapsedSec'>): number {
+}: TimedDistance): number {
   return (distanceKm * 3600) / elapsedSec;
+}
+
+/** True unless `leg` is overdue or faster than `MAX_SPEED_KM_PER_HOUR`. */
+export function isPlausibleTime(leg: TimedDistance): boolean {
+  return (
+    leg.elapsedSec <= calculateOverdueSec(leg.distanceKm) &&
+    calculateSpeedKmPerHour(leg) <= MAX_SPEED_KM_PER_HOUR
+  );
 }
 
 /**
@@ -31,10 +46,7 @@ export function getTimeMark(
 ): 'estimate' | 'check' | null {
   if (record.timeSource === 'walker') return null;
   if (record.timeSource !== 'timer') return 'estimate';
-
-  const isOverdue = record.elapsedSec > calculateOverdueSec(record.distanceKm);
-  const isTooFast = calculateSpeedKmPerHour(record) > MAX_SPEED_KM_PER_HOUR;
-  return isOverdue || isTooFast ? 'check' : null;
+  return isPlausibleTime(record) ? null : 'check';
 }
 
 export interface Pace {

@@ -1,8 +1,8 @@
-import { toTimestamp } from '@/core/time/timestamp';
+import { MS_PER_SECOND, toTimestamp } from '@/core/time/timestamp';
 import { getStopIndexAfter, type Route } from '@/features/rail/domain/route';
 
 import type { Challenge } from './challenge';
-import { calculateMovingMs } from './leg-timer';
+import { calculateMovingMs, getTimerEndMs } from './leg-timer';
 
 const CLEARED_TIMER = {
   segmentStartedAt: null,
@@ -49,12 +49,31 @@ export function setLegsDone(challenge: Challenge, legsDone: number): Challenge {
   return { ...challenge, legsDone, currentIndex };
 }
 
+/** Runs the timer from 0:00 at `startMs`. */
+export function startLegTimer(
+  challenge: Challenge,
+  startMs: number
+): Challenge {
+  return {
+    ...challenge,
+    ...CLEARED_TIMER,
+    status: 'walking',
+    segmentStartedAt: toTimestamp(startMs),
+    completedAt: null,
+  };
+}
+
 /** Starts the timer of the next leg, or completes the challenge after its last. */
 export function startNextLeg(challenge: Challenge, now: number): Challenge {
-  const cleared = { ...challenge, ...CLEARED_TIMER };
-  return challenge.legsDone === challenge.legsTotal
-    ? { ...cleared, status: 'completed', completedAt: toTimestamp(now) }
-    : { ...cleared, status: 'walking', segmentStartedAt: toTimestamp(now) };
+  if (challenge.legsDone < challenge.legsTotal) {
+    return startLegTimer(challenge, now);
+  }
+  return {
+    ...challenge,
+    ...CLEARED_TIMER,
+    status: 'completed',
+    completedAt: toTimestamp(now),
+  };
 }
 
 export function markChallengePaused(
@@ -64,16 +83,30 @@ export function markChallengePaused(
   return { ...challenge, status: 'paused', pausedAt: toTimestamp(now) };
 }
 
-/** Pauses, and counts all of the current leg's time so far as a pause. */
+/** Resets the current leg's timer to 0:00, paused since `pausedAtMs`. */
 export function markChallengePausedAtZero(
   challenge: Challenge,
-  now: number
+  pausedAtMs: number
 ): Challenge {
-  const pausedMsInSegment =
-    challenge.pausedMsInSegment + calculateMovingMs(challenge, now);
-  return { ...markChallengePaused(challenge, now), pausedMsInSegment };
+  return markChallengePaused(startLegTimer(challenge, pausedAtMs), pausedAtMs);
 }
 
+/** Sets the timer to `movingMs`. The rest of the time since `startMs` is a pause. */
+export function setLegTimer(
+  challenge: Challenge,
+  { startMs, movingMs }: { startMs: number; movingMs: number },
+  now: number
+): Challenge {
+  const spanMs = getTimerEndMs(challenge, now) - startMs;
+  return {
+    ...challenge,
+    segmentStartedAt: toTimestamp(startMs),
+    pausedMsInSegment: Math.max(0, spanMs - movingMs),
+    confirmedMovingMs: 0,
+  };
+}
+
+/** A leg that is resumed at 0:00 starts at `now`, with its arrival guard. */
 export function markChallengeResumed(
   challenge: Challenge,
   now: number
@@ -81,6 +114,9 @@ export function markChallengeResumed(
   if (challenge.pausedAt === null) return challenge;
   if (challenge.segmentStartedAt === null) {
     return { ...challenge, status: 'ready', pausedAt: null };
+  }
+  if (calculateMovingMs(challenge, now) < MS_PER_SECOND) {
+    return startLegTimer(challenge, now);
   }
 
   const pauseMs = now - Date.parse(challenge.pausedAt);
@@ -93,6 +129,17 @@ export function markChallengeResumed(
     segmentStartedAt: toTimestamp(startMs),
     pausedMsInSegment: challenge.pausedMsInSegment + Math.max(0, pauseMs),
   };
+}
+
+/** Completes the challenge, with the last station reached as its end. */
+export function markChallengeFinished(
+  challenge: Challenge,
+  lastArrivalMs: number
+): Challenge {
+  return startNextLeg(
+    { ...challenge, legsTotal: challenge.legsDone, undoableLegCount: 0 },
+    lastArrivalMs
+  );
 }
 
 export function markChallengeAbandoned(challenge: Challenge): Challenge {

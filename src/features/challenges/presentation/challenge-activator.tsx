@@ -1,22 +1,27 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '@/core/overlays/confirm-dialog';
 import { useIsLineLocked } from '@/features/billing/presentation/use-entitlement';
-import { getLine, type Line } from '@/features/rail/domain/line';
+import { type Line } from '@/features/rail/domain/line';
 import type { Route } from '@/features/rail/domain/route';
-import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
-import { startChallenge } from '../domain/commands/challenge-commands';
+import { type Challenge, isReplacedByRoute } from '../domain/challenge';
+import {
+  startChallenge,
+  type StartOptions,
+} from '../domain/commands/challenge-commands';
 import type { Command } from '../domain/commands/command';
 import { resumeChallenge } from '../domain/commands/timer-commands';
 import { findActiveWalk } from '../domain/walk-history';
 import { useChallengeStore } from './challenge-store';
+import { SwitchChallengeDialog } from './switch-challenge-dialog';
 import { useNavigateToWalk } from './use-navigate-to-walk';
 import { useRunCommand } from './use-run-command';
 
 export interface ActivationRequests {
-  readonly requestStart: (route: Route) => Promise<void>;
+  readonly requestStart: (
+    route: Route,
+    options?: StartOptions
+  ) => Promise<void>;
   readonly requestResume: (challengeId: string) => Promise<void>;
 }
 
@@ -31,8 +36,6 @@ export function ChallengeActivator({
   line,
   children,
 }: ChallengeActivatorProps): ReactNode {
-  const { t } = useTranslation();
-  const { getLineName } = useRailNames();
   const navigateToWalk = useNavigateToWalk();
   const runCommand = useRunCommand();
   const isLocked = useIsLineLocked(line);
@@ -51,9 +54,9 @@ export function ChallengeActivator({
 
   async function requestActivation(
     command: Command,
-    challengeId?: string
+    wouldPause: (active: Challenge) => boolean
   ): Promise<void> {
-    const isSwitch = activeChallenge && activeChallenge.id !== challengeId;
+    const isSwitch = activeChallenge && wouldPause(activeChallenge);
     // On a locked line the command opens Unlock, so there is nothing to confirm.
     if (isSwitch && !isLocked) setPendingSwitch({ command });
     else await runActivation(command);
@@ -62,16 +65,17 @@ export function ChallengeActivator({
   return (
     <>
       {children({
-        requestStart: (route) => requestActivation(startChallenge(route)),
-        requestResume: (id) => requestActivation(resumeChallenge(id), id),
+        requestStart: (route, options) =>
+          requestActivation(
+            startChallenge(route, options),
+            (active) => !isReplacedByRoute(active, route)
+          ),
+        requestResume: (id) =>
+          requestActivation(resumeChallenge(id), (active) => active.id !== id),
       })}
       {pendingSwitch && activeChallenge && (
-        <ConfirmDialog
-          title={t('challenge.switchTitle')}
-          message={t('challenge.switchMessage', {
-            line: getLineName(getLine(activeChallenge.lineId)),
-          })}
-          confirmLabel={t('challenge.switchConfirm')}
+        <SwitchChallengeDialog
+          activeChallenge={activeChallenge}
           onConfirm={() => runActivation(pendingSwitch.command)}
           onDismiss={() => setPendingSwitch(null)}
         />

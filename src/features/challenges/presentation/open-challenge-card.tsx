@@ -1,11 +1,18 @@
+import ChevronIcon from 'lucide-static/icons/chevron-right.svg';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppPressable } from '@/core/components/app-pressable';
 import { AppText } from '@/core/components/app-text';
+import { Column, Row } from '@/core/components/flex';
+import { Icon } from '@/core/components/icon';
+import { ProgressBar } from '@/core/components/progress-bar';
+import { joinPhrases } from '@/core/format/join-phrases';
+import { formatKm } from '@/core/format/numbers';
 import { applyOpacity } from '@/core/theme/colors';
-import { opacities, radii, spacing } from '@/core/theme/tokens';
+import { opacities, radii, sizes, spacing } from '@/core/theme/tokens';
+import { getLeg } from '@/features/rail/domain/route';
 import { StopBadge } from '@/features/rail/presentation/line-badge';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
@@ -19,62 +26,87 @@ import { useNavigateToWalk } from './use-navigate-to-walk';
 
 interface OpenChallengeCardProps {
   readonly challenge: Challenge;
+  /** False on a screen that has its own Resume. */
+  readonly hasResumeButton?: boolean;
 }
 
 /** Resume restarts the timer. The rest of the card opens the walk as it is. */
 export function OpenChallengeCard({
   challenge,
+  hasResumeButton = true,
 }: OpenChallengeCardProps): ReactNode {
   const { t } = useTranslation();
-  const { getLineName, getShortLineName, getStationName } = useRailNames();
+  const { getDirectionName, getLineName, getShortLineName, getStationName } =
+    useRailNames();
   const navigateToWalk = useNavigateToWalk();
+  const { legsDone, legsTotal } = challenge;
   const stop = getTargetStop(challenge);
+  const { line } = stop;
   const station = getStationName(stop.station.id);
-  const captionKey = isBeforeFirstLeg(challenge)
-    ? 'challenge.startOnLine'
-    : 'challenge.nextOnLine';
-  const backgroundColor = applyOpacity(stop.line.colorHex, opacities.tint);
+  const leg = isBeforeFirstLeg(challenge) ? null : getLeg(challenge, legsDone);
+  const backgroundColor = applyOpacity(line.colorHex, opacities.tint);
+  const origin = leg
+    ? t('challenge.fromStation', {
+        station: getStationName(leg.from.station.id),
+      })
+    : t('rail.goTo');
 
   return (
-    <View style={[styles.card, { backgroundColor }]}>
-      <AppPressable
-        label={t('challenge.openWalk', {
-          line: getLineName(stop.line),
-          station,
-        })}
-        onPress={() => navigateToWalk(challenge.id)}
-        style={styles.summary}
-      >
-        <StopBadge stop={stop} size="lg" />
-        <View style={styles.text}>
-          <AppText variant="footnote" color="textSecondary">
-            {t(captionKey, { line: getShortLineName(stop.line) })}
-          </AppText>
-          <AppText variant="heading">{station}</AppText>
-          {challenge.status === 'walking' && (
-            <AppText variant="caption" weight="semibold">
-              {t('challenge.timerRunning')}
+    <Column gap="sm" style={[styles.card, { backgroundColor }]}>
+      <Row gap="sm" style={styles.wrap}>
+        <AppPressable
+          label={t('challenge.openWalk', { line: getLineName(line), station })}
+          accessibilityHint={`${origin} ${station}`}
+          onPress={() => navigateToWalk(challenge.id)}
+          style={styles.summary}
+        >
+          <StopBadge stop={stop} size="lg" />
+          <View style={styles.text}>
+            <AppText variant="footnote" color="textSecondary">
+              {origin}
             </AppText>
+            <AppText variant="heading">{station}</AppText>
+            <AppText variant="footnote" color="textSecondary">
+              {joinPhrases([
+                getShortLineName(line),
+                leg && t('units.distance', { km: formatKm(leg.distanceKm) }),
+              ])}
+            </AppText>
+            {challenge.status === 'walking' && (
+              <AppText variant="caption" weight="semibold">
+                {t('challenge.timerRunning')}
+              </AppText>
+            )}
+          </View>
+          {!hasResumeButton && (
+            <Icon source={ChevronIcon} size="sm" color="textSecondary" />
           )}
+        </AppPressable>
+        {hasResumeButton && (
+          <View style={styles.action}>
+            <ResumeButton challenge={challenge} size="small" />
+          </View>
+        )}
+      </Row>
+      <Row gap="sm" style={styles.wrap}>
+        <AppText variant="caption" color="textSecondary">
+          {joinPhrases([
+            getDirectionName(challenge),
+            t('challenge.progress', { legsDone, count: legsTotal }),
+          ])}
+        </AppText>
+        <View style={styles.progress}>
+          <ProgressBar fraction={legsDone / legsTotal} color={line.colorHex} />
         </View>
-      </AppPressable>
-      <View style={styles.action}>
-        <ResumeButton challenge={challenge} size="small" />
-      </View>
-    </View>
+      </Row>
+    </Column>
   );
 }
 
 // With a long station name, the button wraps to a row of its own and fills it.
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: spacing.sm,
-    padding: spacing.md,
-    borderRadius: radii.card,
-  },
+  card: { padding: spacing.md, borderRadius: radii.card },
+  wrap: { flexWrap: 'wrap' },
   summary: {
     flexGrow: 100,
     flexShrink: 1,
@@ -82,6 +114,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  text: { flexShrink: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
   action: { flexGrow: 1 },
+  progress: { flexGrow: 1, minWidth: sizes.touchTarget },
 });

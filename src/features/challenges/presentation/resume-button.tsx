@@ -10,6 +10,12 @@ import { getLine } from '@/features/rail/domain/line';
 import type { Challenge } from '../domain/challenge';
 import { ChallengeActivator } from './challenge-activator';
 
+const APPEARANCES = {
+  locked: { labelKey: 'challenge.unlock', icon: LockIcon },
+  running: { labelKey: 'challenge.backToWalk', icon: undefined },
+  stopped: { labelKey: 'challenge.resume', icon: PlayIcon },
+} as const;
+
 interface ResumeButtonProps {
   readonly challenge: Challenge;
   readonly size?: ButtonSize;
@@ -23,13 +29,15 @@ export function ResumeButton({
   const { t } = useTranslation();
   const line = getLine(challenge.lineId);
   const isLocked = useIsLineLocked(line);
+  const timerState = challenge.status === 'walking' ? 'running' : 'stopped';
+  const { labelKey, icon } = APPEARANCES[isLocked ? 'locked' : timerState];
 
   return (
     <ChallengeActivator line={line}>
       {({ requestResume }) => (
         <Button
-          label={t(isLocked ? 'challenge.unlock' : 'challenge.resume')}
-          icon={isLocked ? LockIcon : PlayIcon}
+          label={t(labelKey)}
+          icon={icon}
           size={size}
           onPress={() => requestResume(challenge.id)}
         />

@@ -45,7 +45,10 @@ export function buildSummaryStats(
   t: TFunction
 ): Stat[] {
   return [
-    buildCountStat(t('stats.legs'), records.length),
+    buildCountStat(
+      t('stats.legCount', { count: records.length }),
+      records.length
+    ),
     ...buildTotalsStats(sumRecords(records), t),
   ];
 }

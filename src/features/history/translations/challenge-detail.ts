@@ -12,20 +12,6 @@ export const en = {
   arrivalColumn: 'Arrival',
   rowLabel: '{{from}} to {{to}}, {{summary}}, arrived {{time}}',
   tableHint: 'Tap a leg to correct its time or add a note.',
-  editTime: 'Edit moving time',
-  editTimeMessage:
-    '{{leg}} took {{max}} from start to arrival, breaks included.',
-  editTimeInvalid: 'Enter whole numbers for a time from 0:01 to {{max}}.',
-  hours: 'Hours',
-  minutes: 'Minutes',
-  seconds: 'Seconds',
-  removeArrival: 'Remove the last arrival',
-  removeTitle: 'Remove the arrival at {{station}}?',
-  removeMessage:
-    'This leg will be removed from your totals, with its note and stamp.',
-  removeCompletedMessage:
-    'This leg will be removed from your totals, with its note and stamp. The challenge reopens, paused.',
-  removeConfirm: 'Remove arrival',
 };
 
 export const ja: typeof en = {
@@ -42,16 +28,4 @@ export const ja: typeof en = {
   arrivalColumn: '到着',
   rowLabel: '{{from}}から{{to}}、{{summary}}、{{time}}到着',
   tableHint: '区間をタップすると、時間の修正やメモの追加ができます。',
-  editTime: '歩行時間を修正',
-  editTimeMessage: '{{leg}}は、出発から到着まで休憩を含めて{{max}}でした。',
-  editTimeInvalid: '0:01〜{{max}}の範囲で、整数を入力してください。',
-  hours: '時間',
-  minutes: '分',
-  seconds: '秒',
-  removeArrival: '最後の到着を取り消す',
-  removeTitle: '{{station}}への到着を\n取り消しますか？',
-  removeMessage: 'この区間は、メモやスタンプとともに記録から消えます。',
-  removeCompletedMessage:
-    'この区間は、メモやスタンプとともに記録から消え、チャレンジは一時停止中に戻ります。',
-  removeConfirm: '到着を取り消す',
 };

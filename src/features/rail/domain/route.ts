@@ -93,6 +93,13 @@ export function listLegs(route: Route): Leg[] {
   );
 }
 
+/** Lists the stops in walking order. A full loop has its start stop at both ends. */
+export function listRouteStops(route: Route): Stop[] {
+  return Array.from({ length: route.legsTotal + 1 }, (_, legCount) =>
+    getStopAfter(route, legCount)
+  );
+}
+
 export function sumLegKm(legs: readonly { distanceKm: number }[]): number {
   return sumKm(legs.map((leg) => leg.distanceKm));
 }

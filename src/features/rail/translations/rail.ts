@@ -8,6 +8,9 @@ export const en = {
   from: 'From {{station}}',
   then: 'Then {{station}}',
   lastStop: 'Last stop',
+  walked: 'Walked',
+  fromTag: 'From',
+  toTag: 'To',
   legEstimate: '{{km}} km · about {{minutes}} min',
   diagramLabel:
     'Route diagram of the {{line}}: {{walked}} of {{total}} legs walked',
@@ -23,6 +26,9 @@ export const ja: typeof en = {
   from: '{{station}}から',
   then: 'その次は{{station}}',
   lastStop: 'ゴール',
+  walked: '到達済み',
+  fromTag: '出発',
+  toTag: '到着',
   legEstimate: '{{km}} km・約{{minutes}}分',
   diagramLabel:
     '{{line}}の路線図。{{total}}区間のうち{{walked}}区間を歩きました',

@@ -5,7 +5,7 @@ export const en = {
   step: 'Step {{number}}',
   line: {
     title: 'Choose a line',
-    body: '12 Tokyo lines, 281 stations. Pick a line, a direction and the station to start from.',
+    body: '12 Tokyo lines, 281 stations. Walk a whole line, or any section of it.',
   },
   start: {
     title: 'Go to the first station',
@@ -13,11 +13,11 @@ export const en = {
   },
   walk: {
     title: 'Walk to the next station',
-    body: 'Most are 1–2 km apart. Go at your own pace and take breaks. One station a day is fine.',
+    body: 'Most are 1–2 km apart. Take breaks as you like. Press Stop for today, and carry on another day.',
   },
   arrive: {
     title: 'Press Arrived',
-    body: 'Your time, distance and calories are saved, and the station’s stamp is yours.',
+    body: 'Your time, distance and calories are saved, with a stamp. Turn on One station at a time, and the timer stops there too.',
   },
   estimatesNote:
     'Times assume 5 km/h without signals or breaks. Calories assume 60 kg. Both are rough estimates.',
@@ -30,7 +30,7 @@ export const ja: typeof en = {
   step: 'ステップ{{number}}',
   line: {
     title: '路線を選ぶ',
-    body: '東京の12路線、281駅。歩きたい路線と方向、出発駅を選びます。',
+    body: '東京の12路線、281駅。全線でも、好きな区間だけでも歩けます。',
   },
   start: {
     title: '出発駅へ向かう',
@@ -38,11 +38,11 @@ export const ja: typeof en = {
   },
   walk: {
     title: '次の駅まで歩く',
-    body: '駅と駅の間は、たいてい1〜2 km。休憩しながら自分のペースで。1日ひと駅でも大丈夫です。',
+    body: '駅と駅の間は、たいてい1〜2 km。休憩は自由です。「今日はここまで」を押せば、続きは別の日に歩けます。',
   },
   arrive: {
     title: '「到着」を押す',
-    body: '時間・距離・カロリーが記録され、駅のスタンプが押されます。',
+    body: '時間・距離・カロリーが記録され、スタンプが押されます。「ひと駅ずつ歩く」をオンにすると、タイマーも止まります。',
   },
   estimatesNote:
     '所要時間は信号待ちや休憩を除いた時速5 km、カロリーは体重60 kgで計算した目安です。',

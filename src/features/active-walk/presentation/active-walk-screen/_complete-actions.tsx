@@ -1,6 +1,5 @@
 import ShareIcon from 'lucide-static/icons/share.svg';
 import NoteIcon from 'lucide-static/icons/square-pen.svg';
-import UndoIcon from 'lucide-static/icons/undo-2.svg';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,8 +13,8 @@ import { NoteEditor } from '@/features/attachments/presentation/note-editor';
 import type { Walk } from '@/features/challenges/domain/walk';
 import { ShareSheet } from '@/features/sharing/presentation/share-sheet';
 
-import { useArrivalActions } from '../use-arrival-actions';
 import { useCanUndo } from '../use-walk-clock';
+import { UndoButton } from './_undo-button';
 
 interface CompleteActionsProps {
   readonly walk: Walk;
@@ -24,15 +23,11 @@ interface CompleteActionsProps {
 export function CompleteActions({ walk }: CompleteActionsProps): ReactNode {
   const { t } = useTranslation();
   const { isNarrow } = useScreenSize();
-  const { handleUndo } = useArrivalActions(walk.challenge);
   const canUndo = useCanUndo(walk);
   const [overlay, setOverlay] = useState<'note' | 'share' | null>(null);
   const closeOverlay = (): void => setOverlay(null);
   const lastRecord = walk.records.at(-1);
   const actions = [
-    ...(canUndo
-      ? [{ label: t('activeWalk.undo'), icon: UndoIcon, onPress: handleUndo }]
-      : []),
     {
       label: t('notes.field'),
       icon: NoteIcon,
@@ -48,6 +43,9 @@ export function CompleteActions({ walk }: CompleteActionsProps): ReactNode {
   return (
     <ScreenFooter>
       <Row gap="sm" align="stretch">
+        {canUndo && (
+          <UndoButton walk={walk} size="regular" style={styles.action} />
+        )}
         {actions.map(({ label, icon, onPress }) => (
           <Button
             key={label}

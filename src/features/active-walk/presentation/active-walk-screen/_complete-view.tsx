@@ -24,6 +24,7 @@ import { LineBadge } from '@/features/rail/presentation/line-badge';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
 import { CompleteActions } from './_complete-actions';
+import { EditTimesButton } from './_edit-times-button';
 
 interface CompleteViewProps {
   readonly walk: Walk;
@@ -37,6 +38,7 @@ export function CompleteView({ walk }: CompleteViewProps): ReactNode {
   const line = getLine(walk.challenge.lineId);
   const lineName = useRailNames().getLineName(line);
   const unwalkedCount = countUnwalkedStations(getLineTotals(walks, line.id));
+  const lastRecord = walk.records.at(-1);
   const title = hasCompletedLine(walks, walk)
     ? t('activeWalk.lineCompleteTitle', { line: lineName })
     : t('activeWalk.challengeCompleteTitle');
@@ -74,6 +76,7 @@ export function CompleteView({ walk }: CompleteViewProps): ReactNode {
         <Card>
           <StatRow stats={buildSummaryStats(walk.records, t)} />
         </Card>
+        {lastRecord && <EditTimesButton record={lastRecord} />}
       </ScreenBody>
       <CompleteActions walk={walk} />
     </>

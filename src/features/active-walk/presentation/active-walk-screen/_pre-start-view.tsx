@@ -39,7 +39,10 @@ export function PreStartView({ walk }: PreStartViewProps): ReactNode {
   const startStop = getStopAfter(challenge, 0);
   const distanceKm = sumLegKm(listLegs(challenge));
   const stats = [
-    buildCountStat(t('stats.legs'), challenge.legsTotal),
+    buildCountStat(
+      t('stats.legCount', { count: challenge.legsTotal }),
+      challenge.legsTotal
+    ),
     buildDistanceStat(t('activeWalk.trackDistance'), distanceKm, t),
     buildCountStat(
       t('activeWalk.atWalkingSpeed'),

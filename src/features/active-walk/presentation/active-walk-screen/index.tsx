@@ -1,3 +1,5 @@
+// Active Walk: one view for each state of a challenge (pre-start, on a leg,
+// complete or abandoned).
 import type { ReactNode } from 'react';
 
 import { NotFoundScreen } from '@/core/components/not-found-screen';

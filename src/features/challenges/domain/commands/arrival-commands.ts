@@ -1,12 +1,12 @@
-import { err, ok } from 'neverthrow';
-
-import { AppError } from '@/core/errors/app-error';
+import { ok } from 'neverthrow';
 
 import { appendLegs } from '../append-legs';
 import type { Challenge } from '../challenge';
-import { calculateGuardRemainingSec } from '../leg-timer';
-import { removeLegs } from '../remove-legs';
+import { calculateGuardRemainingSec, isLongLegUnconfirmed } from '../leg-timer';
+import { mergeLegsIntoTimer } from '../remove-legs';
+import { startLegTimer } from '../transitions';
 import { canUndoArrival } from '../undo-window';
+import { pauseIfInProgress } from '../walk';
 import {
   type Command,
   createWalkCommand,
@@ -15,22 +15,20 @@ import {
 } from './command';
 
 /**
- * Records the arrival at the station `legCount` legs ahead. The arrival guard
- * applies to a single leg: a later station is picked from a list and confirmed.
+ * Records the arrival at the next station.
  *
  * @param displayed - the challenge as it was on screen at the tap. A second tap
  * carries the same `legsDone` and is rejected, however slow the first write is.
  */
-export function recordArrival(displayed: Challenge, legCount = 1): Command {
+export function recordArrival(displayed: Challenge): Command {
   return createWalkCommand(displayed.id, (walk, context) => {
     const { challenge } = walk;
     const { now, createId } = context;
-    const isGuarded =
-      legCount === 1 && calculateGuardRemainingSec(challenge, now) > 0;
     if (
       challenge.status !== 'walking' ||
       challenge.legsDone !== displayed.legsDone ||
-      isGuarded
+      calculateGuardRemainingSec(challenge, now) > 0 ||
+      isLongLegUnconfirmed(challenge, now)
     ) {
       return rejectOutdated('recordArrival', challenge);
     }
@@ -38,20 +36,35 @@ export function recordArrival(displayed: Challenge, legCount = 1): Command {
       return rejectLockedLine(challenge.lineId);
     }
 
-    const remainingLegCount = challenge.legsTotal - challenge.legsDone;
-    if (legCount < 1 || legCount > remainingLegCount) {
-      const message = `legCount ${legCount} is out of range (1 to ${remainingLegCount})`;
-      return err(new AppError('invalid_input', message));
-    }
-    return ok(appendLegs(walk, { legCount, now, createId }));
+    const arrived = appendLegs(walk, {
+      legCount: 1,
+      arrivalMs: now,
+      timeSource: 'timer',
+      createId,
+    });
+    return ok(
+      challenge.isOneStationAtATime ? pauseIfInProgress(arrived, now) : arrived
+    );
   });
+}
+
+/** Runs a timer that the last arrival stopped, as if it had never stopped. */
+function restartStoppedTimer(challenge: Challenge): Challenge {
+  const { status, isOneStationAtATime, arrivalRecordedAt } = challenge;
+  const isStoppedByArrival =
+    status === 'completed' || (status === 'paused' && isOneStationAtATime);
+  return isStoppedByArrival && arrivalRecordedAt !== null
+    ? startLegTimer(challenge, Date.parse(arrivalRecordedAt))
+    : challenge;
 }
 
 /** Removes every leg that the last arrival recorded, within the undo window. */
 export function undoArrival(challengeId: string): Command {
-  return createWalkCommand(challengeId, (walk, { now }) =>
-    canUndoArrival(walk.challenge, now)
-      ? ok(removeLegs(walk, walk.challenge.undoableLegCount))
-      : rejectOutdated('undoArrival', walk.challenge)
-  );
+  return createWalkCommand(challengeId, ({ challenge, records }, { now }) => {
+    if (!canUndoArrival(challenge, now)) {
+      return rejectOutdated('undoArrival', challenge);
+    }
+    const walk = { challenge: restartStoppedTimer(challenge), records };
+    return ok(mergeLegsIntoTimer(walk, challenge.undoableLegCount, now));
+  });
 }

@@ -1,63 +1,45 @@
-import { err, ok } from 'neverthrow';
+import { ok } from 'neverthrow';
 
-import { AppError } from '@/core/errors/app-error';
-import { MS_PER_SECOND } from '@/core/time/timestamp';
+import { toDayNumber } from '@/core/time/japan-time';
 
-import { removeLegs } from '../remove-legs';
+import type { Challenge } from '../challenge';
+import { LONG_LEG_MS } from '../leg-timer';
+import { mergeLegsIntoTimer, removeLegs } from '../remove-legs';
 import type { SegmentRecord } from '../segment-record';
-import { markChallengePaused } from '../transitions';
+import { markChallengePausedAtZero, startLegTimer } from '../transitions';
 import { type Command, createWalkCommand, rejectOutdated } from './command';
 
-/** Returns the time between the leg's start and its arrival, at least 1 s. */
-export function calculateMaxElapsedSec(record: SegmentRecord): number {
-  const spanMs = Date.parse(record.arrivedAt) - Date.parse(record.startedAt);
-  return Math.max(1, Math.round(spanMs / MS_PER_SECOND));
-}
-
-export function isValidElapsedSec(
-  record: SegmentRecord,
-  elapsedSec: number
-): boolean {
+/** True on the date of the arrival, and for 6 hours if that crosses midnight. */
+function isSameDayWalk({ arrivedAt }: SegmentRecord, now: number): boolean {
   return (
-    Number.isInteger(elapsedSec) &&
-    elapsedSec >= 1 &&
-    elapsedSec <= calculateMaxElapsedSec(record)
+    toDayNumber(arrivedAt) === toDayNumber(now) ||
+    Math.abs(now - Date.parse(arrivedAt)) < LONG_LEG_MS
   );
 }
 
-export function editLegTime(
-  record: SegmentRecord,
-  elapsedSec: number
-): Command {
-  return createWalkCommand(record.challengeId, ({ challenge, records }) => {
-    if (!isValidElapsedSec(record, elapsedSec)) {
-      const message = `elapsedSec ${elapsedSec} is out of range (1 to ${calculateMaxElapsedSec(record)})`;
-      return err(new AppError('invalid_input', message));
-    }
-    return ok({
-      challenge,
-      records: records.map((current) =>
-        current.id === record.id ? { ...current, elapsedSec } : current
-      ),
-    });
-  });
+/** Sets the timer to 0:00. It runs only if it was running. */
+function resetTimer(challenge: Challenge, now: number): Challenge {
+  return challenge.status === 'walking'
+    ? startLegTimer(challenge, now)
+    : markChallengePausedAtZero(challenge, now);
 }
 
-/** Removes `lastRecord` at any time. A completed challenge reopens as paused. */
+/**
+ * Removes `lastRecord` at any time. Its moving time returns to the timer only
+ * during the same day's walk. A completed challenge reopens as paused.
+ */
 export function removeLastArrival(lastRecord: SegmentRecord): Command {
-  return createWalkCommand(lastRecord.challengeId, (walk) => {
-    if (walk.records.at(-1)?.id !== lastRecord.id) {
-      return rejectOutdated('removeLastArrival', walk.challenge);
+  return createWalkCommand(lastRecord.challengeId, (walk, { now }) => {
+    const { challenge, records } = walk;
+    if (records.at(-1)?.id !== lastRecord.id) {
+      return rejectOutdated('removeLastArrival', challenge);
     }
+    if (challenge.status === 'abandoned') return ok(removeLegs(walk, 1));
 
-    const { challenge, records } = removeLegs(walk, 1);
-    if (walk.challenge.status !== 'completed')
-      return ok({ challenge, records });
+    const resetWalk = { challenge: resetTimer(challenge, now), records };
+    if (!isSameDayWalk(lastRecord, now)) return ok(removeLegs(resetWalk, 1));
 
-    const arrivalMs = Date.parse(lastRecord.arrivedAt);
-    return ok({
-      challenge: markChallengePaused(challenge, arrivalMs),
-      records,
-    });
+    const openWalk = challenge.status === 'completed' ? resetWalk : walk;
+    return ok(mergeLegsIntoTimer(openWalk, 1, now));
   });
 }

@@ -1,12 +1,17 @@
 import { ok } from 'neverthrow';
 
-import { isChallengeInProgress, isChallengeOpen } from '../challenge';
-import { calculateMovingMs } from '../leg-timer';
+import {
+  type Challenge,
+  hasLegTimer,
+  isChallengeInProgress,
+  isChallengeOpen,
+} from '../challenge';
+import { calculateMovingMs, getLegStartMs } from '../leg-timer';
 import {
   markChallengePaused,
   markChallengePausedAtZero,
   markChallengeResumed,
-  startNextLeg,
+  startLegTimer,
 } from '../transitions';
 import {
   type Command,
@@ -23,7 +28,7 @@ export function startFirstLeg(challengeId: string): Command {
     if (context.isLineLocked(challenge.lineId)) {
       return rejectLockedLine(challenge.lineId);
     }
-    return ok({ challenge: startNextLeg(challenge, context.now), records });
+    return ok({ challenge: startLegTimer(challenge, context.now), records });
   });
 }
 
@@ -51,26 +56,54 @@ export function resumeChallenge(challengeId: string): Command {
   });
 }
 
-/** Answers "Still walking?" with Keep. */
+function confirmMovingTime(challenge: Challenge, now: number): Challenge {
+  return { ...challenge, confirmedMovingMs: calculateMovingMs(challenge, now) };
+}
+
+/** Keep: confirms the timer's reading, which defers "Still walking?" by 6 hours. */
 export function confirmLongLeg(challengeId: string): Command {
   return createWalkCommand(challengeId, ({ challenge, records }, { now }) =>
-    challenge.status === 'walking'
-      ? ok({
-          challenge: {
-            ...challenge,
-            confirmedMovingMs: calculateMovingMs(challenge, now),
-          },
-          records,
-        })
+    hasLegTimer(challenge)
+      ? ok({ challenge: confirmMovingTime(challenge, now), records })
       : rejectOutdated('confirmLongLeg', challenge)
   );
 }
 
-/** Answers "Still walking?" with "I stopped at [station]". */
+/** "Pause from now": confirms the timer's reading, and pauses. */
+export function pauseLongLeg(challengeId: string): Command {
+  return createWalkCommand(challengeId, ({ challenge, records }, { now }) => {
+    if (challenge.status !== 'walking') {
+      return rejectOutdated('pauseLongLeg', challenge);
+    }
+    const confirmed = confirmMovingTime(challenge, now);
+    return ok({ challenge: markChallengePaused(confirmed, now), records });
+  });
+}
+
+/** "I stopped at [station]": pauses with the timer at 0:00. */
 export function pauseAtLegStart(challengeId: string): Command {
-  return createWalkCommand(challengeId, ({ challenge, records }, { now }) =>
-    challenge.status === 'walking'
-      ? ok({ challenge: markChallengePausedAtZero(challenge, now), records })
-      : rejectOutdated('pauseAtLegStart', challenge)
-  );
+  return createWalkCommand(challengeId, ({ challenge, records }) => {
+    if (!hasLegTimer(challenge)) {
+      return rejectOutdated('pauseAtLegStart', challenge);
+    }
+    const startMs = getLegStartMs(challenge);
+    return ok({
+      challenge: markChallengePausedAtZero(challenge, startMs),
+      records,
+    });
+  });
+}
+
+/** "I'm leaving [station] now": runs the timer from 0:00. */
+export function restartLeg(challengeId: string): Command {
+  return createWalkCommand(challengeId, ({ challenge, records }, context) => {
+    if (!hasLegTimer(challenge)) return rejectOutdated('restartLeg', challenge);
+    if (
+      challenge.status === 'paused' &&
+      context.isLineLocked(challenge.lineId)
+    ) {
+      return rejectLockedLine(challenge.lineId);
+    }
+    return ok({ challenge: startLegTimer(challenge, context.now), records });
+  });
 }

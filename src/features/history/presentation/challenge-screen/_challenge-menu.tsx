@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 
 import { MenuButton } from '@/core/overlays/menu-button';
 import type { Walk } from '@/features/challenges/domain/walk';
+import { RemoveArrivalDialog } from '@/features/corrections/presentation/remove-arrival-dialog';
 import { getLine } from '@/features/rail/domain/line';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 import { ShareSheet } from '@/features/sharing/presentation/share-sheet';
 
 import { DeleteChallengeDialog } from '../delete-challenge-dialog';
-import { RemoveArrivalDialog } from './_remove-arrival-dialog';
 
 type OverlayName = 'share' | 'removeArrival' | 'delete';
 
@@ -38,7 +38,7 @@ export function ChallengeMenu({
     },
     {
       icon: UndoIcon,
-      label: t('challengeDetail.removeArrival'),
+      label: t('corrections.removeArrival'),
       isHidden: hasNoLegs,
       onSelect: () => setOverlay('removeArrival'),
     },

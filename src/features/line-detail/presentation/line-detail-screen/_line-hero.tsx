@@ -4,11 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { Column } from '@/core/components/flex';
+import { formatDuration } from '@/core/format/durations';
 import { joinPhrases } from '@/core/format/join-phrases';
 import { formatKm } from '@/core/format/numbers';
 import { sizes, spacing } from '@/core/theme/tokens';
 import { useScreenSize } from '@/core/theme/use-screen-size';
 import type { LineTotals } from '@/features/challenges/domain/line-totals';
+import { estimateDurationSec } from '@/features/challenges/domain/pace';
 import { estimateMinutes } from '@/features/rail/domain/estimates';
 import { getLine } from '@/features/rail/domain/line';
 import { isWideLine } from '@/features/rail/presentation/diagram/projection';
@@ -50,6 +52,7 @@ export function LineHero({ totals }: LineHeroProps): ReactNode {
           >
             {t('lineDetail.estimate', {
               minutes: estimateMinutes(line.totalKm),
+              duration: formatDuration(estimateDurationSec(line.totalKm), t),
             })}
           </AppText>
         </View>

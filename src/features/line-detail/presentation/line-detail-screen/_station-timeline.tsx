@@ -14,12 +14,14 @@ import { TimelineStop } from './_timeline-stop';
 interface StationTimelineProps {
   readonly totals: LineTotals;
   readonly header: ReactElement;
+  readonly onSelectStop: (stop: Stop) => void;
   readonly onScroll: (offset: number) => void;
 }
 
 export function StationTimeline({
   totals,
   header,
+  onSelectStop,
   onScroll,
 }: StationTimelineProps): ReactNode {
   const { colors } = useTheme();
@@ -32,6 +34,7 @@ export function StationTimeline({
       <View style={[styles.row, { backgroundColor: colors.surface }]}>
         <TimelineStop
           stop={stop}
+          onPress={() => onSelectStop(stop)}
           isWalked={totals.firstVisits.has(stop.station.id)}
         />
         {leg && (

@@ -1,9 +1,12 @@
 import CheckIcon from 'lucide-static/icons/circle-check.svg';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { AppPressable } from '@/core/components/app-pressable';
 import { Row } from '@/core/components/flex';
 import { Icon } from '@/core/components/icon';
+import { sizes, spacing } from '@/core/theme/tokens';
 import { listStopsAtStation, type Stop } from '@/features/rail/domain/line';
 import { LineBadge, StopBadge } from '@/features/rail/presentation/line-badge';
 import { StationNames } from '@/features/rail/presentation/station-names';
@@ -12,9 +15,14 @@ import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 interface TimelineStopProps {
   readonly stop: Stop;
   readonly isWalked: boolean;
+  readonly onPress: () => void;
 }
 
-export function TimelineStop({ stop, isWalked }: TimelineStopProps): ReactNode {
+export function TimelineStop({
+  stop,
+  isWalked,
+  onPress,
+}: TimelineStopProps): ReactNode {
   const { t } = useTranslation();
   const { getLineName, getStationName } = useRailNames();
   const otherLines = listStopsAtStation(stop.station.id)
@@ -22,7 +30,7 @@ export function TimelineStop({ stop, isWalked }: TimelineStopProps): ReactNode {
     .filter((line) => line !== stop.line);
   const labelParts = [
     `${stop.code} ${getStationName(stop.station.id)}`,
-    t(isWalked ? 'lineDetail.walked' : 'lineDetail.notWalked'),
+    t(isWalked ? 'rail.walked' : 'lineDetail.notWalked'),
     otherLines.length > 0 &&
       t('lineDetail.transfers', {
         lines: otherLines.map(getLineName).join(', '),
@@ -30,11 +38,10 @@ export function TimelineStop({ stop, isWalked }: TimelineStopProps): ReactNode {
   ];
 
   return (
-    <Row
-      gap="md"
-      accessible
-      role="group"
-      aria-label={labelParts.filter(Boolean).join(', ')}
+    <AppPressable
+      label={labelParts.filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.stop}
     >
       <StopBadge stop={stop} />
       <StationNames stationId={stop.station.id} />
@@ -44,6 +51,15 @@ export function TimelineStop({ stop, isWalked }: TimelineStopProps): ReactNode {
         ))}
       </Row>
       {isWalked && <Icon source={CheckIcon} color="accent" />}
-    </Row>
+    </AppPressable>
   );
 }
+
+const styles = StyleSheet.create({
+  stop: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+  },
+});

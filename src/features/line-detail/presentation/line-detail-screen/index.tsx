@@ -1,3 +1,5 @@
+// Line Detail: a line's diagram, totals, open challenges and stations, above the
+// buttons that resume a challenge or open the route picker.
 import { useLocalSearchParams } from 'expo-router';
 import { memo, type ReactNode, useDeferredValue, useState } from 'react';
 
@@ -6,45 +8,56 @@ import { Screen, ScreenFooter } from '@/core/components/screen';
 import { spacing } from '@/core/theme/tokens';
 import { useTheme } from '@/core/theme/use-theme';
 import { getLineTotals } from '@/features/challenges/domain/line-totals';
-import type { Walk } from '@/features/challenges/domain/walk';
+import type { WalkHistory } from '@/features/challenges/domain/walk-history';
 import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
-import { findLine, type Line } from '@/features/rail/domain/line';
+import { findLine, type Line, type Stop } from '@/features/rail/domain/line';
+import { StationSheet } from '@/features/stations/presentation/station-sheet';
 
+import { listOpenChallenges } from '../../domain/line-status';
 import { FloatingHeader } from './_floating-header';
+import { LineActions } from './_line-actions';
 import { LineHero } from './_line-hero';
 import { LineSummary } from './_line-summary';
-import { StartButton } from './_start-button';
 import { StationTimeline } from './_station-timeline';
 
 interface LineDetailContentProps {
   readonly line: Line;
-  readonly walks: readonly Walk[];
+  readonly history: WalkHistory;
 }
 
 const LineDetailContent = memo(function LineDetailContent({
   line,
-  walks,
+  history,
 }: LineDetailContentProps): ReactNode {
   const { colors } = useTheme();
   const [isScrolled, setIsScrolled] = useState(false);
-  const totals = getLineTotals(walks, line.id);
+  const [selectedStop, setSelectedStop] = useState<Stop | null>(null);
+  const totals = getLineTotals(history.walks, line.id);
+  const openChallenges = listOpenChallenges(history, line.id);
 
   return (
     <Screen tintColor={line.colorHex}>
       <FloatingHeader line={line} isScrolled={isScrolled} />
       <StationTimeline
         totals={totals}
+        onSelectStop={setSelectedStop}
         onScroll={(offset) => setIsScrolled(offset > spacing.md)}
         header={
           <>
             <LineHero totals={totals} />
-            <LineSummary totals={totals} />
+            <LineSummary totals={totals} openChallenges={openChallenges} />
           </>
         }
       />
       <ScreenFooter style={{ backgroundColor: colors.surface }}>
-        <StartButton line={line} />
+        <LineActions totals={totals} openChallenge={openChallenges[0]} />
       </ScreenFooter>
+      {selectedStop && (
+        <StationSheet
+          stop={selectedStop}
+          onClose={() => setSelectedStop(null)}
+        />
+      )}
     </Screen>
   );
 });
@@ -52,11 +65,9 @@ const LineDetailContent = memo(function LineDetailContent({
 export function LineDetailScreen(): ReactNode {
   const { lineId } = useLocalSearchParams<{ lineId: string }>();
   // The screen stays mounted beneath Active Walk, and must not delay an arrival.
-  const walks = useDeferredValue(
-    useChallengeStore((state) => state.history.walks)
-  );
+  const history = useDeferredValue(useChallengeStore((state) => state.history));
   const line = findLine(lineId);
   if (!line) return <NotFoundScreen />;
 
-  return <LineDetailContent key={line.id} line={line} walks={walks} />;
+  return <LineDetailContent key={line.id} line={line} history={history} />;
 }

@@ -1,5 +1,7 @@
 import FootprintsIcon from 'lucide-static/icons/footprints.svg';
 import ArrivalIcon from 'lucide-static/icons/map-pin-check.svg';
+import MoonIcon from 'lucide-static/icons/moon.svg';
+import SwitchIcon from 'lucide-static/icons/toggle-right.svg';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -68,6 +70,7 @@ export function StartIllustration(): ReactNode {
 
 export function WalkIllustration(): ReactNode {
   const { t } = useTranslation();
+  const { isShort } = useScreenSize();
   const { distanceKm } = EXAMPLE_LEG;
 
   return (
@@ -75,14 +78,20 @@ export function WalkIllustration(): ReactNode {
       <Column style={styles.tiltedLeft}>
         <StationSign route={EXAMPLE_ROUTE} legCount={1} />
       </Column>
-      <Card style={styles.pill}>
-        <Icon source={FootprintsIcon} />
-        <AppText weight="semibold">
-          {t('rail.legEstimate', {
-            km: formatKm(distanceKm),
-            minutes: estimateMinutes(distanceKm),
-          })}
-        </AppText>
+      {!isShort && (
+        <Card style={styles.pill}>
+          <Icon source={FootprintsIcon} />
+          <AppText weight="semibold">
+            {t('rail.legEstimate', {
+              km: formatKm(distanceKm),
+              minutes: estimateMinutes(distanceKm),
+            })}
+          </AppText>
+        </Card>
+      )}
+      <Card style={[styles.pill, styles.tiltedLeft]}>
+        <Icon source={MoonIcon} />
+        <AppText weight="semibold">{t('activeWalk.stopForToday')}</AppText>
       </Card>
     </>
   );
@@ -96,11 +105,11 @@ export function ArrivalIllustration(): ReactNode {
   const Layout = isShort ? Row : Column;
 
   return (
-    <Layout gap={isShort ? 'sm' : 'xl'} align="center" justify="center">
+    <Layout gap={isShort ? 'sm' : 'lg'} align="center" justify="center">
       <StationStamp
         stop={EXAMPLE_LEG.to}
         dateLabel={dateLabel}
-        size={isShort ? 104 : 200}
+        size={isShort ? 104 : 176}
       />
       <Card style={[styles.pill, { backgroundColor: colors.primary }]}>
         <Icon source={ArrivalIcon} color="onPrimary" />
@@ -108,6 +117,12 @@ export function ArrivalIllustration(): ReactNode {
           {t('activeWalk.arrived')}
         </AppText>
       </Card>
+      {!isShort && (
+        <Card style={[styles.pill, styles.tiltedLeft]}>
+          <AppText weight="semibold">{t('challenge.oneStation')}</AppText>
+          <Icon source={SwitchIcon} size="lg" color="accent" />
+        </Card>
+      )}
     </Layout>
   );
 }

@@ -1,3 +1,4 @@
+// Tutorial: four cards, one for each step of a walk, with Skip and Next.
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';

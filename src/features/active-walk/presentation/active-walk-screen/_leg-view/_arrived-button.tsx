@@ -38,7 +38,7 @@ export function ArrivedButton({ challenge }: ArrivedButtonProps): ReactNode {
           : undefined
       }
       isDisabled={!isWalking || isSaving || guardSec > 0}
-      onPress={() => handleArrival(1)}
+      onPress={handleArrival}
     />
   );
 }

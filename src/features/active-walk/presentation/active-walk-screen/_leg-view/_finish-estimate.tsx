@@ -10,11 +10,11 @@ import { MS_PER_SECOND } from '@/core/time/timestamp';
 import { calculatePace } from '@/features/challenges/domain/pace';
 import type { Walk } from '@/features/challenges/domain/walk';
 
-import { estimateRemainingSec } from '../../../domain/finish-estimate';
+import {
+  canShowFinishTime,
+  estimateRemainingSec,
+} from '../../../domain/finish-estimate';
 import { useWalkClock } from '../../use-walk-clock';
-
-/** Beyond this, a clock time would not say which day it means. */
-const MAX_CLOCK_TIME_SEC = 12 * 3600;
 
 interface FinishEstimateProps {
   readonly walk: Walk;
@@ -28,10 +28,7 @@ export function FinishEstimate({ walk }: FinishEstimateProps): ReactNode {
 
   const text = useWalkClock(walk.challenge, (now) => {
     const remainingSec = estimateRemainingSec(walk, now);
-    if (
-      walk.challenge.status === 'paused' ||
-      remainingSec > MAX_CLOCK_TIME_SEC
-    ) {
+    if (!canShowFinishTime(walk, now)) {
       const duration = formatDuration(
         Math.max(60, Math.round(remainingSec)),
         t

@@ -1,16 +1,20 @@
 import { millisecondsToSeconds } from 'date-fns/millisecondsToSeconds';
 import { secondsToMinutes } from 'date-fns/secondsToMinutes';
+import PencilIcon from 'lucide-static/icons/pencil.svg';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppPressable } from '@/core/components/app-pressable';
 import { AppText } from '@/core/components/app-text';
-import { Column, Row } from '@/core/components/flex';
+import { Row } from '@/core/components/flex';
+import { Icon } from '@/core/components/icon';
+import { PillLabel } from '@/core/components/pill-label';
 import { ProgressBar } from '@/core/components/progress-bar';
 import { formatTimer } from '@/core/format/durations';
 import { joinPhrases } from '@/core/format/join-phrases';
 import { formatKm } from '@/core/format/numbers';
-import { spacing } from '@/core/theme/tokens';
+import { iconSizes, spacing } from '@/core/theme/tokens';
 import { useScreenSize } from '@/core/theme/use-screen-size';
 import type { Challenge } from '@/features/challenges/domain/challenge';
 import { calculateMovingMs } from '@/features/challenges/domain/leg-timer';
@@ -22,9 +26,16 @@ import { useWalkClock } from '../../use-walk-clock';
 
 interface LegTimerProps {
   readonly challenge: Challenge;
+  readonly isOverdue: boolean;
+  readonly onPress: () => void;
 }
 
-export function LegTimer({ challenge }: LegTimerProps): ReactNode {
+/** The running time. Pressing it opens Fix the timer. */
+export function LegTimer({
+  challenge,
+  isOverdue,
+  onPress,
+}: LegTimerProps): ReactNode {
   const { t } = useTranslation();
   const { getStationName } = useRailNames();
   const { isShort } = useScreenSize();
@@ -40,26 +51,29 @@ export function LegTimer({ challenge }: LegTimerProps): ReactNode {
     t('rail.legEstimate', { km: formatKm(distanceKm), minutes }),
     via && t('rail.via', { station: getStationName(via.id) }),
   ]);
+  const overdueText = isOverdue && t('activeWalk.overdue');
   // Whole minutes, so that a screen reader does not repeat the label every second.
   const timeLabel = t('activeWalk.timerLabel', {
     count: secondsToMinutes(movingSec),
   });
 
   return (
-    <Column
-      accessible
-      role="timer"
-      aria-label={joinPhrases([timeLabel, pausedText, estimateText])}
-      gap={isShort ? 'xxs' : 'sm'}
-      style={styles.timer}
+    <AppPressable
+      label={joinPhrases([timeLabel, pausedText, estimateText, overdueText])}
+      accessibilityHint={t('corrections.fixTimer')}
+      onPress={onPress}
+      style={[styles.timer, { gap: isShort ? spacing.xxs : spacing.sm }]}
     >
-      <AppText
-        variant={isShort ? 'station' : 'timer'}
-        color={pausedText ? 'textSecondary' : 'text'}
-        isTabular
-      >
-        {formatTimer(movingSec)}
-      </AppText>
+      <Row gap="sm" style={styles.digits}>
+        <AppText
+          variant={isShort ? 'station' : 'timer'}
+          color={pausedText ? 'textSecondary' : 'text'}
+          isTabular
+        >
+          {formatTimer(movingSec)}
+        </AppText>
+        <Icon source={PencilIcon} size="sm" color="textSecondary" />
+      </Row>
       <View style={styles.progress}>
         <ProgressBar
           fraction={movingSec / (minutes * 60)}
@@ -72,20 +86,26 @@ export function LegTimer({ challenge }: LegTimerProps): ReactNode {
             {pausedText}
           </AppText>
         )}
-        <AppText
-          variant={isShort ? 'footnote' : 'subhead'}
-          color="textSecondary"
-          align="center"
-        >
-          {estimateText}
-        </AppText>
+        {overdueText ? (
+          <PillLabel text={overdueText} tone="strong" />
+        ) : (
+          <AppText
+            variant={isShort ? 'footnote' : 'subhead'}
+            color="textSecondary"
+            align="center"
+          >
+            {estimateText}
+          </AppText>
+        )}
       </Row>
-    </Column>
+    </AppPressable>
   );
 }
 
 const styles = StyleSheet.create({
   timer: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  // The padding offsets the icon, so that the digits stay centred.
+  digits: { paddingLeft: iconSizes.sm + spacing.sm },
   progress: { width: '54%' },
   caption: { flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -5,10 +5,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import type { PressHandler } from '@/core/components/app-pressable';
 import { Button } from '@/core/components/button';
 import { Row } from '@/core/components/flex';
 import { playImpactHaptic } from '@/core/device/haptics';
-import { navigateHome } from '@/core/navigation/navigate';
 import type { Challenge } from '@/features/challenges/domain/challenge';
 import { pauseChallenge } from '@/features/challenges/domain/commands/timer-commands';
 import { ChallengeActivator } from '@/features/challenges/presentation/challenge-activator';
@@ -17,20 +17,19 @@ import { getLine } from '@/features/rail/domain/line';
 
 interface PauseControlsProps {
   readonly challenge: Challenge;
+  readonly onStopForToday: PressHandler;
 }
 
-export function PauseControls({ challenge }: PauseControlsProps): ReactNode {
+export function PauseControls({
+  challenge,
+  onStopForToday,
+}: PauseControlsProps): ReactNode {
   const { t } = useTranslation();
   const runCommand = useRunCommand();
   const isPaused = challenge.status === 'paused';
 
   async function handlePause(): Promise<void> {
     if (await runCommand(pauseChallenge(challenge.id))) playImpactHaptic();
-  }
-
-  async function handleStopForToday(): Promise<void> {
-    if (isPaused || (await runCommand(pauseChallenge(challenge.id))))
-      navigateHome();
   }
 
   return (
@@ -52,7 +51,7 @@ export function PauseControls({ challenge }: PauseControlsProps): ReactNode {
         icon={MoonIcon}
         variant="secondary"
         size="regular"
-        onPress={handleStopForToday}
+        onPress={onStopForToday}
         style={styles.stop}
       />
     </Row>

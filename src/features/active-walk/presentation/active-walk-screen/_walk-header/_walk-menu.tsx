@@ -1,32 +1,42 @@
 import { router } from 'expo-router';
-import ForwardIcon from 'lucide-static/icons/fast-forward.svg';
+import EditTimesIcon from 'lucide-static/icons/clock.svg';
+import FinishIcon from 'lucide-static/icons/flag.svg';
 import AbandonIcon from 'lucide-static/icons/flag-off.svg';
 import ListIcon from 'lucide-static/icons/list.svg';
 import NoteIcon from 'lucide-static/icons/square-pen.svg';
+import TimerIcon from 'lucide-static/icons/timer-reset.svg';
+import UndoIcon from 'lucide-static/icons/undo-2.svg';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinPhrases } from '@/core/format/join-phrases';
 import { MenuButton } from '@/core/overlays/menu-button';
 import { NoteEditor } from '@/features/attachments/presentation/note-editor';
+import { setOneStationAtATime } from '@/features/challenges/domain/commands/challenge-commands';
+import { getTimeMark } from '@/features/challenges/domain/pace';
 import type { Walk } from '@/features/challenges/domain/walk';
+import { OneStationSwitch } from '@/features/challenges/presentation/one-station-switch';
+import { useRunCommand } from '@/features/challenges/presentation/use-run-command';
+import { EditTimesSheet } from '@/features/corrections/presentation/edit-times-sheet';
+import { RemoveArrivalDialog } from '@/features/corrections/presentation/remove-arrival-dialog';
 import { getStopAfter } from '@/features/rail/domain/route';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
 import { AbandonDialog } from './_abandon-dialog';
-import {
-  FurtherAlongSheet,
-  MIN_FURTHER_LEG_COUNT,
-} from './_further-along-sheet';
+import { FinishHereDialog } from './_finish-here-dialog';
 
-type OverlayName = 'note' | 'furtherAlong' | 'abandon';
+type OverlayName =
+  'note' | 'editTimes' | 'removeArrival' | 'finish' | 'abandon';
 
 interface WalkMenuProps {
   readonly walk: Walk;
+  readonly onFixTimer?: () => void;
 }
 
-export function WalkMenu({ walk }: WalkMenuProps): ReactNode {
+export function WalkMenu({ walk, onFixTimer }: WalkMenuProps): ReactNode {
   const { t } = useTranslation();
-  const { getLineName, getStationName } = useRailNames();
+  const { getLegName, getLineName, getStationName } = useRailNames();
+  const runCommand = useRunCommand();
   const [overlay, setOverlay] = useState<OverlayName | null>(null);
   const closeOverlay = (): void => setOverlay(null);
 
@@ -34,8 +44,26 @@ export function WalkMenu({ walk }: WalkMenuProps): ReactNode {
   const lastRecord = walk.records.at(-1);
   const lastStop = getStopAfter(challenge, challenge.legsDone);
   const hasNote = Boolean(lastRecord?.note);
-  const remainingLegCount = challenge.legsTotal - challenge.legsDone;
+  const mark = lastRecord && getTimeMark(lastRecord);
   const items = [
+    {
+      icon: TimerIcon,
+      label: t('corrections.fixTimer'),
+      isHidden: !onFixTimer,
+      onSelect: () => onFixTimer?.(),
+    },
+    {
+      icon: EditTimesIcon,
+      label: t('corrections.editTimes'),
+      hint:
+        lastRecord &&
+        joinPhrases([
+          getLegName(lastRecord),
+          mark ? t(`corrections.marks.${mark}`) : null,
+        ]),
+      isHidden: !lastRecord,
+      onSelect: () => setOverlay('editTimes'),
+    },
     {
       icon: NoteIcon,
       label: t(hasNote ? 'notes.editFor' : 'notes.addFor', {
@@ -45,17 +73,21 @@ export function WalkMenu({ walk }: WalkMenuProps): ReactNode {
       onSelect: () => setOverlay('note'),
     },
     {
-      icon: ForwardIcon,
-      label: t('activeWalk.furtherAlong'),
-      isHidden:
-        challenge.status !== 'walking' ||
-        remainingLegCount < MIN_FURTHER_LEG_COUNT,
-      onSelect: () => setOverlay('furtherAlong'),
+      icon: UndoIcon,
+      label: t('corrections.removeArrival'),
+      isHidden: !lastRecord,
+      onSelect: () => setOverlay('removeArrival'),
     },
     {
       icon: ListIcon,
       label: t('activeWalk.viewLegs'),
       onSelect: () => router.navigate(`/challenges/${challenge.id}`),
+    },
+    {
+      icon: FinishIcon,
+      label: t('activeWalk.finishHere'),
+      isHidden: !lastRecord,
+      onSelect: () => setOverlay('finish'),
     },
     {
       icon: AbandonIcon,
@@ -67,12 +99,29 @@ export function WalkMenu({ walk }: WalkMenuProps): ReactNode {
 
   return (
     <>
-      <MenuButton title={getLineName(lastStop.line)} items={items} />
+      <MenuButton
+        title={getLineName(lastStop.line)}
+        items={items}
+        header={
+          <OneStationSwitch
+            value={challenge.isOneStationAtATime}
+            onChange={(value) =>
+              runCommand(setOneStationAtATime(challenge.id, value))
+            }
+          />
+        }
+      />
       {overlay === 'note' && lastRecord && (
         <NoteEditor record={lastRecord} onClose={closeOverlay} />
       )}
-      {overlay === 'furtherAlong' && (
-        <FurtherAlongSheet challenge={challenge} onClose={closeOverlay} />
+      {overlay === 'editTimes' && lastRecord && (
+        <EditTimesSheet record={lastRecord} onClose={closeOverlay} />
+      )}
+      {overlay === 'removeArrival' && (
+        <RemoveArrivalDialog walk={walk} onClose={closeOverlay} />
+      )}
+      {overlay === 'finish' && (
+        <FinishHereDialog challenge={challenge} onClose={closeOverlay} />
       )}
       {overlay === 'abandon' && (
         <AbandonDialog challengeId={challenge.id} onClose={closeOverlay} />

@@ -11,9 +11,11 @@ import { WalkMenu } from './_walk-menu';
 
 interface WalkHeaderProps {
   readonly walk: Walk;
+  /** Absent before the first leg, which has no timer. */
+  readonly onFixTimer?: () => void;
 }
 
-export function WalkHeader({ walk }: WalkHeaderProps): ReactNode {
+export function WalkHeader({ walk, onFixTimer }: WalkHeaderProps): ReactNode {
   const { t } = useTranslation();
   const { getLineName, getDirectionName } = useRailNames();
   const { challenge } = walk;
@@ -28,7 +30,7 @@ export function WalkHeader({ walk }: WalkHeaderProps): ReactNode {
     <ScreenHeader
       title={getLineName(getLine(challenge.lineId))}
       subtitle={isBeforeFirstLeg(challenge) ? direction : legPosition}
-      action={<WalkMenu walk={walk} />}
+      action={<WalkMenu walk={walk} onFixTimer={onFixTimer} />}
     />
   );
 }

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { MenuSheet } from '@/core/overlays/menu-sheet';
 import { NoteEditor } from '@/features/attachments/presentation/note-editor';
 import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
+import { EditTimesSheet } from '@/features/corrections/presentation/edit-times-sheet';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
-import { EditTimeDialog } from './_edit-time-dialog';
 import { LegRow } from './_leg-row';
 
 interface EditableLegProps {
@@ -36,7 +36,7 @@ export function EditableLeg({
     },
     {
       icon: TimerIcon,
-      label: t('challengeDetail.editTime'),
+      label: t('corrections.editTimes'),
       onSelect: () => setOverlay('time'),
     },
   ];
@@ -57,7 +57,7 @@ export function EditableLeg({
         />
       )}
       {overlay === 'time' && (
-        <EditTimeDialog record={record} onClose={closeOverlay} />
+        <EditTimesSheet record={record} onClose={closeOverlay} />
       )}
       {overlay === 'note' && (
         <NoteEditor record={record} onClose={closeOverlay} />

@@ -11,6 +11,7 @@ import { opacities, radii, spacing } from '@/core/theme/tokens';
 import { useScreenSize } from '@/core/theme/use-screen-size';
 import { NoteText } from '@/features/attachments/presentation/note-text';
 import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
+import { TimeMark } from '@/features/corrections/presentation/time-mark';
 import { getLine } from '@/features/rail/domain/line';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
@@ -62,6 +63,7 @@ export function LegRow({
           {isNarrow ? getLegName(record) : getStationName(record.toStationId)}
         </AppText>
       </LegColumns>
+      <TimeMark record={record} />
       {note !== null && <NoteText note={note} />}
     </AppPressable>
   );

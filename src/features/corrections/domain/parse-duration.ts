@@ -1,7 +1,6 @@
 export interface DurationFields {
   readonly hours: string;
   readonly minutes: string;
-  readonly seconds: string;
 }
 
 /** Accepts full-width digits and surrounding spaces. A blank field is 0. */
@@ -11,12 +10,6 @@ function parseField(text: string): number {
 }
 
 /** @returns the total in seconds, or `NaN` if a field is not a whole number. */
-export function parseDurationSec({
-  hours,
-  minutes,
-  seconds,
-}: DurationFields): number {
-  return (
-    parseField(hours) * 3600 + parseField(minutes) * 60 + parseField(seconds)
-  );
+export function parseDurationSec({ hours, minutes }: DurationFields): number {
+  return parseField(hours) * 3600 + parseField(minutes) * 60;
 }

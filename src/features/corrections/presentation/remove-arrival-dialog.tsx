@@ -25,15 +25,15 @@ export function RemoveArrivalDialog({
   const isCompleted = walk.challenge.status === 'completed';
   return (
     <ConfirmDialog
-      title={t('challengeDetail.removeTitle', {
+      title={t('corrections.removeTitle', {
         station: getStationName(lastRecord.toStationId),
       })}
       message={t(
         isCompleted
-          ? 'challengeDetail.removeCompletedMessage'
-          : 'challengeDetail.removeMessage'
+          ? 'corrections.removeCompletedMessage'
+          : 'corrections.removeMessage'
       )}
-      confirmLabel={t('challengeDetail.removeConfirm')}
+      confirmLabel={t('corrections.removeConfirm')}
       isDestructive
       onConfirm={() => {
         onClose();

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+
+import type { Walk } from '@/features/challenges/domain/walk';
+import { FixTimerSheet } from '@/features/corrections/presentation/fix-timer-sheet';
+
+import type { TimerFixFlow } from '../../use-timer-fix';
+import { OneStationOffer } from './_one-station-offer';
+
+interface TimerFixOverlayProps {
+  readonly walk: Walk;
+  readonly flow: TimerFixFlow;
+}
+
+/** Shows the current step of `flow`. */
+export function TimerFixOverlay({
+  walk,
+  flow,
+}: TimerFixOverlayProps): ReactNode {
+  switch (flow.step) {
+    case 'sheet':
+      return (
+        <FixTimerSheet
+          walk={walk}
+          onAnswered={flow.handleAnswer}
+          onClose={flow.endFlow}
+        />
+      );
+    case 'oneStationOffer':
+      return (
+        <OneStationOffer
+          challengeId={walk.challenge.id}
+          onClose={flow.endFlow}
+        />
+      );
+    case null:
+      return null;
+  }
+}

@@ -1,0 +1,99 @@
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { navigateHome } from '@/core/navigation/navigate';
+import type { Challenge } from '@/features/challenges/domain/challenge';
+import { pauseChallenge } from '@/features/challenges/domain/commands/timer-commands';
+import {
+  isLegOverdue,
+  isLongLegUnconfirmed,
+} from '@/features/challenges/domain/leg-timer';
+import { useRunCommand } from '@/features/challenges/presentation/use-run-command';
+import type { TimerFix } from '@/features/corrections/presentation/fix-timer-sheet';
+import { useSettingsStore } from '@/features/stored-settings/presentation/settings-store';
+import { useUpdateSettings } from '@/features/stored-settings/presentation/use-update-settings';
+
+import { useArrivalActions } from './use-arrival-actions';
+import { useWalkClock } from './use-walk-clock';
+
+export interface TimerFixFlow {
+  /** The overlay to show, if any. */
+  readonly step: 'sheet' | 'oneStationOffer' | null;
+  readonly isOverdue: boolean;
+  readonly openSheet: () => void;
+  /** Pauses and returns Home, by way of the sheet if the leg is overdue. */
+  readonly stopForToday: () => Promise<void>;
+  readonly handleAnswer: (fix: TimerFix) => void;
+  readonly endFlow: () => void;
+}
+
+/**
+ * Decides when Fix the timer is open, and what follows it. Besides `openSheet`,
+ * the route parameter `sheet=fixTimer` and an unconfirmed long leg open it.
+ */
+export function useTimerFix(challenge: Challenge): TimerFixFlow {
+  const runCommand = useRunCommand();
+  const updateSettings = useUpdateSettings();
+  const { acknowledgeArrival } = useArrivalActions(challenge);
+  const hasOfferedOneStation = useSettingsStore(
+    (state) => state.settings.hasOfferedOneStation
+  );
+  const isFocused = useIsFocused();
+  const isLinked =
+    useLocalSearchParams<{ sheet?: string }>().sheet === 'fixTimer';
+  const isRequired = useWalkClock(challenge, (now) =>
+    isLongLegUnconfirmed(challenge, now)
+  );
+  const isOverdue = useWalkClock(challenge, (now) =>
+    isLegOverdue(challenge, now)
+  );
+  const [openedStep, setOpenedStep] = useState<TimerFixFlow['step']>(null);
+  const [returnsHome, setReturnsHome] = useState(false);
+  const step = isLinked || isRequired ? 'sheet' : openedStep;
+
+  function showStep(nextStep: TimerFixFlow['step']): void {
+    if (isLinked) router.setParams({ sheet: undefined });
+    setOpenedStep(nextStep);
+  }
+
+  function endFlow(): void {
+    showStep(null);
+    if (returnsHome) navigateHome();
+  }
+
+  function handleAnswer({ challenge: saved, wasForgotten }: TimerFix): void {
+    if (saved.legsDone > challenge.legsDone) acknowledgeArrival(saved.legsDone);
+
+    if (saved.status === 'completed') {
+      // The Complete state follows, and its Done returns Home.
+      showStep(null);
+    } else if (
+      wasForgotten &&
+      !hasOfferedOneStation &&
+      !saved.isOneStationAtATime
+    ) {
+      showStep('oneStationOffer');
+      void updateSettings({ hasOfferedOneStation: true });
+    } else {
+      endFlow();
+    }
+  }
+
+  async function stopForToday(): Promise<void> {
+    const isPaused = challenge.status === 'paused';
+    if (!isPaused && !(await runCommand(pauseChallenge(challenge.id)))) return;
+    if (!isOverdue) return navigateHome();
+
+    setReturnsHome(true);
+    showStep('sheet');
+  }
+
+  return {
+    step: isFocused ? step : null,
+    isOverdue,
+    openSheet: () => showStep('sheet'),
+    stopForToday,
+    handleAnswer,
+    endFlow,
+  };
+}

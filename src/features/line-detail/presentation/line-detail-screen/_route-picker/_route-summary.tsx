@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/core/components/app-text';
+import { formatDuration } from '@/core/format/durations';
+import { joinPhrases } from '@/core/format/join-phrases';
+import { formatKm } from '@/core/format/numbers';
+import type { LineTotals } from '@/features/challenges/domain/line-totals';
+import { estimateDurationSec } from '@/features/challenges/domain/pace';
+import {
+  listLegs,
+  listRouteStops,
+  type Route,
+  sumLegKm,
+} from '@/features/rail/domain/route';
+
+interface RouteSummaryProps {
+  readonly route: Route;
+  readonly totals: LineTotals;
+}
+
+export function RouteSummary({ route, totals }: RouteSummaryProps): ReactNode {
+  const { t } = useTranslation();
+  const distanceKm = sumLegKm(listLegs(route));
+  const unwalkedStops = new Set(
+    listRouteStops(route).filter(
+      (stop) => !totals.firstVisits.has(stop.station.id)
+    )
+  );
+
+  return (
+    <AppText variant="footnote" color="textSecondary" align="center">
+      {joinPhrases([
+        t('units.legs', { count: route.legsTotal }),
+        t('units.distance', { km: formatKm(distanceKm) }),
+        t('lineDetail.about', {
+          duration: formatDuration(estimateDurationSec(distanceKm), t),
+        }),
+        unwalkedStops.size > 0 &&
+          t('lineDetail.newStamps', { count: unwalkedStops.size }),
+      ])}
+    </AppText>
+  );
+}
