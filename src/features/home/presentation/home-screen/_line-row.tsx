@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppPressable } from '@/core/components/app-pressable';
-import { Column } from '@/core/components/flex';
 import { spacing } from '@/core/theme/tokens';
 import { useIsLineLocked } from '@/features/billing/presentation/use-entitlement';
 import {
@@ -40,19 +39,12 @@ export function LineRow({ totals }: LineRowProps): ReactNode {
       onPress={() => router.navigate(href)}
       style={styles.row}
     >
-      <Column flex={1}>
-        <LineProgress totals={totals} isLocked={isLocked} />
-      </Column>
+      <LineProgress totals={totals} isLocked={isLocked} />
       {isLineComplete(totals) && <RowSeal line={line} />}
     </AppPressable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.xs,
-  },
+  row: { justifyContent: 'center', paddingVertical: spacing.xs },
 });

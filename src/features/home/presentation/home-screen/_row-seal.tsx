@@ -3,33 +3,39 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from '@/core/components/app-text';
-import { radii } from '@/core/theme/tokens';
+import { radii, spacing } from '@/core/theme/tokens';
 import { useTheme } from '@/core/theme/use-theme';
 import type { Line } from '@/features/rail/domain/line';
 import { buildScallopPath } from '@/features/rail/presentation/stamp/geometry';
 import { SEAL_TEXT } from '@/features/rail/presentation/stamp/seal-text';
 
-const SEAL_SIZE = 40;
-const DISC_SIZE = 28;
+const SEAL_SIZE = 48;
+const DISC_SIZE = 34;
 const ROSETTE_PATH = buildScallopPath(16, 88, 110);
 
 interface RowSealProps {
   readonly line: Line;
 }
 
-/** A line's seal reduced to one path, because Home can show 12 at launch. */
+/**
+ * Covers the line's badge, so that a complete row keeps its columns. It is a
+ * single path, because Home can show 12 seals at launch.
+ */
 export const RowSeal = memo(function RowSeal({
   line,
 }: RowSealProps): ReactNode {
   const { colors } = useTheme();
 
   return (
-    <View aria-hidden style={styles.seal}>
+    <View
+      aria-hidden
+      style={[styles.seal, { backgroundColor: colors.surface }]}
+    >
       <Svg width={SEAL_SIZE} height={SEAL_SIZE} viewBox="-100 -100 200 200">
         <Path d={ROSETTE_PATH} fill={line.colorHex} />
       </Svg>
       <View style={[styles.disc, { backgroundColor: colors.badge }]}>
-        <AppText variant="smallUnit" weight="bold" color="onBadge" maxScale={1}>
+        <AppText variant="caption" weight="bold" color="onBadge" maxScale={1}>
           {SEAL_TEXT.completed}
         </AppText>
       </View>
@@ -39,9 +45,10 @@ export const RowSeal = memo(function RowSeal({
 
 const styles = StyleSheet.create({
   seal: {
+    position: 'absolute',
+    left: -spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
-    transform: [{ rotate: '-10deg' }],
   },
   disc: {
     position: 'absolute',
@@ -50,5 +57,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
+    transform: [{ rotate: '-10deg' }],
   },
 });
