@@ -27,16 +27,20 @@ interface SealSummaryProps {
 export function SealSummary({ totals }: SealSummaryProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { isNarrow } = useScreenSize();
+  const { isNarrow, isLargeText } = useScreenSize();
   const sealVisit = findSealVisit([totals]);
 
   return (
-    <Row accessible gap="lg" style={styles.summary}>
+    <Row
+      accessible
+      gap="lg"
+      style={[styles.summary, isLargeText && styles.stacked]}
+    >
       <SealSlot
         totals={totals}
         size={sealVisit ? EARNED_SIZE : UNEARNED_SIZE}
       />
-      <Column flex={1} gap="xxs">
+      <Column flex={isLargeText ? undefined : 1} gap="xxs">
         <AppText variant={isNarrow ? 'body' : 'heading'} weight="bold">
           {t('stamps.progress', {
             earned: totals.walkedStationIds.length,
@@ -59,4 +63,5 @@ export function SealSummary({ totals }: SealSummaryProps): ReactNode {
 
 const styles = StyleSheet.create({
   summary: { padding: spacing.lg, paddingTop: spacing.sm },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
 });

@@ -8,6 +8,7 @@ import { Icon } from '@/core/components/icon';
 import { TextSection } from '@/core/components/text-section';
 import { formatStampDate } from '@/core/format/dates';
 import { radii, spacing } from '@/core/theme/tokens';
+import { useScreenSize } from '@/core/theme/use-screen-size';
 import { useTheme } from '@/core/theme/use-theme';
 import type { Visit } from '@/features/challenges/domain/visits';
 import { EmptyStamp, FinalSeal } from '@/features/rail/presentation/stamp';
@@ -24,10 +25,18 @@ interface FinalSealRowProps {
 export function FinalSealRow({ sealVisit }: FinalSealRowProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isLargeText } = useScreenSize();
   const label = useEarnedLabel(t('stamps.finalSeal'), sealVisit);
 
   return (
-    <Row gap="lg" style={[styles.row, { backgroundColor: colors.fill }]}>
+    <Row
+      gap="lg"
+      style={[
+        styles.row,
+        isLargeText && styles.stacked,
+        { backgroundColor: colors.fill },
+      ]}
+    >
       <View accessible role="img" aria-label={label}>
         {sealVisit ? (
           <FinalSeal
@@ -40,7 +49,7 @@ export function FinalSealRow({ sealVisit }: FinalSealRowProps): ReactNode {
           </EmptyStamp>
         )}
       </View>
-      <Column flex={1}>
+      <Column flex={isLargeText ? undefined : 1}>
         <TextSection
           title={t('stamps.finalSeal')}
           body={t(sealVisit ? 'stamps.completeMessage' : 'stamps.sealsMessage')}
@@ -52,4 +61,5 @@ export function FinalSealRow({ sealVisit }: FinalSealRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { padding: spacing.md, borderRadius: radii.card },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
 });
