@@ -141,16 +141,40 @@ describe('Restore from a backup', () => {
     expect(app.photos.files).toEqual({});
   });
 
-  it('shows a busy state during the first read', async () => {
-    const app = await renderSettings();
-    app.files.pickFile.mockResolvedValue({
-      sizeBytes: 100,
-      readBytes: () => new Promise(() => {}),
+  describe('during the first read', () => {
+    beforeEach(async () => {
+      const app = await renderSettings();
+      app.files.pickFile.mockResolvedValue({
+        sizeBytes: 100,
+        readBytes: () => new Promise(() => {}),
+      });
     });
 
-    await runTasks('Restore from a backup');
+    it('shows a busy state', async () => {
+      await runTasks('Restore from a backup');
 
-    expect(screen.getByText('Checking the backup')).toBeOnTheScreen();
+      expect(screen.getByText('Checking the backup')).toBeOnTheScreen();
+    });
+
+    it('closes the busy state on Cancel', async () => {
+      await runTasks('Restore from a backup', 'Cancel');
+
+      expect(screen.queryByText('Checking the backup')).toBeNull();
+    });
+  });
+
+  it('changes nothing when a photo cannot be written', async () => {
+    const app = await renderSettings();
+    setPickedFile(app, await buildBackupArchive());
+    const { writePhoto } = app.photos;
+    writePhoto
+      .mockImplementationOnce(writePhoto.getMockImplementation())
+      .mockRejectedValueOnce(new Error('disk full'));
+
+    await runTasks('Restore from a backup', 'Restore');
+
+    expect(app.photos.files).toEqual({});
+    expect((await readStoredHistory()).walks).toEqual([]);
   });
 
   it('writes the missing files of an identical challenge', async () => {

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
@@ -6,27 +7,43 @@ import { AppText } from '@/core/components/app-text';
 import { Button } from '@/core/components/button';
 import { Column, Row } from '@/core/components/flex';
 import { ProgressBar } from '@/core/components/progress-bar';
+import { useAndroidBack } from '@/core/device/use-android-back';
+import { logError } from '@/core/errors/log-error';
 import { Dialog } from '@/core/overlays/dialog';
 import { useTheme } from '@/core/theme/use-theme';
 
+import type { Progress } from '../domain/progress';
 import type { ProgressTask } from './use-progress-task';
+
+const KEEP_AWAKE_TAG = 'backup';
 
 interface ProgressDialogProps {
   readonly title: string;
   readonly task: ProgressTask;
 }
 
-/** Renders nothing unless `task` is running. */
-export function ProgressDialog({
+interface RunningDialogProps extends ProgressDialogProps {
+  readonly progress: Progress;
+}
+
+function RunningDialog({
   title,
   task,
-}: ProgressDialogProps): ReactNode {
+  progress: { doneCount, totalCount },
+}: RunningDialogProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-
-  if (!task.progress) return null;
-  const { doneCount, totalCount } = task.progress;
   const isCounted = totalCount > 0;
+
+  useEffect(() => {
+    activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(logError);
+    return () => void deactivateKeepAwake(KEEP_AWAKE_TAG).catch(logError);
+  }, []);
+
+  useAndroidBack(() => {
+    task.cancelTask();
+    return true;
+  });
 
   return (
     <Dialog
@@ -50,7 +67,8 @@ export function ProgressDialog({
           />
         </>
       }
-      onDismiss={task.cancelTask}
+      // A stray tap outside must not cancel minutes of work.
+      onDismiss={() => undefined}
     >
       <Button
         label={t('common.cancel')}
@@ -61,4 +79,10 @@ export function ProgressDialog({
       />
     </Dialog>
   );
+}
+
+/** Renders nothing unless `task` is running. */
+export function ProgressDialog(props: ProgressDialogProps): ReactNode {
+  const { progress } = props.task;
+  return progress && <RunningDialog {...props} progress={progress} />;
 }

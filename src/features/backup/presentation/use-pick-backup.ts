@@ -16,6 +16,12 @@ export interface PickedBackup extends OpenedBackup {
   readonly storedIds: ReadonlySet<string>;
 }
 
+function waitForAbort(signal: AbortSignal): Promise<null> {
+  return new Promise((resolve) =>
+    signal.addEventListener('abort', () => resolve(null))
+  );
+}
+
 /**
  * Picks a file and validates it as `task`. The returned function resolves to
  * `null` on cancel, or after showing an error.
@@ -38,9 +44,13 @@ export function usePickBackup(
     if (file === null) return ok(null);
 
     return task.runTask(async (reportProgress, signal) => {
-      const opened = await openBackup(file, reportProgress);
+      // Validation changes nothing, so Cancel need not wait for Android's copy.
+      const opened = await Promise.race([
+        openBackup(file, reportProgress),
+        waitForAbort(signal),
+      ]);
+      if (opened === null) return ok(null);
       if (opened.isErr()) return err(opened.error);
-      if (signal.aborted) return ok(null);
       return toAppResult(
         photos.listStoredIds(),
         'save_failed',

@@ -38,7 +38,7 @@ export function useProgressTask(): ProgressTask {
       setProgress({ doneCount: 0, totalCount: 0 });
 
       async function reportProgress(nextProgress: Progress): Promise<void> {
-        setProgress(nextProgress);
+        if (!signal.aborted) setProgress(nextProgress);
         await yieldToEventLoop();
         if (signal.aborted)
           throw new AppError('backup_cancelled', 'signal is aborted');

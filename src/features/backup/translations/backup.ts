@@ -104,7 +104,7 @@ export const ja: typeof en = {
   saving: 'バックアップを作成中',
   checking: 'バックアップを確認中',
   restoring: '記録を復元中',
-  keepOpen: 'アプリを開いたままお待ちください。',
+  keepOpen: 'この画面のままお待ちください。',
   working: '準備しています…',
   photoProgress: '写真 {{doneCount, number}} / {{totalCount, number}}枚',
   savedWithMissingPhotos:

@@ -1,4 +1,5 @@
 import {
+  configure,
   ERR_ENCRYPTED,
   ERR_EOCDR_NOT_FOUND,
   type FileEntry,
@@ -14,6 +15,11 @@ import {
   MAX_ENTRY_BYTES,
   MAX_ENTRY_COUNT,
 } from './archive-format';
+
+/** Each chunk is a file read, so a typical photo fits in one. */
+const CHUNK_BYTES = 1_000_000;
+
+configure({ chunkSize: CHUNK_BYTES });
 
 const ERROR_CODES_BY_MESSAGE = new Map<string, AppErrorCode>([
   [ERR_EOCDR_NOT_FOUND, 'backup_truncated'],
