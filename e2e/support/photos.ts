@@ -3,6 +3,7 @@ import { getLine } from '@/features/rail/domain/line';
 import { getStation } from '@/features/rail/domain/station';
 
 import { addPhotoIds } from '../../dev/samples/sample-photos';
+import { openPhotoDatabase } from './photo-database';
 
 const SKY_COLORS = ['#6FB1E8', '#F0A672', '#8C9FD6', '#7CC4C4'];
 
@@ -47,20 +48,6 @@ export function drawPhoto(page, record, { index = 0, height = 1200 } = {}) {
       return canvas.toDataURL('image/jpeg');
     },
     [drawStationSvg(record, index), height]
-  );
-}
-
-/** Returns a handle to the database of `dev/browser-photo-service.ts`. */
-export function openPhotoDatabase(page) {
-  return page.evaluateHandle(
-    () =>
-      new Promise((resolve, reject) => {
-        const request = indexedDB.open('photos');
-        request.onupgradeneeded = () =>
-          request.result.createObjectStore('photos');
-        request.onsuccess = () => resolve(request.result);
-        request.onerror = () => reject(request.error);
-      })
   );
 }
 

@@ -9,6 +9,10 @@ import { joinPhrases } from '@/core/format/join-phrases';
 import { useLanguage } from '@/core/i18n/use-language';
 import { spacing } from '@/core/theme/tokens';
 import { NoteText } from '@/features/attachments/presentation/note-text';
+import {
+  PHOTO_SLOT_SIZE,
+  PhotoSlot,
+} from '@/features/attachments/presentation/photo-slot';
 import { getTimeMark } from '@/features/challenges/domain/pace';
 import type { Visit } from '@/features/challenges/domain/visits';
 import { getLine } from '@/features/rail/domain/line';
@@ -34,9 +38,15 @@ export function VisitRow({
   const note = kind === 'arrival' ? record.note : null;
 
   return (
-    <Row accessible gap="md" align="flex-start" style={styles.row}>
-      <LineBadge line={line} size="sm" />
-      <Column flex={1}>
+    <Row gap="md" align="flex-start" style={styles.row}>
+      {kind === 'arrival' ? (
+        <PhotoSlot record={record} />
+      ) : (
+        <Column align="center" style={styles.badge}>
+          <LineBadge line={line} size="sm" />
+        </Column>
+      )}
+      <Column accessible flex={1}>
         <AppText variant="subhead" weight="semibold">
           {formatDate(visitedAt, language)}
         </AppText>
@@ -50,5 +60,6 @@ export function VisitRow({
 }
 
 const styles = StyleSheet.create({
+  badge: { width: PHOTO_SLOT_SIZE },
   row: { paddingVertical: spacing.sm },
 });
