@@ -1,5 +1,5 @@
 export const en = {
-  estimate: 'About {{minutes}} min ({{duration}}) at 5 km/h',
+  estimate: 'About {{minutes}} min\n({{duration}}) at 5 km/h',
   runs_one: 'Run',
   runs_other: 'Runs',
   notStarted: 'Not started',
@@ -26,7 +26,7 @@ export const en = {
 };
 
 export const ja: typeof en = {
-  estimate: '時速5 kmで約{{minutes}}分（{{duration}}）',
+  estimate: '時速5 kmで\n約{{minutes}}分（{{duration}}）',
   runs_one: '達成回数',
   runs_other: '達成回数',
   notStarted: 'まだ歩いていません',

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/core/theme/tokens';
@@ -10,6 +10,9 @@ import { getFullRoute, listLegs } from '@/features/rail/domain/route';
 
 import { TimelineLeg } from './_timeline-leg';
 import { TimelineStop } from './_timeline-stop';
+
+/** FlashList ignores its header at first, and would draw a whole screen of rows below it. */
+const FIRST_FRAME_STOP_COUNT = 4;
 
 interface StationTimelineProps {
   readonly totals: LineTotals;
@@ -26,6 +29,11 @@ export function StationTimeline({
 }: StationTimelineProps): ReactNode {
   const { colors } = useTheme();
   const line = getLine(totals.lineId);
+  const stops = listStops(line);
+  const renderedStops = useDeferredValue(
+    stops,
+    stops.slice(0, FIRST_FRAME_STOP_COUNT)
+  );
   const legs = listLegs(getFullRoute(line, 'forward'));
 
   function renderStop(stop: Stop): ReactElement {
@@ -52,7 +60,7 @@ export function StationTimeline({
       tabIndex={0}
       bounces={false}
       onScroll={(event) => onScroll(event.nativeEvent.contentOffset.y)}
-      data={listStops(line)}
+      data={renderedStops}
       renderItem={({ item }) => renderStop(item)}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
