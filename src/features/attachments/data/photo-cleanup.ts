@@ -34,5 +34,10 @@ export function addPhotoCleanup(
         await photos.deletePhoto(photoId).catch(logError);
       return result;
     },
+
+    erase() {
+      committedWalks = [];
+      return repository.erase();
+    },
   };
 }
