@@ -2,15 +2,16 @@ import { expect, test } from '@playwright/test';
 
 import { buildHistory, generateWalks } from '../dev/samples/sample-history';
 import { buildTypicalHistory } from '../dev/samples/sample-records';
+import {
+  createMemoryStorage,
+  loadHistory,
+} from '../tests/support/memory-storage';
 import { downloadFile, pickFile, pressButton } from './support/actions';
 import { NOW, openApp } from './support/open-app';
 
-function readStoredValues(page) {
-  return page.evaluate(() =>
-    ['challenges', 'segmentRecords', 'arrivalNotes'].map((key) =>
-      JSON.parse(localStorage[key])
-    )
-  );
+async function readStoredHistory(page) {
+  const entries = await page.evaluate(() => ({ ...localStorage }));
+  return loadHistory(createMemoryStorage(entries));
 }
 
 test('backup, erase and restore give back 12,000 legs', async ({ page }) => {
@@ -19,7 +20,7 @@ test('backup, erase and restore give back 12,000 legs', async ({ page }) => {
     path: '/settings',
     history: buildHistory(walks, { [walks[0].records[0].id]: 'カレー 🍛' }),
   });
-  const expectedValues = await readStoredValues(page);
+  const expectedHistory = await readStoredHistory(page);
 
   const backup = await downloadFile(page, /^Save a backup/);
   await pressButton(page, 'Erase all records');
@@ -30,7 +31,7 @@ test('backup, erase and restore give back 12,000 legs', async ({ page }) => {
   await pressButton(page, 'Restore');
 
   await expect(page.getByText('Backup restored')).toBeVisible();
-  expect(await readStoredValues(page)).toEqual(expectedValues);
+  expect(await readStoredHistory(page)).toEqual(expectedHistory);
 });
 
 test('the share card is saved as a PNG image', async ({ page }) => {
