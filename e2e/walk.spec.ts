@@ -56,3 +56,13 @@ test('Arrived keeps its position on the smallest phone', async ({ page }) => {
     expect(await getButton(page, 'Arrived').boundingBox()).toEqual(expectedBox);
   }
 });
+
+test('a link with startIndex starts a walk from that station', async ({
+  page,
+}) => {
+  await openApp(page, { path: '/lines/yamanote?startIndex=1' });
+
+  await pressButton(page, 'Start from Kanda');
+
+  await expect(getButton(page, 'Directions to Kanda')).toBeVisible();
+});

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/core/theme/tokens';
@@ -30,10 +30,8 @@ export function StationTimeline({
   const { colors } = useTheme();
   const line = getLine(totals.lineId);
   const stops = listStops(line);
-  const renderedStops = useDeferredValue(
-    stops,
-    stops.slice(0, FIRST_FRAME_STOP_COUNT)
-  );
+  // Not useDeferredValue: FlashList throws if a render with longer `data` is interrupted.
+  const [isLoaded, setIsLoaded] = useState(false);
   const legs = listLegs(getFullRoute(line, 'forward'));
 
   function renderStop(stop: Stop): ReactElement {
@@ -60,7 +58,8 @@ export function StationTimeline({
       tabIndex={0}
       bounces={false}
       onScroll={(event) => onScroll(event.nativeEvent.contentOffset.y)}
-      data={renderedStops}
+      data={isLoaded ? stops : stops.slice(0, FIRST_FRAME_STOP_COUNT)}
+      onLoad={() => setIsLoaded(true)}
       renderItem={({ item }) => renderStop(item)}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
