@@ -106,6 +106,14 @@ describe('an invalid archive', () => {
     expect(await getErrorCode(archive)).toBe('archive_corrupt');
   });
 
+  it('rejects deflated data that ends too early', async () => {
+    const archive = await buildArchive(ENTRIES, { level: 6 });
+    const compressedSizeOffset = archive.indexOf(CENTRAL_HEADER_SIGNATURE) + 20;
+    archive.writeUInt32LE(100, compressedSizeOffset);
+
+    expect(await getErrorCode(archive)).toBe('archive_corrupt');
+  });
+
   it('rejects an encrypted entry', async () => {
     const archive = await buildArchive(ENTRIES, {
       password: 'a',

@@ -1,11 +1,13 @@
 import {
   configure,
-  ERR_ENCRYPTED,
   ERR_EOCDR_NOT_FOUND,
   type FileEntry,
   Reader,
+  Uint8ArrayWriter,
   ZipReader,
 } from '@zip.js/zip.js/lib/zip-core-native.js';
+import { buf as calculateCrc32 } from 'crc-32';
+import { inflateSync } from 'fflate';
 
 import { AppError, type AppErrorCode } from '@/core/errors/app-error';
 import type { PickedFile } from '@/core/files/file-service';
@@ -21,16 +23,15 @@ const CHUNK_BYTES = 1_000_000;
 
 configure({ chunkSize: CHUNK_BYTES });
 
-const ERROR_CODES_BY_MESSAGE = new Map<string, AppErrorCode>([
-  [ERR_EOCDR_NOT_FOUND, 'backup_truncated'],
-  [ERR_ENCRYPTED, 'archive_encrypted'],
-]);
+/** The compression method of an entry that is not compressed. */
+const STORED_METHOD = 0;
 
 /** Converts an error of zip.js, which identifies its errors by `message`. */
 export function toArchiveError(cause: unknown): AppError {
   if (cause instanceof AppError) return cause;
   const message = cause instanceof Error ? cause.message : String(cause);
-  const code = ERROR_CODES_BY_MESSAGE.get(message) ?? 'archive_corrupt';
+  const code =
+    message === ERR_EOCDR_NOT_FOUND ? 'backup_truncated' : 'archive_corrupt';
   return new AppError(code, message, { cause });
 }
 
@@ -65,7 +66,6 @@ class PickedFileReader extends Reader<PickedFile> {
 export async function listEntries(file: PickedFile): Promise<FileEntry[]> {
   const zipReader = new ZipReader(new PickedFileReader(file), {
     useWebWorkers: false,
-    checkSignature: true,
   });
   const entries: FileEntry[] = [];
   let totalBytes = 0;
@@ -85,17 +85,27 @@ export async function listEntries(file: PickedFile): Promise<FileEntry[]> {
   return entries;
 }
 
-/** Rejects if the content fails its CRC or overflows its declared size. */
+/** Rejects if the entry is encrypted, or its content fails its CRC. */
 export async function readEntry(entry: FileEntry): Promise<Uint8Array> {
-  const bytes = new Uint8Array(entry.uncompressedSize);
-  let offset = 0;
-  await entry.getData(
-    new WritableStream<Uint8Array>({
-      write(chunk) {
-        bytes.set(chunk, offset);
-        offset += chunk.length;
-      },
-    })
-  );
+  if (entry.encrypted) {
+    throw new AppError('archive_encrypted', `"${entry.filename}" is encrypted`);
+  }
+  assertLimit(entry.compressedSize, MAX_ENTRY_BYTES, 'archive_entry_too_large');
+  const storedBytes = await entry.getData(new Uint8ArrayWriter(), {
+    passThrough: true,
+  });
+
+  // The inflater of zip.js never returns if the deflated data ends too early.
+  const bytes =
+    entry.compressionMethod === STORED_METHOD
+      ? storedBytes
+      : inflateSync(storedBytes, {
+          out: new Uint8Array(entry.uncompressedSize),
+        });
+  const crc = calculateCrc32(bytes) >>> 0;
+  if (crc !== entry.signature) {
+    const message = `"${entry.filename}" has CRC ${crc} (expected ${entry.signature})`;
+    throw new AppError('archive_corrupt', message);
+  }
   return bytes;
 }
