@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import {
+  advanceTime,
   getButton,
   pressButton,
   pressButtons,
@@ -10,11 +11,15 @@ import { buildWalk } from '../support/builders';
 import { renderApp } from '../support/render-app';
 import { readStoredWalk } from '../support/storage';
 
+/** The stations below the first screen render one frame after it. */
+const waitForNextFrame = () => advanceTime(0.1);
+
 describe('Line Detail', () => {
   it('shows the length, the estimate and the stations of the line', async () => {
     await renderApp();
 
     await pressButton(/^Yamanote Line/);
+    await waitForNextFrame();
 
     expect(screen.getByText('30 stations · 34.5 km')).toBeOnTheScreen();
     expect(
@@ -89,6 +94,7 @@ describe('Line Detail', () => {
 
   it('says that the Honancho leg goes via Nakano-sakaue', async () => {
     await renderApp({ path: '/lines/marunouchi' });
+    await waitForNextFrame();
 
     expect(
       screen.getByText('4.3 km · 52 min · via Nakano-sakaue')

@@ -59,7 +59,7 @@ export function StationTimeline({
       bounces={false}
       onScroll={(event) => onScroll(event.nativeEvent.contentOffset.y)}
       data={isLoaded ? stops : stops.slice(0, FIRST_FRAME_STOP_COUNT)}
-      onLoad={() => setIsLoaded(true)}
+      onLoad={() => requestAnimationFrame(() => setIsLoaded(true))}
       renderItem={({ item }) => renderStop(item)}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
