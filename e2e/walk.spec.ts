@@ -28,9 +28,7 @@ test('the Yamanote loop, with a reload part-way, ends at 34.5 km', async ({
   await expect(
     page.getByRole('group', { name: 'Distance: 34.5 km' })
   ).toBeVisible();
-  await expect(
-    page.getByRole('group', { name: 'Moving: 7 h 0 m' })
-  ).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Moving: 7 h' })).toBeVisible();
 });
 
 test('a full walk sends no request to another host', async ({

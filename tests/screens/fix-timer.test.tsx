@@ -53,7 +53,7 @@ describe('an overdue leg', () => {
   it('stops pointing to the sheet after Keep', async () => {
     await renderWalk({ legAgeSec: 3 * HOUR_SEC });
 
-    await pressButtons(TIMER, 'Keep 3 h 0 min');
+    await pressButtons(TIMER, 'Keep 3 h');
 
     expect(screen.queryByText('Forgot to tap? Fix the timer')).toBeNull();
   });

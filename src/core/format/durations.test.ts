@@ -14,6 +14,7 @@ it.each([
 it.each([
   [0, 'en', '0 min'],
   [45, 'en', '45 s'],
+  [3600, 'en', '1 h'],
   [8340, 'en', '2 h 19 min'],
   [8340, 'ja', '2時間19分'],
 ])('formats %i s in %s as %s', (totalSec, language, expectedText) => {

@@ -41,10 +41,10 @@ export function listDurationQuantities(
 ): Quantity[] {
   const { hours, minutes, seconds } = splitDuration(totalSec);
   if (hours > 0) {
-    return [
-      { value: formatInteger(hours), unit: t('units.hour') },
-      { value: String(minutes), unit: unitAfterHours },
-    ];
+    const hourQuantity = { value: formatInteger(hours), unit: t('units.hour') };
+    return minutes === 0
+      ? [hourQuantity]
+      : [hourQuantity, { value: String(minutes), unit: unitAfterHours }];
   }
   return minutes === 0 && seconds > 0
     ? [{ value: String(seconds), unit: t('units.second') }]

@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { getItem } from '@/core/collections/get-item';
 import { formatDate } from '@/core/format/dates';
 import { useLanguage } from '@/core/i18n/use-language';
@@ -5,16 +7,29 @@ import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
 import type { SegmentRecord } from '../domain/segment-record';
 
-/** Returns the first and last station of non-empty `records`, then their dates. */
-export function useWalkCaption(records: readonly SegmentRecord[]): string {
+interface WalkCaption {
+  /** `Shibuya → Asakusa`, or `Full loop from Tokyo`. */
+  readonly section: string;
+  /** The date of the first leg, and of the last if it differs. */
+  readonly dates: string;
+}
+
+/** `records` must be consecutive legs, and not empty. */
+export function useWalkCaption(records: readonly SegmentRecord[]): WalkCaption {
+  const { t } = useTranslation();
   const language = useLanguage();
-  const { getLegName } = useRailNames();
+  const { getLegName, getStationName } = useRailNames();
   const first = getItem(records, 0);
   const last = getItem(records, records.length - 1);
   const dates = new Set(
     [first, last].map((record) => formatDate(record.arrivedAt, language))
   );
 
-  const stations = getLegName({ ...first, toStationId: last.toStationId });
-  return `${stations}\n${[...dates].join(' – ')}`;
+  const section =
+    first.fromStationId === last.toStationId
+      ? t('challenge.fullLoop', {
+          station: getStationName(first.fromStationId),
+        })
+      : getLegName({ ...first, toStationId: last.toStationId });
+  return { section, dates: [...dates].join(' – ') };
 }

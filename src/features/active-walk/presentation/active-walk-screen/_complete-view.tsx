@@ -34,7 +34,7 @@ export function CompleteView({ walk }: CompleteViewProps): ReactNode {
   const { t } = useTranslation();
   const { isShort } = useScreenSize();
   const walks = useChallengeStore((state) => state.history.walks);
-  const caption = useWalkCaption(walk.records);
+  const { section, dates } = useWalkCaption(walk.records);
   const line = getLine(walk.challenge.lineId);
   const lineName = useRailNames().getLineName(line);
   const unwalkedCount = countUnwalkedStations(getLineTotals(walks, line.id));
@@ -56,7 +56,7 @@ export function CompleteView({ walk }: CompleteViewProps): ReactNode {
             {title}
           </AppText>
           <AppText variant="subhead" color="textSecondary" align="center">
-            {caption}
+            {`${section}\n${dates}`}
           </AppText>
           {unwalkedCount > 0 && (
             <AppText variant="subhead" weight="semibold" align="center">

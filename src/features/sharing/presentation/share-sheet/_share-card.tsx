@@ -29,7 +29,7 @@ export function ShareCard({ walk, ref }: ShareCardProps): ReactNode {
   const { getLineName } = useRailNames();
   const { isShort } = useScreenSize();
   const walks = useChallengeStore((state) => state.history.walks);
-  const caption = useWalkCaption(walk.records);
+  const { section, dates } = useWalkCaption(walk.records);
   const line = getLine(walk.challenge.lineId);
 
   return (
@@ -61,7 +61,7 @@ export function ShareCard({ walk, ref }: ShareCardProps): ReactNode {
           </AppText>
         </Row>
         <AppText variant="footnote" color="textSecondary" align="center">
-          {caption}
+          {`${section}\n${dates}`}
         </AppText>
         <WalkArtwork
           walk={walk}

@@ -9,6 +9,7 @@ import { Sheet } from '@/core/overlays/sheet';
 import { TextScaleLimit } from '@/core/theme/text-scale';
 import { radii } from '@/core/theme/tokens';
 import { lightTheme, ThemeContext } from '@/core/theme/use-theme';
+import type { DayNumber } from '@/core/time/japan-time';
 import type { Walk } from '@/features/challenges/domain/walk';
 
 import { ShareCard } from './_share-card';
@@ -16,6 +17,8 @@ import { ShareCard } from './_share-card';
 interface ShareSheetProps {
   /** Must have at least one record. */
   readonly walk: Walk;
+  /** Limits the cards to the legs of this day. */
+  readonly day?: DayNumber;
   readonly onClose: () => void;
 }
 
