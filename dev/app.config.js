@@ -12,6 +12,8 @@ const { expo } = JSON.parse(appJson, rebasePath);
 module.exports = {
   ...expo,
   platforms: [...expo.platforms, 'web'],
+  // `npm run typecheck` generates the route types from the production root.
+  experiments: { typedRoutes: false },
   web: {
     output: 'single',
     // Expo resolves a relative favicon path from the working directory.

@@ -14,7 +14,11 @@ import {
 import { buildHistory, buildWalk } from '../support/builders';
 import { START_TIME } from '../support/clock';
 import { relaunchApp, renderApp } from '../support/render-app';
-import { readStoredSettings, rejectNextWrite } from '../support/storage';
+import {
+  readStoredSettings,
+  rejectNextWrite,
+  rejectReadsOf,
+} from '../support/storage';
 
 const walks = [buildWalk({ legsDone: 3, status: 'paused' })];
 const TITLE = 'Your records couldn’t be read';
@@ -64,7 +68,7 @@ describe('unreadable data', () => {
 
   it('says when the shared copy is incomplete', async () => {
     await renderApp({ walks, storage: { challenges: '[' } });
-    AsyncStorage.multiGet.mockRejectedValueOnce(new Error('device locked'));
+    rejectReadsOf('segmentRecords');
     await pressButton('Try again');
 
     await pressButton('Save the unreadable data');

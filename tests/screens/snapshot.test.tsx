@@ -12,7 +12,11 @@ import {
 } from '../support/actions';
 import { buildWalk } from '../support/builders';
 import { relaunchApp, renderApp } from '../support/render-app';
-import { readStoredSettings, readStoredWalk } from '../support/storage';
+import {
+  readStoredSettings,
+  readStoredWalk,
+  rejectReadsOf,
+} from '../support/storage';
 
 const walks = [buildWalk({ legsDone: 3, status: 'paused' })];
 const RESTORED_TITLE = 'Your records were restored';
@@ -21,14 +25,6 @@ async function renderWithSnapshot(options) {
   const app = await renderApp({ walks, ...options });
   await advanceTime(1);
   return app;
-}
-
-function rejectReadsOf(rejectedKey) {
-  const readValues = AsyncStorage.multiGet.getMockImplementation();
-  AsyncStorage.multiGet.mockImplementation(async (keys) => {
-    if (keys.includes(rejectedKey)) throw new Error('file unreadable');
-    return readValues(keys);
-  });
 }
 
 describe('after every key is lost', () => {

@@ -93,6 +93,18 @@ it('puts no ordered arrivals out of order in a correction', () =>
     }
   }));
 
+it('advances updatedAt of every challenge that changes', () =>
+  assertProperty(async (outcomes) => {
+    for await (const { previousHistory, history } of outcomes) {
+      for (const previous of previousHistory.walks) {
+        const walk = findWalk(history, previous.challenge.id) ?? previous;
+        if (walk.challenge.updatedAt > previous.challenge.updatedAt) continue;
+
+        expect(walk).toEqual(previous);
+      }
+    }
+  }));
+
 it('never duplicates a record id', () =>
   assertProperty(async (outcomes) => {
     for await (const { history } of outcomes) {

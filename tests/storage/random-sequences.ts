@@ -180,11 +180,15 @@ export async function* runSequence(steps) {
   let lastId = 0;
 
   async function launchStore() {
-    const store = createChallengeStore(createRepository(storage), () => ({
-      now,
-      createId: () => `id-${(lastId += 1)}`,
-      isLineLocked: () => false,
-    }));
+    const store = createChallengeStore(
+      createRepository(storage),
+      () => ({
+        now,
+        createId: () => `id-${(lastId += 1)}`,
+        isLineLocked: () => false,
+      }),
+      async () => ok()
+    );
     await store.getState().loadHistory();
     return store;
   }

@@ -38,3 +38,11 @@ export function delayNextWrite(delaySec) {
     return writeValues(entries);
   });
 }
+
+export function rejectReadsOf(rejectedKey) {
+  const readValues = AsyncStorage.multiGet.getMockImplementation();
+  AsyncStorage.multiGet.mockImplementation(async (keys) => {
+    if (keys.includes(rejectedKey)) throw new Error('file unreadable');
+    return readValues(keys);
+  });
+}

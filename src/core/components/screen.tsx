@@ -71,7 +71,6 @@ export function ScreenBody({
 
   return (
     <ScrollView
-      tabIndex={0}
       alwaysBounceVertical={false}
       contentContainerStyle={[styles.body, { paddingBottom }, style]}
     >

@@ -15,11 +15,7 @@ export function SheetPage({ hero, children }: SheetPageProps): ReactNode {
   const paddingBottom = useBottomPadding();
 
   return (
-    <ScrollView
-      tabIndex={0}
-      bounces={false}
-      contentContainerStyle={styles.fill}
-    >
+    <ScrollView bounces={false} contentContainerStyle={styles.fill}>
       {hero}
       <ContentSheet style={[styles.fill, { paddingBottom }]}>
         {children}

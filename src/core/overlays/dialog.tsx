@@ -50,7 +50,6 @@ export function Dialog({
           ]}
         >
           <ScrollView
-            tabIndex={0}
             alwaysBounceVertical={false}
             style={styles.scroll}
             contentContainerStyle={styles.text}

@@ -4,14 +4,19 @@ import {
   type Dispatch,
   type ReactNode,
   type SetStateAction,
+  useMemo,
   useState,
 } from 'react';
 
 import { Column } from '../components/flex';
 
-export const SetOverlayCountContext = createContext<Dispatch<
-  SetStateAction<number>
-> | null>(null);
+interface OverlayStack {
+  /** The open overlays, from the lowest to the topmost. */
+  readonly overlayIds: readonly string[];
+  readonly setOverlayIds: Dispatch<SetStateAction<readonly string[]>>;
+}
+
+export const OverlayStackContext = createContext<OverlayStack | null>(null);
 
 interface OverlayHostProps {
   readonly children: ReactNode;
@@ -23,15 +28,20 @@ interface OverlayHostProps {
  * a share sheet or a second modal while one is closing.
  */
 export function OverlayHost({ children }: OverlayHostProps): ReactNode {
-  const [overlayCount, setOverlayCount] = useState(0);
+  const [overlayIds, setOverlayIds] = useState<readonly string[]>([]);
+  const stack = useMemo(() => ({ overlayIds, setOverlayIds }), [overlayIds]);
 
   return (
-    <SetOverlayCountContext value={setOverlayCount}>
+    <OverlayStackContext value={stack}>
       <PortalProvider>
-        <Column flex={1} collapsable={false} aria-hidden={overlayCount > 0}>
+        <Column
+          flex={1}
+          collapsable={false}
+          aria-hidden={overlayIds.length > 0}
+        >
           {children}
         </Column>
       </PortalProvider>
-    </SetOverlayCountContext>
+    </OverlayStackContext>
   );
 }

@@ -1,6 +1,6 @@
 import { Portal } from '@gorhom/portal';
 import { type ReactNode, useEffect, useId } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet, TouchableWithoutFeedback, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { announceText } from '../device/announce-text';
@@ -9,7 +9,7 @@ import { useRequiredContext } from '../state/use-required-context';
 import { useGuardedPress } from '../tap-guard/use-guarded-press';
 import { durationsMs } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
-import { SetOverlayCountContext } from './overlay-host';
+import { OverlayStackContext } from './overlay-host';
 
 interface OverlayProps {
   readonly label: string;
@@ -28,15 +28,16 @@ export function Overlay({
   children,
 }: OverlayProps): ReactNode {
   const { colors } = useTheme();
-  const setOverlayCount = useRequiredContext(SetOverlayCountContext);
+  const { overlayIds, setOverlayIds } = useRequiredContext(OverlayStackContext);
   // The portal host renders overlays as an array without keys.
-  const overlayKey = useId();
+  const overlayId = useId();
+  const isCovered = overlayIds.slice(0, -1).includes(overlayId);
   const handleScrimPress = useGuardedPress(() => onDismiss?.());
 
   useEffect(() => {
-    setOverlayCount((count) => count + 1);
-    return () => setOverlayCount((count) => count - 1);
-  }, [setOverlayCount]);
+    setOverlayIds((ids) => [...ids, overlayId]);
+    return () => setOverlayIds((ids) => ids.filter((id) => id !== overlayId));
+  }, [overlayId, setOverlayIds]);
 
   useEffect(() => announceText(label), [label]);
 
@@ -48,21 +49,24 @@ export function Overlay({
   return (
     <Portal>
       <Animated.View
-        key={overlayKey}
+        key={overlayId}
         role="dialog"
         aria-label={label}
+        aria-hidden={isCovered}
         onAccessibilityEscape={onDismiss}
         entering={FadeIn.duration(durationsMs.fast)}
         exiting={FadeOut.duration(durationsMs.fast)}
         style={StyleSheet.absoluteFill}
       >
-        <Pressable
-          aria-hidden
+        <TouchableWithoutFeedback
           accessible={false}
-          tabIndex={-1}
+          focusable={false}
           onPress={handleScrimPress}
-          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
-        />
+        >
+          <View
+            style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+          />
+        </TouchableWithoutFeedback>
         {children}
       </Animated.View>
     </Portal>

@@ -2,7 +2,8 @@ import { sumBy } from '@/core/collections/sum-by';
 import { compareTimestamps } from '@/core/time/timestamp';
 
 import { isChallengeInProgress, isChallengeOpen } from './challenge';
-import { pauseIfInProgress, type Walk } from './walk';
+import { markChallengePaused, markChallengeUpdated } from './transitions';
+import { type Walk } from './walk';
 
 /** Everything that the walker has recorded. */
 export interface WalkHistory {
@@ -45,9 +46,15 @@ export function activateChallenge(
   challengeId: string,
   now: number
 ): WalkHistory {
-  const walks = history.walks.map((walk) =>
-    walk.challenge.id === challengeId ? walk : pauseIfInProgress(walk, now)
-  );
+  const walks = history.walks.map((walk) => {
+    const { challenge } = walk;
+    if (challenge.id === challengeId || !isChallengeInProgress(challenge))
+      return walk;
+    return {
+      ...walk,
+      challenge: markChallengeUpdated(markChallengePaused(challenge, now), now),
+    };
+  });
   return { ...history, walks, activeChallengeId: challengeId };
 }
 

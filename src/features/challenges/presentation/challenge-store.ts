@@ -1,4 +1,4 @@
-import { err, ok } from 'neverthrow';
+import { err } from 'neverthrow';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { AppResult } from '@/core/errors/app-error';
@@ -45,7 +45,7 @@ export interface ChallengeStore {
 export function createChallengeStore(
   repository: ChallengeRepository,
   createCommandContext: () => CommandContext,
-  eraseFiles: () => Promise<AppResult<void>> = async () => ok()
+  eraseFiles: () => Promise<AppResult<void>>
 ): StoreApi<ChallengeStore> {
   const enqueueTask = createTaskQueue();
 

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -31,7 +31,9 @@ export function LineRow({ totals }: LineRowProps): ReactNode {
     total: line.stationIds.length,
     percent: calculateCompletionPercent(totals),
   });
-  const href = isLocked ? `/unlock?lineId=${line.id}` : `/lines/${line.id}`;
+  const href: Href = isLocked
+    ? `/unlock?lineId=${line.id}`
+    : `/lines/${line.id}`;
 
   return (
     <AppPressable

@@ -55,7 +55,6 @@ export function StationTimeline({
 
   return (
     <FlashList
-      tabIndex={0}
       bounces={false}
       onScroll={(event) => onScroll(event.nativeEvent.contentOffset.y)}
       data={isLoaded ? stops : stops.slice(0, FIRST_FRAME_STOP_COUNT)}

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 import FootprintsIcon from 'lucide-static/icons/footprints.svg';
 import LockIcon from 'lucide-static/icons/lock.svg';
 import type { ReactNode } from 'react';
@@ -20,7 +20,7 @@ export function WalkFromHereButton({
 }: WalkFromHereButtonProps): ReactNode {
   const { t } = useTranslation();
   const isLocked = useIsLineLocked(line);
-  const href = isLocked
+  const href: Href = isLocked
     ? `/unlock?lineId=${line.id}`
     : `/lines/${line.id}?startIndex=${index}`;
 

@@ -62,12 +62,8 @@ export function TutorialScreen(): ReactNode {
         onPress={finishTutorial}
         style={styles.skip}
       />
-      <ScrollView
-        tabIndex={0}
-        bounces={false}
-        contentContainerStyle={styles.fill}
-      >
-        <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+      <ScrollView bounces={false} contentContainerStyle={styles.fill}>
+        <GestureDetector gesture={swipeGesture}>
           <View collapsable={false} style={styles.fill}>
             <TutorialCard stepIndex={stepIndex} />
           </View>
