@@ -1,9 +1,12 @@
 import { getItem } from '@/core/collections/get-item';
 import { sumBy } from '@/core/collections/sum-by';
 import { toDayNumber } from '@/core/time/japan-time';
-import { MS_PER_SECOND } from '@/core/time/timestamp';
+import { MS_PER_HOUR, MS_PER_SECOND } from '@/core/time/timestamp';
 
 import type { SegmentRecord } from './segment-record';
+
+const MIN_OVERNIGHT_PAUSE_MS = 4 * MS_PER_HOUR;
+const NIGHT_END_OFFSET_MS = 4 * MS_PER_HOUR;
 
 export interface WalkTiming {
   readonly startMs: number;
@@ -11,6 +14,27 @@ export interface WalkTiming {
   readonly breakSec: number;
   /** The moving time and the breaks. */
   readonly totalSec: number;
+}
+
+/** Returns the leg's start as if all of its pauses came before it. */
+function getMovingStartMs({ arrivedAt, elapsedSec }: SegmentRecord): number {
+  return Date.parse(arrivedAt) - elapsedSec * MS_PER_SECOND;
+}
+
+/**
+ * True if the pause from `pausedAt` until `record` starts moving lasts at least
+ * `MIN_OVERNIGHT_PAUSE_MS`, and overlaps 00:00 to 04:00 in Japan.
+ */
+export function isOvernightPause(
+  pausedAt: string,
+  record: SegmentRecord
+): boolean {
+  const startMs = Date.parse(pausedAt);
+  const endMs = getMovingStartMs(record);
+  return (
+    endMs - startMs >= MIN_OVERNIGHT_PAUSE_MS &&
+    toDayNumber(startMs - NIGHT_END_OFFSET_MS) < toDayNumber(endMs)
+  );
 }
 
 /**
@@ -21,16 +45,12 @@ export function calculateBreakSec(
   record: SegmentRecord,
   previous: SegmentRecord | undefined
 ): number {
-  const movingStartMs =
-    Date.parse(record.arrivedAt) - record.elapsedSec * MS_PER_SECOND;
-  const breakStartedAt = [previous?.arrivedAt, record.startedAt].find(
-    (timestamp) =>
-      timestamp && toDayNumber(timestamp) === toDayNumber(movingStartMs)
-  );
-  if (breakStartedAt === undefined) return 0;
+  const pausesMs = [previous?.arrivedAt ?? record.startedAt, record.startedAt]
+    .filter((pausedAt) => !isOvernightPause(pausedAt, record))
+    .map((pausedAt) => getMovingStartMs(record) - Date.parse(pausedAt));
 
-  const breakMs = movingStartMs - Date.parse(breakStartedAt);
-  return Math.max(0, Math.round(breakMs / MS_PER_SECOND));
+  // `elapsedSec` is rounded, so a fraction of a second is not a break.
+  return Math.floor(Math.max(0, ...pausesMs) / MS_PER_SECOND);
 }
 
 /** Summarizes consecutive legs of one challenge. `records` must not be empty. */
