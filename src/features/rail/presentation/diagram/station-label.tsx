@@ -1,11 +1,8 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { getItem } from '@/core/collections/get-item';
 import { AppText } from '@/core/components/app-text';
 import type { Size } from '@/core/components/measured-view';
-import { estimateTextWidth } from '@/core/theme/text-width';
-import { spacing } from '@/core/theme/tokens';
-import { textVariants } from '@/core/theme/typography';
 
 import type { Line } from '../../domain/line';
 import type { StationId } from '../../domain/station';
@@ -31,6 +28,7 @@ function listTrackPoints(line: Line, project: Projection): Point[] {
   return [...points, ...midpoints];
 }
 
+/** A station's name beside the track. It is transparent until it is measured. */
 export function StationLabel({
   line,
   stationId,
@@ -38,11 +36,10 @@ export function StationLabel({
   container,
 }: StationLabelProps): ReactNode {
   const name = useRailNames().getStationName(stationId);
-  const { fontSize, lineHeight } = textVariants.caption;
-  const width = estimateTextWidth(name, fontSize) + spacing.xxs;
+  const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   const [left, top] = findLabelPosition({
     anchor: project(stationId),
-    label: { width, height: lineHeight },
+    label: size,
     container,
     obstacles: listTrackPoints(line, project),
   });
@@ -53,9 +50,14 @@ export function StationLabel({
       variant="caption"
       weight="semibold"
       color="textSecondary"
-      align="center"
       maxScale={1}
-      style={{ position: 'absolute', left, top, width }}
+      onLayout={(event) => setSize(event.nativeEvent.layout)}
+      style={{
+        position: 'absolute',
+        opacity: size.width > 0 ? 1 : 0,
+        // Unlike `left` and `top`, a transform does not change the measured size.
+        transform: [{ translateX: left }, { translateY: top }],
+      }}
     >
       {name}
     </AppText>
