@@ -20,8 +20,12 @@ function createPickedFile(blob: Blob): PickedFile {
   };
 }
 
-/** A browser has no share sheet, so each shared file is downloaded. */
+/** A browser has no share sheet, so each shared file or message is downloaded. */
 export const browserFileService: FileService = {
+  async shareMessage(message) {
+    downloadBlob(new Blob([message], { type: 'text/plain' }), 'message.txt');
+  },
+
   async shareText({ name, mimeType, text }) {
     downloadBlob(new Blob([text], { type: mimeType }), name);
   },

@@ -1,11 +1,11 @@
 import { expect, test } from '@playwright/test';
 
 import { buildHistory, generateWalks } from '../dev/samples/sample-history';
-import { buildTypicalHistory } from '../dev/samples/sample-records';
 import {
   createMemoryStorage,
   loadHistory,
 } from '../tests/support/memory-storage';
+import { openScene, SCENES } from './scenes';
 import { downloadFile, pickFile, pressButton } from './support/actions';
 import { NOW, openApp } from './support/open-app';
 
@@ -34,11 +34,45 @@ test('backup, erase and restore give back 12,000 legs', async ({ page }) => {
   expect(await readStoredHistory(page)).toEqual(expectedHistory);
 });
 
-test('the share card is saved as a PNG image', async ({ page }) => {
-  await openApp(page, { path: '/walk/ginza', history: buildTypicalHistory() });
-  await pressButton(page, 'Share');
+/** Returns the size of a PNG, and the RGB values of the pixel at `point`. */
+function decodeImage(page, bytes, point = [0, 0]) {
+  return page.evaluate(
+    async ([base64, [x, y]]) => {
+      const image = new Image();
+      image.src = `data:image/png;base64,${base64}`;
+      await image.decode();
+      const context = new OffscreenCanvas(1, 1).getContext('2d');
+      context.drawImage(image, -x, -y);
+      const [red, green, blue] = context.getImageData(0, 0, 1, 1).data;
+      return { width: image.width, height: image.height, red, green, blue };
+    },
+    [bytes.toString('base64'), point]
+  );
+}
 
-  const image = await downloadFile(page, 'Share image');
+test('a card larger than the screen is exported at its full size', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openScene(page, SCENES['share-timetable-30-days'], 'en');
+  const cardHeight = await page
+    .getByTestId('share-card')
+    .evaluate((card) => card.offsetHeight);
 
-  expect(image.subarray(1, 4).toString()).toBe('PNG');
+  const bytes = await downloadFile(page, 'Share image');
+
+  expect(await decodeImage(page, bytes)).toMatchObject({
+    width: 1080,
+    height: cardHeight * 3,
+  });
+});
+
+test('the exported photo card contains the stored photo', async ({ page }) => {
+  await openScene(page, SCENES['share-photos-1-leg'], 'en');
+
+  const bytes = await downloadFile(page, 'Share image');
+
+  // The sample photo has a blue sky at this point, and an empty tile is grey.
+  const { red, blue } = await decodeImage(page, bytes, [150, 400]);
+  expect(blue - red).toBeGreaterThan(50);
 });

@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { copyAsync } from 'expo-file-system/legacy';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { Platform, Share } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 import { deviceFileService } from './device-file-service';
@@ -63,6 +63,16 @@ beforeEach(() => {
   Paths.cache.list().forEach((entry) => entry.delete());
 });
 
+describe('shareMessage', () => {
+  it('passes the text to the share sheet as a message', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+
+    await deviceFileService.shareMessage('09:00 渋谷');
+
+    expect(share).toHaveBeenCalledWith({ message: '09:00 渋谷' });
+  });
+});
+
 describe('shareText', () => {
   it('shares the text as UTF-8 with its byte order mark', async () => {
     await deviceFileService.shareText(CSV_FILE);
@@ -92,6 +102,14 @@ describe('shareText', () => {
 });
 
 describe('shareViewImage', () => {
+  it('captures with the iOS renderer that supports tall views', async () => {
+    captureRef.mockResolvedValue('iVBORw==');
+
+    await deviceFileService.shareViewImage({}, 'card.png');
+
+    expect(captureRef.mock.lastCall[1].useRenderInContext).toBe(true);
+  });
+
   it('shares the decoded capture as a PNG file', async () => {
     captureRef.mockResolvedValue('iVBORw==');
 

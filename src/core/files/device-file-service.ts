@@ -5,7 +5,7 @@ import {
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { copyAsync } from 'expo-file-system/legacy';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { Platform, Share } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 import type { FileService, PickedFile, StreamedFile } from './file-service';
@@ -115,6 +115,10 @@ async function openAndroidDocument(
 }
 
 export const deviceFileService: FileService = {
+  async shareMessage(message) {
+    await Share.share({ message });
+  },
+
   async shareText({ name, mimeType, text }) {
     const file = createSharedFile(name, mimeType);
     file.write(new TextEncoder().encode(text));
@@ -129,7 +133,12 @@ export const deviceFileService: FileService = {
 
   async shareViewImage(view, fileName) {
     const mimeType = 'image/png';
-    const base64 = await captureRef(view, { format: 'png', result: 'base64' });
+    const base64 = await captureRef(view, {
+      format: 'png',
+      result: 'base64',
+      // The default renderer on iOS returns a blank image for a tall view.
+      useRenderInContext: true,
+    });
     const file = createSharedFile(fileName, mimeType);
     file.write(base64, { encoding: 'base64' });
     await shareAsync(file.uri, { mimeType });

@@ -26,6 +26,8 @@ export interface PickedFile {
 
 /** Each call rejects on failure. A cancelled share sheet resolves. */
 export interface FileService {
+  /** Shares `message` as text that can be pasted, and not as a file. */
+  shareMessage(message: string): Promise<void>;
   shareText(file: TextFile): Promise<void>;
   /** If `writeContent` rejects, deletes the partial file and rejects with its error. */
   shareStream(file: StreamedFile): Promise<void>;

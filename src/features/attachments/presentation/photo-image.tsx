@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { usePhotoFile } from './use-photo-file';
@@ -10,6 +10,10 @@ interface PhotoImageProps {
   readonly style: StyleProp<ViewStyle>;
   /** Centred in the frame if the file is missing. */
   readonly fallback: ReactNode;
+  /** Decodes at the frame's size on iOS, as Android always does, to save memory. */
+  readonly isDownsampled?: boolean;
+  /** Called when the photo or `fallback` is displayed. Must be a stable reference. */
+  readonly onDisplay?: (photoId: string) => void;
 }
 
 /** A decorative photo, which a view capture includes. */
@@ -17,8 +21,14 @@ export function PhotoImage({
   photoId,
   style,
   fallback,
+  isDownsampled = false,
+  onDisplay,
 }: PhotoImageProps): ReactNode {
   const { uri, isMissing, markMissing } = usePhotoFile(photoId);
+
+  useEffect(() => {
+    if (isMissing) onDisplay?.(photoId);
+  }, [isMissing, onDisplay, photoId]);
 
   return (
     <View style={[styles.frame, style]}>
@@ -30,6 +40,8 @@ export function PhotoImage({
           // A disk cache would keep a copy of a deleted photo.
           cachePolicy="memory"
           loading="eager"
+          enforceEarlyResizing={isDownsampled}
+          onDisplay={() => onDisplay?.(photoId)}
           onError={markMissing}
           style={StyleSheet.absoluteFill}
         />

@@ -1,58 +1,103 @@
-import ShareIcon from 'lucide-static/icons/share.svg';
-import { type ReactNode, useRef } from 'react';
+/**
+ * Share: a choice of three cards (the certificate or walking record, the timetable
+ * and the photos), the chosen card's preview, and the share buttons.
+ */
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Button } from '@/core/components/button';
-import { useShare } from '@/core/files/use-share';
-import { Sheet } from '@/core/overlays/sheet';
-import { TextScaleLimit } from '@/core/theme/text-scale';
-import { radii } from '@/core/theme/tokens';
-import { lightTheme, ThemeContext } from '@/core/theme/use-theme';
+import { AppSwitch } from '@/core/components/app-switch';
+import { AppText } from '@/core/components/app-text';
+import { Column, Row } from '@/core/components/flex';
+import { SegmentedControl } from '@/core/components/segmented-control';
+import { SheetFrame, SheetTitle } from '@/core/overlays/sheet-frame';
+import { sizes, spacing } from '@/core/theme/tokens';
+import { FIXED_AREA_TEXT_SCALE } from '@/core/theme/typography';
 import type { DayNumber } from '@/core/time/japan-time';
 import type { Walk } from '@/features/challenges/domain/walk';
+import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
 
-import { ShareCard } from './_share-card';
+import {
+  findCertificateTimestamp,
+  removeNotes,
+  selectRecords,
+} from '../../domain/shared-records';
+import { type CardKind, CardPane } from './_card-pane';
+
+const SNAP_POINTS = ['100%'];
 
 interface ShareSheetProps {
   /** Must have at least one record. */
   readonly walk: Walk;
-  /** Limits the cards to the legs of this day. */
+  /** Limits the cards to the legs of this day, which must have at least one. */
   readonly day?: DayNumber;
   readonly onClose: () => void;
 }
 
-/** Previews the card, which is light and unscaled on every phone, and shares it. */
-export function ShareSheet({ walk, onClose }: ShareSheetProps): ReactNode {
+export function ShareSheet({ walk, day, onClose }: ShareSheetProps): ReactNode {
   const { t } = useTranslation();
-  const shareFile = useShare();
-  const cardRef = useRef<View>(null);
+  const walks = useChallengeStore((state) => state.history.walks);
+  const [cardKind, setCardKind] = useState<CardKind>('summary');
+  const [includesNotes, setIncludesNotes] = useState(false);
 
-  async function handleShare(): Promise<void> {
-    const card = cardRef.current;
-    if (!card) return;
-    const fileName = `hitoeki-${walk.challenge.lineId}.png`;
-    await shareFile((files) => files.shareViewImage(card, fileName));
-  }
+  const records = selectRecords(walk, day);
+  const isWholeWalk = records.length === walk.records.length;
+  const certifiedAt = isWholeWalk
+    ? findCertificateTimestamp(walks, walk)
+    : null;
+  const summaryName = certifiedAt ? 'certificate' : 'record';
 
   return (
-    <Sheet title={t('sharing.title')} onClose={onClose}>
-      <View style={styles.preview}>
-        <ThemeContext value={lightTheme}>
-          <TextScaleLimit max={1}>
-            <ShareCard ref={cardRef} walk={walk} />
-          </TextScaleLimit>
-        </ThemeContext>
-      </View>
-      <Button
-        label={t('sharing.shareImage')}
-        icon={ShareIcon}
-        onPress={handleShare}
+    <SheetFrame
+      title={t('sharing.title')}
+      snapPoints={SNAP_POINTS}
+      onClose={onClose}
+    >
+      <SheetTitle title={t('sharing.title')} onClose={onClose} />
+      <Column style={styles.options}>
+        <SegmentedControl<CardKind>
+          label={t('sharing.cardLabel')}
+          options={[
+            { value: 'summary', label: t(`sharing.cards.${summaryName}`) },
+            { value: 'timetable', label: t('sharing.cards.timetable') },
+            { value: 'photos', label: t('sharing.cards.photos') },
+          ]}
+          value={cardKind}
+          onChange={setCardKind}
+        />
+        {records.some((record) => record.note !== null) && (
+          <Row justify="space-between" style={styles.notesRow}>
+            <AppText
+              aria-hidden
+              variant="subhead"
+              maxScale={FIXED_AREA_TEXT_SCALE}
+            >
+              {t('sharing.includeNotes')}
+            </AppText>
+            <AppSwitch
+              label={t('sharing.includeNotes')}
+              value={includesNotes}
+              onChange={setIncludesNotes}
+            />
+          </Row>
+        )}
+      </Column>
+      <CardPane
+        key={cardKind}
+        cardKind={cardKind}
+        walk={walk}
+        records={includesNotes ? records : removeNotes(records)}
+        certifiedAt={certifiedAt}
       />
-    </Sheet>
+    </SheetFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  preview: { borderRadius: radii.card, overflow: 'hidden' },
+  options: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  notesRow: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.xs },
 });
