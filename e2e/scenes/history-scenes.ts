@@ -3,8 +3,11 @@ import {
   buildPacedWalk,
   buildTypicalHistory,
 } from '../../dev/samples/sample-records';
-import { dragElement, getButton } from '../support/actions';
+import { buildScheduledWalk } from '../../dev/samples/scheduled-walk';
+import { dragElement, getButton, pressButton } from '../support/actions';
+import { addPhotos } from '../support/photos';
 import { TEN_YEAR_HISTORY } from '../support/ten-year-history';
+import { waitForSheet } from '../support/wait-for-sheet';
 
 const history = buildTypicalHistory();
 
@@ -21,15 +24,54 @@ function buildDetail(options) {
   return { path: '/challenges/sample', history: buildHistory([walk]) };
 }
 
+const dailyHistory = addPhotos(
+  buildHistory([
+    buildPacedWalk({
+      lineId: 'ginza',
+      legsDone: 18,
+      startedAt: '2027-01-02T10:00+09:00',
+    }),
+    buildPacedWalk({
+      lineId: 'tozai',
+      startIndex: 6,
+      legsTotal: 4,
+      legsDone: 4,
+      startedAt: '2027-01-05T18:00+09:00',
+      getLegSec: (_leg, legIndex) => (legIndex === 1 ? 31 : 780),
+    }),
+    buildScheduledWalk([
+      '2027-01-04T18:30+09:00',
+      '2027-01-07T18:00+09:00',
+      '2027-01-07T18:35+09:00',
+      '2027-01-09T09:00+09:00',
+      '2027-01-09T09:10+09:00',
+      '2027-01-09T10:30+09:00',
+    ]),
+  ]),
+  ['yamanote-2', 'yamanote-3']
+);
+
+function buildDays(daysHistory, prepareDays) {
+  return {
+    path: '/history',
+    history: daysHistory,
+    async prepare(page, t) {
+      await page.getByRole('radio', { name: t('history.views.days') }).click();
+      await prepareDays?.(page);
+    },
+  };
+}
+
+async function scrollDown(page) {
+  await page.mouse.move(160, 400);
+  await page.mouse.wheel(0, 650);
+}
+
 export const SCENES = {
   'history-list': { path: '/history', history },
   'history-empty': { path: '/history' },
   'history-ten-years': { path: '/history', history: TEN_YEAR_HISTORY },
-  'history-empty-filter': {
-    path: '/history',
-    history,
-    prepare: (page) => page.getByRole('radio', { name: /Chuo|中央線/ }).click(),
-  },
+  'history-sections': { path: '/history', history: dailyHistory },
   'history-swiped': {
     path: '/history',
     history,
@@ -38,11 +80,35 @@ export const SCENES = {
         x: -120,
       }),
   },
-  'history-month': {
-    path: '/history',
-    history,
-    presses: [/^(Walking calendar|ウォーキング)/],
+  'days-month': buildDays(dailyHistory),
+  'days-cards': buildDays(dailyHistory, scrollDown),
+  'days-selected': buildDays(dailyHistory, (page) =>
+    page.getByRole('radio', { name: /km$/ }).first().click()
+  ),
+  'days-empty': buildDays(buildDetail({ legsDone: 0 }).history),
+  'days-month-picker': buildDays(TEN_YEAR_HISTORY, async (page) => {
+    await pressButton(page, /^(January 2027|2027年1月),/);
+    await waitForSheet(page);
+  }),
+  'challenge-one-day': buildDays(dailyHistory, (page) =>
+    pressButton(page, /^(Today|今日).*→/)
+  ),
+  'challenge-photos-and-breaks': {
+    path: '/challenges/yamanote',
+    history: dailyHistory,
+    prepare: scrollDown,
   },
+  'challenge-adjacent-outliers': buildDetail({
+    lineId: 'keihin-tohoku',
+    legsDone: 40,
+    getLegSec: (_leg, legIndex) =>
+      60 * ({ 20: 150, 21: 133, 39: 10_170 }[legIndex] ?? 15),
+    startedAt: '2026-12-28T07:00+09:00',
+  }),
+  'challenge-abandoned-no-legs': buildDetail({
+    legsDone: 0,
+    status: 'abandoned',
+  }),
   'challenge-completed': {
     ...ginzaDetail,
     prepare: (page) => page.getByRole('radio').nth(3).click(),

@@ -1,6 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 
+import { addPhotoIds } from '../../dev/samples/sample-photos';
+import { buildScheduledWalk } from '../../dev/samples/scheduled-walk';
 import {
+  getButton,
   pressButton,
   pressButtons,
   queryButton,
@@ -62,6 +65,94 @@ describe('Challenge Detail', () => {
 
     expect(screen.getByText(/^No legs yet/)).toBeOnTheScreen();
   });
+});
+
+describe('two legs with a 25 min break, and a third on the next day', () => {
+  beforeEach(() =>
+    renderApp({
+      ...detail,
+      walks: [
+        buildScheduledWalk([
+          '2027-01-07T18:00+09:00',
+          '2027-01-07T18:35+09:00',
+          '2027-01-08T09:00+09:00',
+        ]),
+      ],
+    })
+  );
+
+  it.each([
+    'Start: Thu 7 Jan 18:00',
+    'Last arrival: Fri 8 Jan 09:10',
+    'Total time: 55 min',
+    'Breaks: 25 min',
+  ])('has the row "%s"', (label) => {
+    expect(screen.getByLabelText(label)).toBeOnTheScreen();
+  });
+
+  it('lists the break in the table, and not the overnight pause', () => {
+    expect(screen.getByText(/^Break ·/)).toHaveTextContent('Break · 25 min');
+  });
+
+  it('formats durations with units', () => {
+    expect(screen.getAllByText('10 min')).toHaveLength(3);
+  });
+
+  it('shows the column heads once', () => {
+    expect(
+      screen.getAllByText('Arrival', { includeHiddenElements: true })
+    ).toHaveLength(1);
+  });
+
+  it('opens the share sheet without the menu', async () => {
+    await pressButton('Share');
+
+    expect(getButton('Share image')).toBeOnTheScreen();
+  });
+});
+
+describe('a completed challenge without breaks', () => {
+  it.each(['Finish: Sat 9 Jan 11:58', 'Breaks: None'])(
+    'has the row "%s"',
+    async (label) => {
+      await renderApp({
+        ...detail,
+        walks: [buildWalk({ legsTotal: 2, legsDone: 2 })],
+      });
+
+      expect(screen.getByLabelText(label)).toBeOnTheScreen();
+    }
+  );
+});
+
+describe('a leg’s photo', () => {
+  it('is added from an earlier leg', async () => {
+    await renderApp(detail);
+
+    await pressButtons(/^Tokyo to Kanda/, 'Add a photo', 'Choose from library');
+
+    expect(getButton('View the photo for Kanda')).toBeOnTheScreen();
+  });
+
+  it('opens in the viewer from its thumbnail', async () => {
+    await renderApp({
+      ...detail,
+      walks: addPhotoIds(detail.walks, ['yamanote-1']),
+      photoFiles: { 'photo-yamanote-1': Uint8Array.of(1) },
+    });
+
+    await pressButton('View the photo for Kanda');
+
+    expect(getButton('Replace')).toBeOnTheScreen();
+  });
+});
+
+it('leads to Home from an abandoned challenge without legs', async () => {
+  await renderApp({ ...detail, walks: [buildWalk({ status: 'abandoned' })] });
+
+  await pressButton('Pick a line');
+
+  expect(screen).toHavePathname('/');
 });
 
 describe('Delete challenge', () => {

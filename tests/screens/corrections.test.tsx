@@ -1,11 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { toDayNumber } from '@/core/time/japan-time';
 import { getLineTotals } from '@/features/challenges/domain/line-totals';
-import {
-  buildWalkingCalendar,
-  countStreakWeeks,
-} from '@/features/challenges/domain/walking-calendar';
 
 import {
   getButton,
@@ -121,16 +116,22 @@ describe('a Sunday walk whose arrival is pressed on Monday, then edited', () => 
     ({ walks } = await readStoredHistory());
   });
 
-  it('is on Sunday in the calendar', () => {
+  it('is on Sunday in Days', async () => {
+    await pressButtons('Back', 'History');
+
+    await selectOption('Days');
+
     expect(
-      buildWalkingCalendar(walks).get(toDayNumber('2027-01-10'))
-    ).toMatchObject([{ toStationId: 'kanda', elapsedSec: 960 }]);
+      getButton(/^Sun 10 Jan · 19:00–19:16, Tokyo → Kanda, 16 min/)
+    ).toBeOnTheScreen();
   });
 
-  it('continues the streak', () => {
-    expect(
-      countStreakWeeks(buildWalkingCalendar(walks), toDayNumber('2027-01-11'))
-    ).toBe(2);
+  it('continues the streak in Days', async () => {
+    await pressButtons('Back', 'History');
+
+    await selectOption('Days');
+
+    expect(screen.getByText('2-week streak')).toBeOnTheScreen();
   });
 
   it('dates the stamp on Sunday', () => {

@@ -9,6 +9,7 @@ import { startOfWeek } from 'date-fns/startOfWeek';
 import type { DayNumber } from './japan-time';
 
 export const DAYS_PER_WEEK = 7;
+const MONTHS_PER_YEAR = 12;
 
 const DAY_ZERO = new Date(1970, 0, 1, 12);
 
@@ -54,4 +55,15 @@ export function listMonthDays(day: DayNumber): DayNumber[] {
     start: startOfMonth(date),
     end: endOfMonth(date),
   }).map(convertDateToDay);
+}
+
+export function getYear(day: DayNumber): number {
+  return convertDayToDate(day).getFullYear();
+}
+
+/** Lists the first day of each month of `year`. */
+export function listMonthStarts(year: number): DayNumber[] {
+  return Array.from({ length: MONTHS_PER_YEAR }, (_, monthIndex) =>
+    convertDateToDay(new Date(year, monthIndex, 1))
+  );
 }

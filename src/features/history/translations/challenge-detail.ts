@@ -11,7 +11,16 @@ export const en = {
   kcalColumn: 'kcal est.',
   arrivalColumn: 'Arrival',
   rowLabel: '{{from}} to {{to}}, {{summary}}, arrived {{time}}',
-  tableHint: 'Tap a leg to correct its time or add a note.',
+  tableHint: 'Tap a leg to edit its times, or to add a note or a photo.',
+  scope: 'Legs to show',
+  allDays: 'All days',
+  start: 'Start',
+  finish: 'Finish',
+  lastArrival: 'Last arrival',
+  totalTime: 'Total time',
+  breaks: 'Breaks',
+  noBreaks: 'None',
+  breakRow: 'Break · {{duration}}',
 };
 
 export const ja: typeof en = {
@@ -27,5 +36,14 @@ export const ja: typeof en = {
   kcalColumn: '推定kcal',
   arrivalColumn: '到着',
   rowLabel: '{{from}}から{{to}}、{{summary}}、{{time}}到着',
-  tableHint: '区間をタップすると、時間の修正やメモの追加ができます。',
+  tableHint: '区間をタップすると、時間の修正や、メモ・写真の追加ができます。',
+  scope: '表示する区間',
+  allDays: '全日程',
+  start: 'スタート',
+  finish: 'ゴール',
+  lastArrival: '最後の到着',
+  totalTime: '所要時間',
+  breaks: 'うち休憩',
+  noBreaks: 'なし',
+  breakRow: '休憩 {{duration}}',
 };

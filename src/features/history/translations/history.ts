@@ -1,29 +1,31 @@
 export const en = {
   title: 'History',
   empty: 'No walks yet — pick a line on Home.',
-  emptyFilter: 'No walks on the {{line}} yet.',
+  pickLine: 'Pick a line',
+  view: 'History view',
+  views: { challenges: 'Challenges', days: 'Days' },
   filter: 'Filter by line',
   allLines: 'All lines',
-  showAllLines: 'Show all lines',
   delete: 'Delete',
   deleteChallenge: 'Delete challenge',
   deleteTitle: 'Delete this challenge?',
   deleteMessage:
-    '{{line}}: {{legs}} and {{km}} km will be removed from your totals, with their notes and stamps. This can’t be undone.',
+    '{{line}}: {{legs}} and {{km}} km will be removed from your totals, with their notes, photos and stamps. This can’t be undone.',
   deleted: 'Challenge deleted',
 };
 
 export const ja: typeof en = {
   title: '履歴',
   empty: 'まだ記録がありません。ホームで路線を選びましょう。',
-  emptyFilter: '{{line}}の記録はまだありません。',
+  pickLine: '路線を選ぶ',
+  view: '履歴の表示',
+  views: { challenges: 'チャレンジ', days: '日ごと' },
   filter: '路線で絞り込む',
   allLines: 'すべて',
-  showAllLines: 'すべての路線を表示',
   delete: '削除',
   deleteChallenge: 'チャレンジを削除',
   deleteTitle: 'この記録を削除しますか？',
   deleteMessage:
-    '{{line}}の{{legs}}・{{km}} kmが、メモやスタンプとともに記録から消えます。元には戻せません。',
+    '{{line}}の{{legs}}・{{km}} kmが、メモ・写真・スタンプとともに記録から消えます。元には戻せません。',
   deleted: 'チャレンジを削除しました',
 };

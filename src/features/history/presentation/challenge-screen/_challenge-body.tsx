@@ -1,13 +1,13 @@
-import FootprintsIcon from 'lucide-static/icons/footprints.svg';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { getItem } from '@/core/collections/get-item';
 import { Card } from '@/core/components/card';
+import { Column } from '@/core/components/flex';
+import { SegmentedControl } from '@/core/components/segmented-control';
 import { SheetPage } from '@/core/components/sheet-page';
 import { StatRow } from '@/core/components/stat-row';
-import { StatusMessage } from '@/core/components/status-message';
-import { navigateHome } from '@/core/navigation/navigate';
 import { spacing } from '@/core/theme/tokens';
 import { isChallengeOpen } from '@/features/challenges/domain/challenge';
 import type { Walk } from '@/features/challenges/domain/walk';
@@ -16,54 +16,54 @@ import { buildSummaryStats } from '@/features/challenges/presentation/stats';
 
 import { LegChart } from './_leg-chart';
 import { LegTable } from './_leg-table';
+import { TimingRows } from './_timing-rows';
+import { useDayScope } from './_use-day-scope';
+import { WalkHeading } from './_walk-heading';
 
 interface ChallengeBodyProps {
+  /** Must have at least one record. */
   readonly walk: Walk;
 }
 
-export function ChallengeBody({
-  walk: { challenge, records },
-}: ChallengeBodyProps): ReactNode {
+export function ChallengeBody({ walk }: ChallengeBodyProps): ReactNode {
   const { t } = useTranslation();
-  const [tappedIndex, setTappedIndex] = useState<number | null>(null);
-  const isOpen = isChallengeOpen(challenge);
-  const hasLegs = records.length > 0;
-  // Removing the last arrival can remove the selected leg.
-  const selectedIndex =
-    tappedIndex !== null && tappedIndex < records.length ? tappedIndex : null;
-  const selectionProps = { records, selectedIndex, onSelect: setTappedIndex };
+  const { records, day, scopeControl } = useDayScope(walk);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const { challenge } = walk;
+  const matchIndex = records.findIndex((record) => record.id === selectedId);
+  const selectionProps = {
+    records,
+    selectedIndex: matchIndex === -1 ? null : matchIndex,
+    onSelect: (index: number) => setSelectedId(getItem(records, index).id),
+  };
 
   return (
     <SheetPage
       hero={
-        <Card style={styles.summary}>
-          <StatRow stats={buildSummaryStats(records, t)} />
-          {hasLegs && <LegChart {...selectionProps} />}
-        </Card>
+        <Column gap="md" style={styles.hero}>
+          {scopeControl && <SegmentedControl {...scopeControl} />}
+          <Card>
+            <StatRow stats={buildSummaryStats(records, t)} />
+            <LegChart {...selectionProps} />
+          </Card>
+        </Column>
       }
     >
-      {isOpen && <OpenChallengeCard challenge={challenge} />}
-      {hasLegs ? (
-        <LegTable {...selectionProps} />
-      ) : (
-        <StatusMessage
-          icon={FootprintsIcon}
-          message={t(
-            isOpen ? 'challengeDetail.empty' : 'challengeDetail.emptyAbandoned'
-          )}
-          action={
-            isOpen
-              ? undefined
-              : { label: t('home.pickTitle'), onPress: navigateHome }
-          }
-        />
+      <WalkHeading walk={walk} records={records} day={day} />
+      <TimingRows
+        records={records}
+        isFinished={day !== undefined || !isChallengeOpen(challenge)}
+      />
+      {isChallengeOpen(challenge) && (
+        <OpenChallengeCard challenge={challenge} />
       )}
+      <LegTable {...selectionProps} />
     </SheetPage>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: {
+  hero: {
     marginTop: spacing.xs,
     marginBottom: spacing.md,
     marginHorizontal: spacing.lg,

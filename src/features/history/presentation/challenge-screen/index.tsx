@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { NotFoundScreen } from '@/core/components/not-found-screen';
 import { Screen } from '@/core/components/screen';
 import { ScreenHeader } from '@/core/components/screen-header';
-import { formatDate } from '@/core/format/dates';
 import { joinPhrases } from '@/core/format/join-phrases';
 import { useLanguage } from '@/core/i18n/use-language';
 import { navigateBack, navigateHome } from '@/core/navigation/navigate';
@@ -13,9 +12,15 @@ import { useWalkFromParams } from '@/features/challenges/presentation/use-walk-f
 import { getLine } from '@/features/rail/domain/line';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
+import { formatWalkDates } from '../format-walk-dates';
 import { ChallengeBody } from './_challenge-body';
 import { ChallengeMenu } from './_challenge-menu';
+import { EmptyChallenge } from './_empty-challenge';
 
+/**
+ * Challenge Detail: the totals, chart, times and legs of a challenge, or of the
+ * one day of it that the `day` parameter names.
+ */
 export function ChallengeScreen(): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -35,7 +40,7 @@ export function ChallengeScreen(): ReactNode {
   if (isDeleted) return null;
   if (!walk) return <NotFoundScreen />;
 
-  const { lineId, status, createdAt, completedAt } = walk.challenge;
+  const { lineId, status } = walk.challenge;
   const line = getLine(lineId);
   return (
     <Screen tintColor={line.colorHex}>
@@ -43,11 +48,15 @@ export function ChallengeScreen(): ReactNode {
         title={getLineName(line)}
         subtitle={joinPhrases([
           t(`challenge.status.${status}`),
-          formatDate(completedAt ?? createdAt, language),
+          formatWalkDates(walk, language),
         ])}
         action={<ChallengeMenu walk={walk} onDeleted={handleDeleted} />}
       />
-      <ChallengeBody walk={walk} />
+      {walk.records.length > 0 ? (
+        <ChallengeBody walk={walk} />
+      ) : (
+        <EmptyChallenge challenge={walk.challenge} />
+      )}
     </Screen>
   );
 }

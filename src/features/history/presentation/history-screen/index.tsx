@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import FootprintsIcon from 'lucide-static/icons/footprints.svg';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,91 +5,47 @@ import { StyleSheet, View } from 'react-native';
 
 import { Screen, ScreenBody } from '@/core/components/screen';
 import { ScreenHeader } from '@/core/components/screen-header';
+import { SegmentedControl } from '@/core/components/segmented-control';
 import { StatusMessage } from '@/core/components/status-message';
 import { navigateHome } from '@/core/navigation/navigate';
 import { spacing } from '@/core/theme/tokens';
-import { useBottomPadding } from '@/core/theme/use-bottom-padding';
-import { compareTimestamps } from '@/core/time/timestamp';
-import type { Walk } from '@/features/challenges/domain/walk';
 import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
-import type { Line } from '@/features/rail/domain/line';
-import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
-import { DeleteChallengeDialog } from '../delete-challenge-dialog';
-import { CalendarCard } from './_calendar';
-import { HistoryRow } from './_history-row';
-import { LineFilter } from './_line-filter';
+import { ChallengesView } from './_challenges-view';
+import { DaysView } from './_days-view';
 
-function HistoryList(): ReactNode {
-  const { t } = useTranslation();
-  const { getLineName } = useRailNames();
-  const paddingBottom = useBottomPadding();
-  const walks = useChallengeStore((state) => state.history.walks);
-  const [selectedLine, setSelectedLine] = useState<Line | null>(null);
-  const [walkToDelete, setWalkToDelete] = useState<Walk | null>(null);
-  const visibleWalks = walks
-    .filter(
-      (walk) => !selectedLine || walk.challenge.lineId === selectedLine.id
-    )
-    .sort((a, b) =>
-      compareTimestamps(b.challenge.createdAt, a.challenge.createdAt)
-    );
+const VIEW_NAMES = ['challenges', 'days'] as const;
 
-  return (
-    <>
-      <FlashList
-        data={visibleWalks}
-        keyExtractor={(walk) => walk.challenge.id}
-        renderItem={({ item }) => (
-          <HistoryRow walk={item} onDelete={() => setWalkToDelete(item)} />
-        )}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom }}
-        ListHeaderComponent={
-          <>
-            <View style={styles.calendar}>
-              <CalendarCard />
-            </View>
-            <LineFilter
-              selectedLine={selectedLine}
-              onSelect={setSelectedLine}
-            />
-          </>
-        }
-        ListEmptyComponent={
-          selectedLine && (
-            <StatusMessage
-              icon={FootprintsIcon}
-              message={t('history.emptyFilter', {
-                line: getLineName(selectedLine),
-              })}
-              action={{
-                label: t('history.showAllLines'),
-                onPress: () => setSelectedLine(null),
-              }}
-            />
-          )
-        }
-      />
-      {walkToDelete && (
-        <DeleteChallengeDialog
-          walk={walkToDelete}
-          onClose={() => setWalkToDelete(null)}
-        />
-      )}
-    </>
-  );
-}
+type ViewName = (typeof VIEW_NAMES)[number];
 
+/** History: every walk, listed by challenge or by day on a calendar. */
 export function HistoryScreen(): ReactNode {
   const { t } = useTranslation();
-  const hasWalks = useChallengeStore((state) => state.history.walks.length > 0);
+  const walks = useChallengeStore((state) => state.history.walks);
+  const [viewName, setViewName] = useState<ViewName>('challenges');
 
   return (
     <Screen>
       <ScreenHeader title={t('history.title')} />
-      {hasWalks ? (
-        <HistoryList />
+      {walks.length > 0 ? (
+        <>
+          <View style={styles.viewOptions}>
+            <SegmentedControl
+              label={t('history.view')}
+              options={VIEW_NAMES.map((value) => ({
+                value,
+                label: t(`history.views.${value}`),
+              }))}
+              value={viewName}
+              onChange={setViewName}
+            />
+          </View>
+          {viewName === 'challenges' ? (
+            <ChallengesView walks={walks} />
+          ) : (
+            <DaysView walks={walks} />
+          )}
+        </>
       ) : (
         <ScreenBody>
           <StatusMessage
@@ -105,5 +60,5 @@ export function HistoryScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  calendar: { paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
+  viewOptions: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });

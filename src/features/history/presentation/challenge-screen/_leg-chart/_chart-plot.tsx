@@ -1,22 +1,24 @@
 import type { ReactNode } from 'react';
-import Svg, { G, Line, Path, Rect, Text } from 'react-native-svg';
+import Svg, { Path, Rect } from 'react-native-svg';
 
+import { getItem } from '@/core/collections/get-item';
 import type { Size } from '@/core/components/measured-view';
-import { fontFamilies } from '@/core/theme/typography';
+import { opacities, spacing } from '@/core/theme/tokens';
 import { useTheme } from '@/core/theme/use-theme';
 import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
 import { estimateMinutes } from '@/features/rail/domain/estimates';
-import { getLine, getStopByStationId } from '@/features/rail/domain/line';
+import { getLine } from '@/features/rail/domain/line';
+import { deriveInkColor } from '@/features/rail/presentation/stamp/ink-color';
+import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
-import { calculateAxisMaxMinutes } from '../../../domain/chart-axis';
+import { calculateChartLayout, type ChartBar } from './_chart-layout';
+import { ChartText } from './_chart-text';
 
-export const AXIS_WIDTH = 30;
-const TOP_MARGIN = 16;
-const BOTTOM_MARGIN = 18;
+const LABEL_ROW_HEIGHT = 13;
+const BOTTOM_MARGIN = 20;
 const MAX_BAR_WIDTH = 36;
 const MIN_BAR_HEIGHT = 2;
-const MIN_LABEL_SPACING = 44;
-const LABEL_FONT_SIZE = 11;
+const BAR_WIDTH_RATIO = 0.64;
 
 interface ChartPlotProps extends Size {
   readonly records: readonly SegmentRecord[];
@@ -29,90 +31,107 @@ export function ChartPlot({
   width,
   height,
 }: ChartPlotProps): ReactNode {
-  const { colors } = useTheme();
-  const axisMax = calculateAxisMaxMinutes(records);
+  const theme = useTheme();
+  const { colors } = theme;
+  const { getStationName } = useRailNames();
+  const {
+    axisMaxMinutes,
+    axisWidth,
+    slotWidth,
+    bars,
+    outlierLabels,
+    stationLabels,
+  } = calculateChartLayout(records, width, getStationName);
+  const { colorHex } = getLine(getItem(records, 0).lineId);
+  // Several line colours are below 3:1 on the card, so the outline supplies the contrast.
+  const outlineColor = deriveInkColor(colorHex, theme);
+  const labelRowCount = new Set(outlierLabels.map((label) => label.rowIndex))
+    .size;
+  const plotTop = spacing.sm + labelRowCount * LABEL_ROW_HEIGHT;
   const baseline = height - BOTTOM_MARGIN;
-  const slotWidth = (width - AXIS_WIDTH) / records.length;
-  const barWidth = Math.min(slotWidth * 0.72, MAX_BAR_WIDTH);
-  const labelInterval = Math.ceil(MIN_LABEL_SPACING / slotWidth);
-  const labelProps = {
-    fontFamily: fontFamilies.latin.regular,
-    fontSize: LABEL_FONT_SIZE,
-    fill: colors.textSecondary,
-  };
+  const barWidth = Math.min(slotWidth * BAR_WIDTH_RATIO, MAX_BAR_WIDTH);
 
-  function toY(minutes: number): number {
-    return baseline - Math.min(minutes / axisMax, 1) * (baseline - TOP_MARGIN);
-  }
-
-  function renderTick(minutes: number): ReactNode {
-    const y = toY(minutes);
+  function calculateY(minutes: number): number {
     return (
-      <G key={minutes}>
-        <Line x1={AXIS_WIDTH} x2={width} y1={y} y2={y} stroke={colors.fill} />
-        <Text {...labelProps} x={AXIS_WIDTH - 4} y={y + 4} textAnchor="end">
-          {String(minutes)}
-        </Text>
-      </G>
+      baseline - Math.min(minutes / axisMaxMinutes, 1) * (baseline - plotTop)
     );
   }
 
-  function renderBar(record: SegmentRecord, index: number): ReactNode {
-    const line = getLine(record.lineId);
-    const minutes = record.elapsedSec / 60;
-    const centerX = AXIS_WIDTH + (index + 0.5) * slotWidth;
-    const labelX = Math.min(centerX, width - MIN_LABEL_SPACING / 3);
-    const left = centerX - barWidth / 2;
-    const top = Math.min(toY(minutes), baseline - MIN_BAR_HEIGHT);
+  function renderBar(
+    { record, minutes, barX }: ChartBar,
+    index: number
+  ): ReactNode {
+    const top = Math.min(calculateY(minutes), baseline - MIN_BAR_HEIGHT);
     const isDimmed = selectedIndex !== null && index !== selectedIndex;
-
     return (
-      <G key={record.id}>
-        <Rect
-          x={left}
-          y={top}
-          width={barWidth}
-          height={baseline - top}
-          rx={Math.min(barWidth / 3, 4)}
-          fill={line.colorHex}
-          opacity={isDimmed ? 0.45 : 1}
-        />
-        <Path
-          d={`M${left},${toY(estimateMinutes(record.distanceKm))}h${barWidth}`}
-          stroke={colors.text}
-          strokeWidth={2}
-        />
-        {minutes > axisMax && (
-          <G>
-            <Path
-              d={`M${left - 1},${top + 14}l${barWidth + 2},-4`}
-              stroke={colors.surface}
-              strokeWidth={4}
-            />
-            <Text
-              {...labelProps}
-              x={labelX}
-              y={top - 4}
-              textAnchor="middle"
-              fill={colors.text}
-            >
-              {String(Math.round(minutes))}
-            </Text>
-          </G>
-        )}
-        {index % labelInterval === 0 && (
-          <Text {...labelProps} x={labelX} y={height - 2} textAnchor="middle">
-            {getStopByStationId(line, record.toStationId).code}
-          </Text>
-        )}
-      </G>
+      <Rect
+        key={record.id}
+        x={barX - barWidth / 2}
+        y={top}
+        width={barWidth}
+        height={baseline - top}
+        rx={Math.min(barWidth / 3, spacing.xs)}
+        fill={colorHex}
+        fillOpacity={isDimmed ? opacities.tint : 1}
+        stroke={outlineColor}
+      />
     );
   }
+
+  const tickMinutes = [0, axisMaxMinutes / 2, axisMaxMinutes];
+  const gridPath = tickMinutes
+    .map((minutes) => `M${axisWidth},${calculateY(minutes)}H${width}`)
+    .join('');
+  const estimatePath = bars
+    .map(
+      ({ record, barX }) =>
+        `M${barX - barWidth / 2},${calculateY(estimateMinutes(record.distanceKm))}h${barWidth}`
+    )
+    .join('');
+  const truncationPath = bars
+    .filter(({ minutes }) => minutes > axisMaxMinutes)
+    .map(
+      ({ barX }) =>
+        `M${barX - barWidth / 2 - 1},${plotTop + spacing.md}h${barWidth + 2}`
+    )
+    .join('');
+  const stationTickPath = stationLabels
+    .map(({ barX }) => `M${barX},${baseline + 1}v${spacing.xs}`)
+    .join('');
 
   return (
     <Svg width={width} height={height}>
-      {[0, axisMax / 2, axisMax].map(renderTick)}
-      {records.map(renderBar)}
+      <Path d={gridPath} stroke={colors.fill} />
+      {bars.map(renderBar)}
+      <Path d={truncationPath} stroke={colors.surface} strokeWidth={3} />
+      <Path d={estimatePath} stroke={colors.text} strokeWidth={2} />
+      <Path d={stationTickPath} stroke={colors.textSecondary} />
+      {tickMinutes.map((minutes) => (
+        <ChartText
+          key={minutes}
+          text={String(minutes)}
+          x={axisWidth - spacing.xs}
+          y={calculateY(minutes) + spacing.xs}
+          anchor="end"
+        />
+      ))}
+      {outlierLabels.map(({ text, barX, left, right, rowIndex }) => (
+        <ChartText
+          key={barX}
+          text={text}
+          x={(left + right) / 2}
+          y={plotTop - spacing.xs - rowIndex * LABEL_ROW_HEIGHT}
+          color="text"
+        />
+      ))}
+      {stationLabels.map(({ text, barX, left, right }) => (
+        <ChartText
+          key={barX}
+          text={text}
+          x={(left + right) / 2}
+          y={height - spacing.xs}
+        />
+      ))}
     </Svg>
   );
 }

@@ -7,7 +7,7 @@ import { getItem } from '@/core/collections/get-item';
 import { AppText } from '@/core/components/app-text';
 import { Column, Row } from '@/core/components/flex';
 import { IconButton } from '@/core/components/icon-button';
-import { formatTimer } from '@/core/format/durations';
+import { formatDuration } from '@/core/format/durations';
 import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
 import { estimateMinutes } from '@/features/rail/domain/estimates';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
@@ -34,6 +34,7 @@ export function ChartSelection({
         icon={PreviousIcon}
         label={t('challengeDetail.previousLeg')}
         variant="plain"
+        isRepeatable
         isDisabled={selectedIndex === 0}
         onPress={() => onSelect(selectedIndex - 1)}
       />
@@ -43,7 +44,7 @@ export function ChartSelection({
         </AppText>
         <AppText variant="footnote" color="textSecondary" align="center">
           {t('challengeDetail.legAgainstEstimate', {
-            time: formatTimer(record.elapsedSec),
+            time: formatDuration(record.elapsedSec, t),
             minutes: estimateMinutes(record.distanceKm),
           })}
         </AppText>
@@ -52,6 +53,7 @@ export function ChartSelection({
         icon={NextIcon}
         label={t('challengeDetail.nextLeg')}
         variant="plain"
+        isRepeatable
         isDisabled={selectedIndex === records.length - 1}
         onPress={() => onSelect(selectedIndex + 1)}
       />

@@ -13,7 +13,8 @@ import type { SegmentRecord } from '@/features/challenges/domain/segment-record'
 import { estimateMinutes } from '@/features/rail/domain/estimates';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
-import { AXIS_WIDTH, ChartPlot } from './_chart-plot';
+import { calculateAxisWidth } from './_chart-layout';
+import { ChartPlot } from './_chart-plot';
 import { ChartSelection } from './_chart-selection';
 
 interface LegChartProps {
@@ -45,7 +46,7 @@ export function LegChart({
         </Row>
       </Row>
       <View>
-        <MeasuredView aria-hidden style={styles.plot}>
+        <MeasuredView testID="leg-chart" aria-hidden style={styles.plot}>
           {({ width, height }) => (
             <ChartPlot
               width={width}
@@ -58,7 +59,7 @@ export function LegChart({
         <View
           role="radiogroup"
           aria-label={t('challengeDetail.chartTitle')}
-          style={styles.targets}
+          style={[styles.targets, { left: calculateAxisWidth(records) }]}
         >
           {records.map((record, index) => (
             <AppPressable
@@ -97,7 +98,6 @@ const styles = StyleSheet.create({
     top: 0,
     right: 0,
     bottom: 0,
-    left: AXIS_WIDTH,
     flexDirection: 'row',
   },
   target: { flex: 1 },

@@ -1,15 +1,24 @@
+import PhotoIcon from 'lucide-static/icons/camera.svg';
 import NoteIcon from 'lucide-static/icons/square-pen.svg';
 import TimerIcon from 'lucide-static/icons/timer.svg';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { Row } from '@/core/components/flex';
 import { MenuSheet } from '@/core/overlays/menu-sheet';
+import { spacing } from '@/core/theme/tokens';
 import { NoteEditor } from '@/features/attachments/presentation/note-editor';
+import { PhotoEditor } from '@/features/attachments/presentation/photo-editor';
+import { PhotoThumbnail } from '@/features/attachments/presentation/photo-thumbnail';
 import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
 import { EditTimesSheet } from '@/features/corrections/presentation/edit-times-sheet';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
 import { LegRow } from './_leg-row';
+const THUMBNAIL_SIZE = 72;
+
+type OverlayName = 'menu' | 'time' | 'note' | 'photo';
 
 interface EditableLegProps {
   readonly record: SegmentRecord;
@@ -17,7 +26,7 @@ interface EditableLegProps {
   readonly onSelect: () => void;
 }
 
-/** A row of the table, with the menu and the editors that it opens. */
+/** A row of the table and its photo, with the menu and the editors that it opens. */
 export function EditableLeg({
   record,
   isSelected,
@@ -26,13 +35,19 @@ export function EditableLeg({
   const { t } = useTranslation();
   const { getLegName } = useRailNames();
   const hasNote = record.note !== null;
-  const [overlay, setOverlay] = useState<'menu' | 'time' | 'note' | null>(null);
+  const hasPhoto = record.photoId !== null;
+  const [overlay, setOverlay] = useState<OverlayName | null>(null);
   const closeOverlay = (): void => setOverlay(null);
   const items = [
     {
       icon: NoteIcon,
       label: t(hasNote ? 'notes.edit' : 'notes.add'),
       onSelect: () => setOverlay('note'),
+    },
+    {
+      icon: PhotoIcon,
+      label: t(hasPhoto ? 'photos.view' : 'photos.add'),
+      onSelect: () => setOverlay('photo'),
     },
     {
       icon: TimerIcon,
@@ -49,6 +64,11 @@ export function EditableLeg({
   return (
     <>
       <LegRow record={record} isSelected={isSelected} onPress={handlePress} />
+      {hasPhoto && (
+        <Row style={styles.photo}>
+          <PhotoThumbnail record={record} size={THUMBNAIL_SIZE} />
+        </Row>
+      )}
       {overlay === 'menu' && (
         <MenuSheet
           title={getLegName(record)}
@@ -62,6 +82,13 @@ export function EditableLeg({
       {overlay === 'note' && (
         <NoteEditor record={record} onClose={closeOverlay} />
       )}
+      {overlay === 'photo' && (
+        <PhotoEditor record={record} onClose={closeOverlay} />
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  photo: { paddingBottom: spacing.sm },
+});

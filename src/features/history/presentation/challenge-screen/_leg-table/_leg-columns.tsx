@@ -7,7 +7,7 @@ import { FIXED_AREA_TEXT_SCALE } from '@/core/theme/typography';
 import { useScreenSize } from '@/core/theme/use-screen-size';
 
 /** Relative widths of time, km, kcal and arrival. */
-const COLUMN_FLEX_WEIGHTS = [56, 34, 58, 48];
+const COLUMN_FLEX_WEIGHTS = [76, 34, 56, 48];
 
 interface LegColumnsProps {
   readonly values: readonly [string, string, string, string];
@@ -48,5 +48,5 @@ export function LegColumns({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  values: { width: 196 },
+  values: { width: 214 },
 });

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppPressable } from '@/core/components/app-pressable';
 import { AppText } from '@/core/components/app-text';
 import { formatClockTime } from '@/core/format/dates';
-import { formatTimer } from '@/core/format/durations';
+import { formatDuration } from '@/core/format/durations';
 import { formatInteger, formatKm } from '@/core/format/numbers';
 import { applyOpacity } from '@/core/theme/colors';
 import { opacities, radii, spacing } from '@/core/theme/tokens';
@@ -29,6 +30,7 @@ export function LegRow({
   isSelected,
   onPress,
 }: LegRowProps): ReactNode {
+  const { t } = useTranslation();
   const { getLegName, getStationName } = useRailNames();
   const { isNarrow } = useScreenSize();
   const label = useLegLabel(record);
@@ -47,7 +49,7 @@ export function LegRow({
     >
       <LegColumns
         values={[
-          formatTimer(record.elapsedSec),
+          formatDuration(record.elapsedSec, t),
           formatKm(record.distanceKm),
           formatInteger(record.kcal),
           formatClockTime(record.arrivedAt),

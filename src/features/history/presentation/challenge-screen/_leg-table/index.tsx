@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { groupBy } from '@/core/collections/group-by';
@@ -8,9 +8,13 @@ import { formatDate } from '@/core/format/dates';
 import { useLanguage } from '@/core/i18n/use-language';
 import { getDayStartMs, toDayNumber } from '@/core/time/japan-time';
 import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
+import { calculateBreakSec } from '@/features/challenges/domain/walk-timing';
 
+import { BreakRow } from './_break-row';
 import { EditableLeg } from './_editable-leg';
 import { LegColumns } from './_leg-columns';
+
+const FIRST_FRAME_ROW_COUNT = 3;
 
 interface LegTableProps {
   readonly records: readonly SegmentRecord[];
@@ -18,6 +22,7 @@ interface LegTableProps {
   readonly onSelect: (index: number) => void;
 }
 
+/** One row of column heads, then each day's legs and breaks. */
 export function LegTable({
   records,
   selectedIndex,
@@ -25,39 +30,48 @@ export function LegTable({
 }: LegTableProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const entriesByDay = groupBy([...records.entries()], ([, record]) =>
-    toDayNumber(record.arrivedAt)
+  const rowCount = useDeferredValue(records.length, FIRST_FRAME_ROW_COUNT);
+  const entriesByDay = groupBy(
+    [...records.slice(0, rowCount).entries()],
+    ([, record]) => toDayNumber(record.arrivedAt)
   );
 
   return (
     <>
+      <LegColumns
+        isHeader
+        values={[
+          t('stats.time'),
+          t('units.km'),
+          t('challengeDetail.kcalColumn'),
+          t('challengeDetail.arrivalColumn'),
+        ]}
+      >
+        <AppText role="heading" weight="bold">
+          {t('stats.legs')}
+        </AppText>
+      </LegColumns>
       {[...entriesByDay].map(([day, entries]) => (
         <Column key={day} gap="xxs">
-          <LegColumns
-            isHeader
-            values={[
-              t('stats.time'),
-              t('units.km'),
-              t('challengeDetail.kcalColumn'),
-              t('challengeDetail.arrivalColumn'),
-            ]}
+          <AppText
+            role="heading"
+            variant="footnote"
+            weight="bold"
+            color="accent"
           >
-            <AppText
-              role="heading"
-              variant="subhead"
-              weight="bold"
-              color="accent"
-            >
-              {formatDate(getDayStartMs(day), language, 'weekdayDate')}
-            </AppText>
-          </LegColumns>
+            {formatDate(getDayStartMs(day), language, 'weekdayDate')}
+          </AppText>
           {entries.map(([index, record]) => (
-            <EditableLeg
-              key={record.id}
-              record={record}
-              isSelected={index === selectedIndex}
-              onSelect={() => onSelect(index)}
-            />
+            <Fragment key={record.id}>
+              <BreakRow
+                breakSec={calculateBreakSec(record, records[index - 1])}
+              />
+              <EditableLeg
+                record={record}
+                isSelected={index === selectedIndex}
+                onSelect={() => onSelect(index)}
+              />
+            </Fragment>
           ))}
         </Column>
       ))}

@@ -1,52 +1,58 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppPressable } from '@/core/components/app-pressable';
 import { AppText } from '@/core/components/app-text';
 import { radii, sizes, spacing } from '@/core/theme/tokens';
 import { useTheme } from '@/core/theme/use-theme';
-import { type Line, LINES } from '@/features/rail/domain/line';
-import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
-interface LineFilterProps {
-  /** `null` selects all lines. */
-  readonly selectedLine: Line | null;
-  readonly onSelect: (line: Line | null) => void;
+const DOT_SIZE = 10;
+
+interface ChipOption<Value> {
+  readonly value: Value;
+  readonly label: string;
+  readonly dotColor?: string;
 }
 
-export function LineFilter({
-  selectedLine,
-  onSelect,
-}: LineFilterProps): ReactNode {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { getShortLineName } = useRailNames();
+interface ChipGroupProps<Value> {
+  readonly label: string;
+  readonly options: readonly ChipOption<Value>[];
+  readonly value: Value;
+  readonly onChange: (value: Value) => void;
+}
 
-  function renderChip(line: Line | null): ReactNode {
-    const isSelected = line === selectedLine;
-    const label = line ? getShortLineName(line) : t('history.allLines');
+/** A horizontally scrolling row of choices, of which one is selected. */
+export function ChipGroup<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChipGroupProps<Value>): ReactNode {
+  const { colors } = useTheme();
+
+  function renderChip(option: ChipOption<Value>): ReactNode {
+    const isSelected = option.value === value;
     return (
       <AppPressable
-        key={label}
+        key={option.label}
         role="radio"
         aria-checked={isSelected}
-        label={label}
-        onPress={() => onSelect(line)}
+        label={option.label}
+        onPress={() => onChange(option.value)}
         style={[
           styles.chip,
           { backgroundColor: isSelected ? colors.text : colors.surface },
         ]}
       >
-        {line && (
-          <View style={[styles.dot, { backgroundColor: line.colorHex }]} />
+        {option.dotColor !== undefined && (
+          <View style={[styles.dot, { backgroundColor: option.dotColor }]} />
         )}
         <AppText
           variant="subhead"
           weight="semibold"
           color={isSelected ? 'background' : 'text'}
         >
-          {label}
+          {option.label}
         </AppText>
       </AppPressable>
     );
@@ -56,21 +62,17 @@ export function LineFilter({
     <ScrollView
       horizontal
       role="radiogroup"
-      aria-label={t('history.filter')}
+      aria-label={label}
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.chips}
     >
-      {[null, ...LINES].map(renderChip)}
+      {options.map(renderChip)}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -79,5 +81,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.pill,
   },
-  dot: { width: 10, height: 10, borderRadius: radii.pill },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: radii.pill },
 });

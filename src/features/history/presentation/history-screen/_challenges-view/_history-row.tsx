@@ -7,20 +7,23 @@ import { AppPressable } from '@/core/components/app-pressable';
 import { AppText } from '@/core/components/app-text';
 import { Card } from '@/core/components/card';
 import { Column, Row } from '@/core/components/flex';
-import { formatDate } from '@/core/format/dates';
 import { joinPhrases } from '@/core/format/join-phrases';
 import { formatInteger, formatKm } from '@/core/format/numbers';
 import { useLanguage } from '@/core/i18n/use-language';
 import { radii, spacing } from '@/core/theme/tokens';
 import { FIXED_AREA_TEXT_SCALE } from '@/core/theme/typography';
+import { useScreenSize } from '@/core/theme/use-screen-size';
 import { useTheme } from '@/core/theme/use-theme';
 import { sumRecords } from '@/features/challenges/domain/totals';
 import { countVisitedStations } from '@/features/challenges/domain/visits';
 import type { Walk } from '@/features/challenges/domain/walk';
 import { getLine } from '@/features/rail/domain/line';
+import { getStopAfter } from '@/features/rail/domain/route';
 import { LineBadge } from '@/features/rail/presentation/line-badge';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
+import { isSectionRoute } from '../../../domain/challenge-list';
+import { formatWalkDates } from '../../format-walk-dates';
 import { SwipeToDelete } from './_swipe-to-delete';
 
 interface HistoryRowProps {
@@ -28,15 +31,21 @@ interface HistoryRowProps {
   readonly onDelete: () => void;
 }
 
-export function HistoryRow({
-  walk: { challenge, records },
-  onDelete,
-}: HistoryRowProps): ReactNode {
+export function HistoryRow({ walk, onDelete }: HistoryRowProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { getLineName, getLegName } = useRailNames();
+  const { isLargeText } = useScreenSize();
+  const { challenge, records } = walk;
   const line = getLine(challenge.lineId);
-  const lineName = useRailNames().getLineName(line);
-  const date = formatDate(challenge.createdAt, useLanguage());
+  const lineName = getLineName(line);
+  const dates = formatWalkDates(walk, useLanguage());
+  const section = isSectionRoute(challenge)
+    ? getLegName({
+        fromStationId: getStopAfter(challenge, 0).station.id,
+        toStationId: getStopAfter(challenge, challenge.legsTotal).station.id,
+      })
+    : null;
   const status = t(`challenge.status.${challenge.status}`);
   const isCompleted = challenge.status === 'completed';
   const { km, kcal } = sumRecords(records);
@@ -51,7 +60,9 @@ export function HistoryRow({
       {(isRevealed) => (
         <AppPressable
           disabled={isRevealed}
-          label={[lineName, date, status, summary].join(', ')}
+          label={[lineName, dates, status, section, summary]
+            .filter((text) => text !== null)
+            .join(', ')}
           accessibilityActions={[
             { name: 'delete', label: t('history.delete') },
           ]}
@@ -61,7 +72,12 @@ export function HistoryRow({
           <Card style={styles.card}>
             <LineBadge line={line} />
             <Column flex={1} gap="xxs">
-              <Row gap="xs" justify="space-between" align="flex-start">
+              <Row
+                gap="xs"
+                justify="space-between"
+                align="flex-start"
+                style={isLargeText && styles.wrap}
+              >
                 <AppText weight="semibold" style={styles.name}>
                   {lineName}
                 </AppText>
@@ -85,8 +101,13 @@ export function HistoryRow({
                   </AppText>
                 </View>
               </Row>
+              {section !== null && (
+                <AppText variant="subhead" weight="semibold">
+                  {section}
+                </AppText>
+              )}
               <AppText variant="footnote" color="textSecondary">
-                {date}
+                {dates}
               </AppText>
               <AppText variant="footnote">{summary}</AppText>
             </Column>
@@ -99,6 +120,7 @@ export function HistoryRow({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', boxShadow: 'none' },
+  wrap: { flexWrap: 'wrap' },
   name: { flexShrink: 1 },
   status: {
     paddingHorizontal: spacing.sm,

@@ -1,0 +1,56 @@
+import { type ReactNode, useState } from 'react';
+
+import type { Walk } from '@/features/challenges/domain/walk';
+import type { Line } from '@/features/rail/domain/line';
+
+import {
+  listLinesWithChallenges,
+  sortWalksByLatestLeg,
+} from '../../../domain/challenge-list';
+import { DeleteChallengeDialog } from '../../delete-challenge-dialog';
+import { CardList } from '../_card-list';
+import { HistoryRow } from './_history-row';
+import { LineFilter } from './_line-filter';
+
+const FIRST_FRAME_ROW_COUNT = 3;
+
+interface ChallengesViewProps {
+  readonly walks: readonly Walk[];
+}
+
+export function ChallengesView({ walks }: ChallengesViewProps): ReactNode {
+  const [pickedLine, setPickedLine] = useState<Line | null>(null);
+  const [walkToDelete, setWalkToDelete] = useState<Walk | null>(null);
+  const lines = listLinesWithChallenges(walks);
+  // Deleting a line's last challenge removes its chip.
+  const selectedLine = lines.find((line) => line === pickedLine) ?? null;
+  const visibleWalks = selectedLine
+    ? walks.filter((walk) => walk.challenge.lineId === selectedLine.id)
+    : walks;
+
+  return (
+    <>
+      <CardList
+        items={sortWalksByLatestLeg(visibleWalks)}
+        firstFrameItemCount={FIRST_FRAME_ROW_COUNT}
+        keyExtractor={(walk) => walk.challenge.id}
+        renderItem={({ item }) => (
+          <HistoryRow walk={item} onDelete={() => setWalkToDelete(item)} />
+        )}
+        ListHeaderComponent={
+          <LineFilter
+            lines={lines}
+            selectedLine={selectedLine}
+            onSelect={setPickedLine}
+          />
+        }
+      />
+      {walkToDelete && (
+        <DeleteChallengeDialog
+          walk={walkToDelete}
+          onClose={() => setWalkToDelete(null)}
+        />
+      )}
+    </>
+  );
+}
