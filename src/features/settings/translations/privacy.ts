@@ -6,7 +6,7 @@ export const en = {
   },
   storage: {
     title: 'What stays on your phone',
-    body: 'Your challenges, legs, notes, photos and settings are stored on this phone. If you use the phone’s own backup, they are included in it, except that Google backup leaves out the photos. Hitoeki receives only the photos that you take or choose, and saves them without their location or other metadata. Reminders are scheduled on this phone, with no push service.',
+    body: 'Your challenges, legs, notes, photos and settings are stored on this phone. If you use the phone’s own backup, they are included in it, except that Google backup leaves out the photos. Hitoeki receives only the photos that you take or choose, and saves them without their location or other metadata. Reminders are off until you turn them on. They are scheduled on this phone, with no push service, and can show station names on the lock screen.',
   },
   sharing: {
     title: 'What you share',
@@ -14,7 +14,7 @@ export const en = {
   },
   directions: {
     title: 'Directions and sights',
-    body: 'Directions opens your phone’s maps app and passes it only the station’s position. A sight’s link sends the sight’s name to the maps app. That app’s own privacy policy applies there.',
+    body: 'Directions opens your phone’s maps app and passes it only the station’s position. Find in Maps sends it the sight’s name and its station’s name or position. That app’s own privacy policy applies there.',
   },
   purchases: {
     title: 'Purchases',
@@ -34,7 +34,7 @@ export const ja: typeof en = {
   },
   storage: {
     title: '端末に保存されるもの',
-    body: 'チャレンジ、区間の記録、メモ、写真、設定はこの端末に保存されます。端末のバックアップを使っている場合はその対象になりますが、Googleのバックアップに写真は含まれません。アプリが受け取る写真は撮影または選択したものだけで、位置情報などの付帯情報を除いて保存します。リマインダーは端末内で予約され、プッシュ通知サービスは使いません。',
+    body: 'チャレンジ、区間の記録、メモ、写真、設定はこの端末に保存されます。端末のバックアップを使っている場合はその対象になりますが、Googleのバックアップに写真は含まれません。アプリが受け取る写真は撮影または選択したものだけで、位置情報などの付帯情報を除いて保存します。リマインダーはオンにした場合だけ端末内で予約され、プッシュ通知サービスは使いません。通知の駅名は、ロック画面に表示されることがあります。',
   },
   sharing: {
     title: '共有するもの',
@@ -42,7 +42,7 @@ export const ja: typeof en = {
   },
   directions: {
     title: '道順と見どころ',
-    body: '「道順」は端末の地図アプリを開き、駅の位置だけを渡します。見どころのリンクは、その名前を地図アプリに渡します。地図アプリでは、そのアプリのプライバシーポリシーが適用されます。',
+    body: '「道順」は端末の地図アプリを開き、駅の位置だけを渡します。「地図アプリで探す」は、見どころの名前と、駅の名前または位置を渡します。地図アプリでは、そのアプリのプライバシーポリシーが適用されます。',
   },
   purchases: {
     title: '購入',
