@@ -4,6 +4,7 @@ import { deviceDocumentStorage } from '@/core/files/device-document-storage';
 import { deviceFileService } from '@/core/files/device-file-service';
 import { devicePhotoService } from '@/features/attachments/data/device-photo-service';
 import { createNativeBilling } from '@/features/billing/data/native-billing';
+import { createDeviceNotificationService } from '@/features/reminders/data/device-notification-service';
 
 import { storeBillingModule } from './modules/store-billing';
 
@@ -13,4 +14,5 @@ registerApp({
   photos: devicePhotoService,
   documents: deviceDocumentStorage,
   dateTimePicker: DeviceDateTimePicker,
+  notifications: createDeviceNotificationService(),
 });

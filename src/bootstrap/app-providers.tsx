@@ -16,6 +16,7 @@ import { ToastStoreContext } from '@/core/toast/toast-store';
 import { PhotoServiceContext } from '@/features/attachments/presentation/photo-service-context';
 import { BillingStoreContext } from '@/features/billing/presentation/billing-store';
 import { ChallengeStoreContext } from '@/features/challenges/presentation/challenge-store';
+import { ReminderStoreContext } from '@/features/reminders/presentation/reminder-store';
 import {
   SettingsStoreContext,
   useSettingsStore,
@@ -44,29 +45,50 @@ function AppearanceProviders({ children }: PropsWithChildren): ReactNode {
   );
 }
 
+function ServiceProviders({
+  services,
+  children,
+}: AppProvidersProps): ReactNode {
+  return (
+    <FileServiceContext value={services.files}>
+      <PhotoServiceContext value={services.photos}>
+        <DateTimePickerContext value={services.dateTimePicker}>
+          {children}
+        </DateTimePickerContext>
+      </PhotoServiceContext>
+    </FileServiceContext>
+  );
+}
+
+function StoreProviders({ services, children }: AppProvidersProps): ReactNode {
+  const [stores] = useState(() => createAppStores(services));
+
+  return (
+    <TapGuardStoreContext value={stores.tapGuardStore}>
+      <ToastStoreContext value={stores.toastStore}>
+        <SettingsStoreContext value={stores.settingsStore}>
+          <BillingStoreContext value={stores.billingStore}>
+            <ChallengeStoreContext value={stores.challengeStore}>
+              <ReminderStoreContext value={stores.reminderStore}>
+                {children}
+              </ReminderStoreContext>
+            </ChallengeStoreContext>
+          </BillingStoreContext>
+        </SettingsStoreContext>
+      </ToastStoreContext>
+    </TapGuardStoreContext>
+  );
+}
+
 export function AppProviders({
   services,
   children,
 }: AppProvidersProps): ReactNode {
-  const [stores] = useState(() => createAppStores(services));
-
   return (
-    <FileServiceContext value={services.files}>
-      <TapGuardStoreContext value={stores.tapGuardStore}>
-        <ToastStoreContext value={stores.toastStore}>
-          <SettingsStoreContext value={stores.settingsStore}>
-            <BillingStoreContext value={stores.billingStore}>
-              <ChallengeStoreContext value={stores.challengeStore}>
-                <DateTimePickerContext value={services.dateTimePicker}>
-                  <PhotoServiceContext value={services.photos}>
-                    <AppearanceProviders>{children}</AppearanceProviders>
-                  </PhotoServiceContext>
-                </DateTimePickerContext>
-              </ChallengeStoreContext>
-            </BillingStoreContext>
-          </SettingsStoreContext>
-        </ToastStoreContext>
-      </TapGuardStoreContext>
-    </FileServiceContext>
+    <ServiceProviders services={services}>
+      <StoreProviders services={services}>
+        <AppearanceProviders>{children}</AppearanceProviders>
+      </StoreProviders>
+    </ServiceProviders>
   );
 }

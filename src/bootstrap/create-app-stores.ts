@@ -30,6 +30,11 @@ import {
   createChallengeStore,
 } from '@/features/challenges/presentation/challenge-store';
 import { getLine } from '@/features/rail/domain/line';
+import type { NotificationService } from '@/features/reminders/domain/notification-service';
+import {
+  createReminderStore,
+  type ReminderStore,
+} from '@/features/reminders/presentation/reminder-store';
 import { createSettingsRepository } from '@/features/stored-settings/data/stored-settings-repository';
 import { createDefaultSettings } from '@/features/stored-settings/domain/settings';
 import {
@@ -44,6 +49,7 @@ export interface AppServices {
   readonly photos: PhotoService;
   readonly documents: DocumentStorage;
   readonly dateTimePicker: DateTimePicker;
+  readonly notifications: NotificationService;
 }
 
 export interface AppStores {
@@ -52,6 +58,7 @@ export interface AppStores {
   readonly settingsStore: StoreApi<SettingsStore>;
   readonly billingStore: StoreApi<BillingStore>;
   readonly challengeStore: StoreApi<ChallengeStore>;
+  readonly reminderStore: StoreApi<ReminderStore>;
 }
 
 export function createAppStores({
@@ -59,6 +66,7 @@ export function createAppStores({
   files,
   photos,
   documents,
+  notifications,
 }: AppServices): AppStores {
   const storage = createJsonStorage(AsyncStorage);
   const snapshotFiles = createSnapshotFiles(documents);
@@ -91,6 +99,7 @@ export function createAppStores({
     toastStore: createToastStore(),
     settingsStore,
     billingStore: createBillingStore(billing, settingsStore),
+    reminderStore: createReminderStore(notifications),
     challengeStore: createChallengeStore(
       addPhotoCleanup(
         createChallengeRepository(storage, snapshotFiles, createCommandContext),

@@ -16,6 +16,8 @@ import {
   useChallengeStore,
 } from '@/features/challenges/presentation/challenge-store';
 import { useSnapshotSync } from '@/features/challenges/presentation/use-snapshot-sync';
+import { useReminderSync } from '@/features/reminders/presentation/use-reminder-sync';
+import { useReminderTaps } from '@/features/reminders/presentation/use-reminder-taps';
 import { useSettingsStore } from '@/features/stored-settings/presentation/settings-store';
 
 export function showSplashScreen(): void {
@@ -74,6 +76,8 @@ function useReopenActiveWalk(): void {
 export function useOpenApp(): void {
   useSnapshotSync();
   useEntitlementSync();
+  useReminderSync();
   usePendingPhoto();
   useReopenActiveWalk();
+  useReminderTaps();
 }

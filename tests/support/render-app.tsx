@@ -10,10 +10,15 @@ import { advanceTime } from './actions';
 import { buildHistory } from './builders';
 import { getTimestamp } from './clock';
 import { FakeDateTimePicker } from './fake-date-time-picker';
+import { createFakeNotificationService } from './fake-notification-service';
 import { createFakePhotoService } from './fake-photo-service';
 import { createMemoryDocuments } from './memory-storage';
 
-function createServices(billing = createFakeBilling(), photoFiles = {}) {
+function createServices(
+  billing = createFakeBilling(),
+  photoFiles = {},
+  notifications = createFakeNotificationService()
+) {
   const files = {
     shareText: jest.fn(async () => {}),
     streamedFiles: [],
@@ -36,6 +41,7 @@ function createServices(billing = createFakeBilling(), photoFiles = {}) {
     photos: createFakePhotoService(photoFiles),
     documents: createMemoryDocuments(),
     dateTimePicker: FakeDateTimePicker,
+    notifications,
   };
 }
 
@@ -52,7 +58,10 @@ export async function launchApp(services = createServices(), path = '/') {
   return services;
 }
 
-/** Seeds storage, with the tutorial done and all lines unlocked, and starts the app. */
+/**
+ * Seeds storage and starts the app. By default the tutorial is done, the timer
+ * reminder has been offered, and all lines are unlocked.
+ */
 export async function renderApp({
   path = '/',
   walks = [],
@@ -60,6 +69,7 @@ export async function renderApp({
   photoFiles = {},
   settings = {},
   storage = {},
+  notifications = createFakeNotificationService(),
   isUnlocked = true,
   billing = createFakeBilling({
     purchasedProductId: isUnlocked ? PRODUCT_IDS.oneTime : null,
@@ -68,10 +78,11 @@ export async function renderApp({
   const entries = buildStorageEntries(buildHistory(walks, notes), {
     entitlementActive: isUnlocked,
     entitlementCheckedAt: getTimestamp(),
+    hasOfferedTimerReminder: true,
     ...settings,
   });
   await AsyncStorage.multiSet(Object.entries({ ...entries, ...storage }));
-  return launchApp(createServices(billing, photoFiles), path);
+  return launchApp(createServices(billing, photoFiles, notifications), path);
 }
 
 /** Force-quits the app, and starts it again after `closedSec`. */

@@ -10,21 +10,43 @@ import {
 } from '@/features/challenges/domain/leg-timer';
 import { useRunCommand } from '@/features/challenges/presentation/use-run-command';
 import type { TimerFix } from '@/features/corrections/presentation/fix-timer-sheet';
+import type { Settings } from '@/features/stored-settings/domain/settings';
 import { useSettingsStore } from '@/features/stored-settings/presentation/settings-store';
 import { useUpdateSettings } from '@/features/stored-settings/presentation/use-update-settings';
 
 import { useArrivalActions } from './use-arrival-actions';
 import { useWalkClock } from './use-walk-clock';
 
+type Offer = 'oneStationOffer' | 'reminderOffer' | 'combinedOffer';
+
 export interface TimerFixFlow {
   /** The overlay to show, if any. */
-  readonly step: 'sheet' | 'oneStationOffer' | null;
+  readonly step: 'sheet' | Offer | null;
   readonly isOverdue: boolean;
   readonly openSheet: () => void;
   /** Pauses and returns Home, by way of the sheet if the leg is overdue. */
   readonly stopForToday: () => Promise<void>;
   readonly handleAnswer: (fix: TimerFix) => void;
   readonly endFlow: () => void;
+}
+
+/** What each offer saves when it opens, so that it is made only once. */
+const SETTINGS_BY_OFFER: Record<Offer, Partial<Settings>> = {
+  oneStationOffer: { hasOfferedOneStation: true },
+  reminderOffer: { hasOfferedTimerReminder: true },
+  combinedOffer: { hasOfferedOneStation: true, hasOfferedTimerReminder: true },
+};
+
+/** Selects the one dialog, if any, that follows the fix of a forgotten timer. */
+function selectOffer(challenge: Challenge, settings: Settings): Offer | null {
+  const isReminderDue =
+    !settings.hasOfferedTimerReminder && !settings.isTimerReminderEnabled;
+  const isOneStationDue =
+    !settings.hasOfferedOneStation && !challenge.isOneStationAtATime;
+
+  if (isOneStationDue)
+    return isReminderDue ? 'combinedOffer' : 'oneStationOffer';
+  return isReminderDue ? 'reminderOffer' : null;
 }
 
 /**
@@ -35,9 +57,7 @@ export function useTimerFix(challenge: Challenge): TimerFixFlow {
   const runCommand = useRunCommand();
   const updateSettings = useUpdateSettings();
   const { acknowledgeArrival } = useArrivalActions(challenge);
-  const hasOfferedOneStation = useSettingsStore(
-    (state) => state.settings.hasOfferedOneStation
-  );
+  const settings = useSettingsStore((state) => state.settings);
   const isFocused = useIsFocused();
   const isLinked =
     useLocalSearchParams<{ sheet?: string }>().sheet === 'fixTimer';
@@ -64,16 +84,13 @@ export function useTimerFix(challenge: Challenge): TimerFixFlow {
   function handleAnswer({ challenge: saved, wasForgotten }: TimerFix): void {
     if (saved.legsDone > challenge.legsDone) acknowledgeArrival(saved.legsDone);
 
+    const offer = wasForgotten ? selectOffer(saved, settings) : null;
     if (saved.status === 'completed') {
       // The Complete state follows, and its Done returns Home.
       showStep(null);
-    } else if (
-      wasForgotten &&
-      !hasOfferedOneStation &&
-      !saved.isOneStationAtATime
-    ) {
-      showStep('oneStationOffer');
-      void updateSettings({ hasOfferedOneStation: true });
+    } else if (offer) {
+      showStep(offer);
+      void updateSettings(SETTINGS_BY_OFFER[offer]);
     } else {
       endFlow();
     }

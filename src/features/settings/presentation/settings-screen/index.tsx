@@ -1,3 +1,4 @@
+/** Settings: general options, reminders, purchases, the records and About. */
 import { router } from 'expo-router';
 import CalculatorIcon from 'lucide-static/icons/calculator.svg';
 import ShieldIcon from 'lucide-static/icons/shield-check.svg';
@@ -15,6 +16,7 @@ import { DamagedDataRow } from '@/features/backup/presentation/damaged-data-row'
 import { ExportCsvRow } from '@/features/backup/presentation/export-csv-row';
 import { RestoreRow } from '@/features/backup/presentation/restore-row';
 import { SaveBackupRow } from '@/features/backup/presentation/save-backup-row';
+import { RemindersSection } from '@/features/reminders/presentation/reminders-section';
 
 import { EraseDialog } from './_erase-dialog';
 import { GeneralSection } from './_general-section';
@@ -32,6 +34,7 @@ export function SettingsScreen(): ReactNode {
       <ScreenHeader title={t('settings.title')} />
       <ScreenBody>
         <GeneralSection />
+        <RemindersSection />
         <PurchasesSection />
         <ListSection title={t('settings.records')}>
           <SaveBackupRow />

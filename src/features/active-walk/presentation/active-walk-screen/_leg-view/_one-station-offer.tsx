@@ -5,14 +5,18 @@ import { Button } from '@/core/components/button';
 import { Dialog } from '@/core/overlays/dialog';
 import { setOneStationAtATime } from '@/features/challenges/domain/commands/challenge-commands';
 import { useRunCommand } from '@/features/challenges/presentation/use-run-command';
+import { TimerReminderOption } from '@/features/reminders/presentation/timer-reminder-option';
 
 interface OneStationOfferProps {
   readonly challengeId: string;
+  /** Adds the timer reminder's switch below the answers. */
+  readonly hasReminderOption?: boolean;
   readonly onClose: () => void;
 }
 
 export function OneStationOffer({
   challengeId,
+  hasReminderOption = false,
   onClose,
 }: OneStationOfferProps): ReactNode {
   const { t } = useTranslation();
@@ -39,6 +43,7 @@ export function OneStationOffer({
         size="regular"
         onPress={onClose}
       />
+      {hasReminderOption && <TimerReminderOption />}
     </Dialog>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { Walk } from '@/features/challenges/domain/walk';
 import { FixTimerSheet } from '@/features/corrections/presentation/fix-timer-sheet';
+import { TimerReminderOffer } from '@/features/reminders/presentation/timer-reminder-offer';
 
 import type { TimerFixFlow } from '../../use-timer-fix';
 import { OneStationOffer } from './_one-station-offer';
@@ -26,12 +27,16 @@ export function TimerFixOverlay({
         />
       );
     case 'oneStationOffer':
+    case 'combinedOffer':
       return (
         <OneStationOffer
           challengeId={walk.challenge.id}
+          hasReminderOption={flow.step === 'combinedOffer'}
           onClose={flow.endFlow}
         />
       );
+    case 'reminderOffer':
+      return <TimerReminderOffer onClose={flow.endFlow} />;
     case null:
       return null;
   }
