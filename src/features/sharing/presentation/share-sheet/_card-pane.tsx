@@ -42,6 +42,7 @@ export function CardPane({
   const line = getLine(walk.challenge.lineId);
   const formatTimetable = useFormatTimetable(line, records);
   const cardRef = useRef<View>(null);
+  const [isSharingImage, setIsSharingImage] = useState(false);
   const [displayedPhotoIds, setDisplayedPhotoIds] = useState(new Set<string>());
 
   const markPhotoDisplayed = useCallback((photoId: string) => {
@@ -55,7 +56,9 @@ export function CardPane({
     const card = cardRef.current;
     if (!card) return;
     const fileName = `hitoeki-${line.id}${FILE_NAME_SUFFIXES[cardKind]}.png`;
+    setIsSharingImage(true);
     await runShare((files) => files.shareViewImage(card, fileName));
+    setIsSharingImage(false);
   }
 
   return (
@@ -95,7 +98,7 @@ export function CardPane({
             label={t('sharing.shareImage')}
             icon={isNarrow ? undefined : ShareIcon}
             size="regular"
-            isBusy={isLoadingPhotos}
+            isBusy={isLoadingPhotos || isSharingImage}
             onPress={shareImage}
             style={styles.button}
           />

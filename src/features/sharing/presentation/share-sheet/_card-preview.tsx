@@ -35,7 +35,7 @@ export function CardPreview({
   };
 
   return (
-    <BottomSheetScrollView tabIndex={0} contentContainerStyle={styles.content}>
+    <BottomSheetScrollView contentContainerStyle={styles.content}>
       <View style={[styles.frame, frameStyle]}>
         <View
           ref={cardRef}
