@@ -1,29 +1,101 @@
+import { LINES } from '@/features/rail/domain/line';
+
 import { buildHistory } from '../../dev/samples/sample-history';
 import {
   buildPacedWalk,
   buildTypicalHistory,
 } from '../../dev/samples/sample-records';
-import { getButton, pressButton, rejectWrites } from '../support/actions';
+import {
+  getButton,
+  pressButton,
+  rejectWrites,
+  setElapsedSec,
+} from '../support/actions';
+import { addPhotos } from '../support/photos';
 
 const typical = buildTypicalHistory();
 
 const walking = buildTypicalHistory({ status: 'walking' });
 
-function buildCurrentWalk(options) {
+function buildCurrentWalk(options, earlierWalks = []) {
   const walk = buildPacedWalk({
     id: 'current',
     status: 'walking',
     startedAt: '2027-01-09T11:15+09:00',
     ...options,
   });
-  return { path: '/walk/current', history: buildHistory([walk]) };
+  return {
+    path: '/walk/current',
+    history: buildHistory([...earlierWalks, walk]),
+  };
 }
+
+function buildEarlierWalk(lineId, legsDone) {
+  return buildPacedWalk({
+    lineId,
+    legsDone,
+    status: 'abandoned',
+    startedAt: '2026-12-05T06:00+09:00',
+  });
+}
+
+/** Adds a photo to the leg with `recordId`. */
+function addScenePhoto(scene, recordId) {
+  return { ...scene, history: addPhotos(scene.history, [recordId]) };
+}
+
+async function reloadAfterBreak(page, t) {
+  await getButton(page, t('challenge.resume')).waitFor();
+  await setElapsedSec(page, 25 * 60);
+  await page.reload();
+}
+
+const lastGinzaLeg = {
+  lineId: 'ginza',
+  legsDone: 17,
+  startedAt: '2027-01-09T08:25+09:00',
+};
+
+const otherLineWalks = LINES.filter(({ id }) => id !== 'ginza').map((line) =>
+  buildEarlierWalk(line.id, line.segmentKm.length)
+);
 
 export const SCENES = {
   'walk-pre-start': buildCurrentWalk({ lineId: 'ginza', status: 'ready' }),
   'walk-walking': { history: walking },
   'walk-arrived': { history: walking, presses: ['activeWalk.arrived'] },
-  'walk-paused': { history: walking, presses: ['activeWalk.pause'] },
+  'walk-arrived-repeat': {
+    ...buildCurrentWalk({}, [buildEarlierWalk('yamanote', 3)]),
+    presses: ['activeWalk.arrived'],
+  },
+  'walk-arrived-goal': {
+    ...buildCurrentWalk({ lineId: 'hanzomon' }),
+    settings: { weeklyGoalDays: 1 },
+    presses: ['activeWalk.arrived'],
+  },
+  'walk-arrived-paused': addScenePhoto(
+    buildCurrentWalk({
+      legsDone: 1,
+      status: 'paused',
+      startedAt: '2027-01-09T10:50+09:00',
+    }),
+    'current-1'
+  ),
+  'walk-arrived-marked': {
+    ...buildCurrentWalk({ startedAt: '2027-01-09T09:00+09:00' }),
+    presses: ['activeWalk.arrived'],
+  },
+  'walk-paused': {
+    history: walking,
+    presses: ['activeWalk.pause'],
+    prepare: reloadAfterBreak,
+  },
+  'walk-paused-overnight': buildCurrentWalk({
+    lineId: 'chuo',
+    legsDone: 9,
+    status: 'paused',
+    startedAt: '2027-01-07T09:00+09:00',
+  }),
   'walk-directions': {
     history: walking,
     presses: ['activeWalk.pause', 'activeWalk.directions'],
@@ -74,15 +146,20 @@ export const SCENES = {
     },
   },
   'complete-line': {
-    ...buildCurrentWalk({
-      lineId: 'ginza',
-      legsDone: 17,
-      startedAt: '2027-01-09T08:25+09:00',
-    }),
+    ...buildCurrentWalk(lastGinzaLeg),
+    presses: ['activeWalk.arrived'],
+  },
+  'complete-loop-photo': addScenePhoto(
+    buildCurrentWalk({ legsDone: 30, startedAt: '2027-01-08T07:00+09:00' }),
+    'current-30'
+  ),
+  'complete-all-lines': {
+    ...buildCurrentWalk(lastGinzaLeg, otherLineWalks),
     presses: ['activeWalk.arrived'],
   },
   'complete-partial': {
     ...buildCurrentWalk({ lineId: 'tozai', startIndex: 21 }),
+    settings: { weeklyGoalDays: 1 },
     presses: ['activeWalk.arrived'],
   },
 };

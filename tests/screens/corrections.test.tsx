@@ -170,7 +170,9 @@ describe('a 31 s leg, from two presses of Arrived after a missed station', () =>
 
     await pressButton('31 s is right');
 
-    expect(screen.getByText('31 s · 0.7 km · 29 kcal est.')).toBeOnTheScreen();
+    expect(
+      screen.getByHintText('31 s · 0.7 km · 29 kcal est.')
+    ).toBeOnTheScreen();
     expect(screen.queryByText('Check this time')).toBeNull();
   });
 });

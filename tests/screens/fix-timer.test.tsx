@@ -147,7 +147,7 @@ describe('a 7 min walk after a forgotten timer', () => {
       elapsedSec: 420,
       timeSource: 'estimate',
     });
-    expect(getButton(/^Add a note for Ueno/)).toHaveTextContent(/Estimate/);
+    expect(getButton('Edit times')).toHaveTextContent(/Estimate/);
   });
 
   it('is timed after "I’m leaving now"', async () => {

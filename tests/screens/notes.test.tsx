@@ -14,12 +14,12 @@ const justArrived = { walks: [buildWalk({ legsDone: 1, legAgeSec: 5 })] };
 const withNote = { ...justArrived, notes: { 'yamanote-1': 'Curry' } };
 
 async function typeNote(text) {
-  await pressButton(/^Add a note for Kanda/);
+  await pressButton('Note');
   typeText('Note', text);
 }
 
 describe('a note', () => {
-  it('is added by tapping the arrival just made', async () => {
+  it('is added on the arrival just made', async () => {
     await renderApp(justArrived);
 
     await typeNote(' Curry 🍛\n');
@@ -30,9 +30,9 @@ describe('a note', () => {
 
   it('is added from the Active Walk menu', async () => {
     await renderApp({ walks: [buildWalk({ legsDone: 1 })] });
-    await pressButton('More');
+    await pressButtons('More', 'Add a note for Kanda');
 
-    await typeNote('Curry');
+    typeText('Note', 'Curry');
     await pressButton('Save');
 
     expect(await readStoredNotes()).toEqual({ 'yamanote-1': 'Curry' });

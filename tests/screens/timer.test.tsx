@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import * as appText from '@/core/components/app-text';
 
@@ -63,7 +63,7 @@ describe('the timer', () => {
     await advanceTime(59);
 
     expect(getButton(/^Leg time/)).toHaveAccessibleName(
-      'Leg time: 1 minute · 1.3 km · about 16 min'
+      'Leg time: 1 minute · 1.3 km north · about 16 min'
     );
   });
 
@@ -96,7 +96,6 @@ describe('ticks', () => {
 
     expect(renderText.mock.calls.map(([props]) => props.children)).toEqual([
       '2:02',
-      '1.3 km · about 16 min',
     ]);
   });
 
@@ -110,16 +109,15 @@ describe('ticks', () => {
     expect(jest.getTimerCount()).toBe(0);
   });
 
-  it('stop while paused, once Undo has expired', async () => {
+  it('slow to one a minute while paused, once Undo has expired', async () => {
     await renderApp({ walks: [buildWalk()] });
     await pressButtons('Arrived', 'Pause');
-    await advanceTime(1);
-    expect(jest.getTimerCount()).toBe(2);
+    await advanceTime(120);
+    const startMs = Date.now();
 
-    await advanceTime(60);
+    act(() => jest.advanceTimersToNextTimer());
 
-    // Home's timeout for midnight remains.
-    expect(jest.getTimerCount()).toBe(1);
+    expect(Date.now() - startMs).toBe(60_000);
   });
 });
 

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { Button, type ButtonSize } from '@/core/components/button';
+import { Button } from '@/core/components/button';
 import { ConfirmDialog } from '@/core/overlays/confirm-dialog';
 import { useScreenSize } from '@/core/theme/use-screen-size';
 import { hasAttachments } from '@/features/challenges/domain/segment-record';
@@ -14,12 +14,11 @@ import { useArrivalActions } from '../use-arrival-actions';
 
 interface UndoButtonProps {
   readonly walk: Walk;
-  readonly size: ButtonSize;
   readonly style?: StyleProp<ViewStyle>;
 }
 
 /** Undoes the last arrival. It asks first if that would delete a note or photo. */
-export function UndoButton({ walk, size, style }: UndoButtonProps): ReactNode {
+export function UndoButton({ walk, style }: UndoButtonProps): ReactNode {
   const { t } = useTranslation();
   const { isNarrow } = useScreenSize();
   const { handleUndo } = useArrivalActions(walk.challenge);
@@ -32,7 +31,7 @@ export function UndoButton({ walk, size, style }: UndoButtonProps): ReactNode {
         label={t('activeWalk.undo')}
         icon={isNarrow ? undefined : UndoIcon}
         variant="secondary"
-        size={size}
+        size="small"
         onPress={deletesAttachments ? () => setIsConfirming(true) : handleUndo}
         style={style}
       />

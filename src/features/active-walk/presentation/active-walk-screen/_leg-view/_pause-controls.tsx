@@ -9,6 +9,8 @@ import type { PressHandler } from '@/core/components/app-pressable';
 import { Button } from '@/core/components/button';
 import { Row } from '@/core/components/flex';
 import { playImpactHaptic } from '@/core/device/haptics';
+import { sizes } from '@/core/theme/tokens';
+import { useScreenSize } from '@/core/theme/use-screen-size';
 import type { Challenge } from '@/features/challenges/domain/challenge';
 import { pauseChallenge } from '@/features/challenges/domain/commands/timer-commands';
 import { ChallengeActivator } from '@/features/challenges/presentation/challenge-activator';
@@ -26,6 +28,7 @@ export function PauseControls({
 }: PauseControlsProps): ReactNode {
   const { t } = useTranslation();
   const runCommand = useRunCommand();
+  const minHeight = useScreenSize().isShort ? sizes.touchTarget : sizes.button;
   const isPaused = challenge.status === 'paused';
 
   async function handlePause(): Promise<void> {
@@ -42,7 +45,7 @@ export function PauseControls({
             variant={isPaused ? 'primary' : 'secondary'}
             size="regular"
             onPress={isPaused ? () => requestResume(challenge.id) : handlePause}
-            style={styles.pause}
+            style={[styles.pause, { minHeight }]}
           />
         )}
       </ChallengeActivator>
@@ -52,7 +55,7 @@ export function PauseControls({
         variant="secondary"
         size="regular"
         onPress={onStopForToday}
-        style={styles.stop}
+        style={[styles.stop, { minHeight }]}
       />
     </Row>
   );

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import CameraIcon from 'lucide-static/icons/camera.svg';
 import EditTimesIcon from 'lucide-static/icons/clock.svg';
 import FinishIcon from 'lucide-static/icons/flag.svg';
 import AbandonIcon from 'lucide-static/icons/flag-off.svg';
@@ -11,22 +12,21 @@ import { useTranslation } from 'react-i18next';
 
 import { joinPhrases } from '@/core/format/join-phrases';
 import { MenuButton } from '@/core/overlays/menu-button';
-import { NoteEditor } from '@/features/attachments/presentation/note-editor';
 import { setOneStationAtATime } from '@/features/challenges/domain/commands/challenge-commands';
 import { getTimeMark } from '@/features/challenges/domain/pace';
 import type { Walk } from '@/features/challenges/domain/walk';
 import { OneStationSwitch } from '@/features/challenges/presentation/one-station-switch';
 import { useRunCommand } from '@/features/challenges/presentation/use-run-command';
-import { EditTimesSheet } from '@/features/corrections/presentation/edit-times-sheet';
 import { RemoveArrivalDialog } from '@/features/corrections/presentation/remove-arrival-dialog';
 import { getStopAfter } from '@/features/rail/domain/route';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
+import { WalkOverlay } from '../_walk-overlay';
 import { AbandonDialog } from './_abandon-dialog';
 import { FinishHereDialog } from './_finish-here-dialog';
 
 type OverlayName =
-  'note' | 'editTimes' | 'removeArrival' | 'finish' | 'abandon';
+  'note' | 'photo' | 'editTimes' | 'removeArrival' | 'finish' | 'abandon';
 
 interface WalkMenuProps {
   readonly walk: Walk;
@@ -44,6 +44,8 @@ export function WalkMenu({ walk, onFixTimer }: WalkMenuProps): ReactNode {
   const lastRecord = walk.records.at(-1);
   const lastStop = getStopAfter(challenge, challenge.legsDone);
   const hasNote = Boolean(lastRecord?.note);
+  const hasPhoto = Boolean(lastRecord?.photoId);
+  const station = getStationName(lastStop.station.id);
   const mark = lastRecord && getTimeMark(lastRecord);
   const items = [
     {
@@ -65,10 +67,14 @@ export function WalkMenu({ walk, onFixTimer }: WalkMenuProps): ReactNode {
       onSelect: () => setOverlay('editTimes'),
     },
     {
+      icon: CameraIcon,
+      label: t(hasPhoto ? 'photos.viewFor' : 'photos.addFor', { station }),
+      isHidden: !lastRecord,
+      onSelect: () => setOverlay('photo'),
+    },
+    {
       icon: NoteIcon,
-      label: t(hasNote ? 'notes.editFor' : 'notes.addFor', {
-        station: getStationName(lastStop.station.id),
-      }),
+      label: t(hasNote ? 'notes.editFor' : 'notes.addFor', { station }),
       isHidden: !lastRecord,
       onSelect: () => setOverlay('note'),
     },
@@ -111,11 +117,14 @@ export function WalkMenu({ walk, onFixTimer }: WalkMenuProps): ReactNode {
           />
         }
       />
-      {overlay === 'note' && lastRecord && (
-        <NoteEditor record={lastRecord} onClose={closeOverlay} />
-      )}
-      {overlay === 'editTimes' && lastRecord && (
-        <EditTimesSheet record={lastRecord} onClose={closeOverlay} />
+      {(overlay === 'note' ||
+        overlay === 'photo' ||
+        overlay === 'editTimes') && (
+        <WalkOverlay
+          walk={walk}
+          request={{ name: overlay }}
+          onClose={closeOverlay}
+        />
       )}
       {overlay === 'removeArrival' && (
         <RemoveArrivalDialog walk={walk} onClose={closeOverlay} />

@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '@/core/theme/use-theme';
+
+export function Divider(): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={{ height: StyleSheet.hairlineWidth, backgroundColor: colors.fill }}
+    />
+  );
+}

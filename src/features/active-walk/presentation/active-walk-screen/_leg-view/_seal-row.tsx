@@ -1,0 +1,72 @@
+import ChevronIcon from 'lucide-static/icons/chevron-right.svg';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppPressable } from '@/core/components/app-pressable';
+import { AppText } from '@/core/components/app-text';
+import { Column } from '@/core/components/flex';
+import { Icon } from '@/core/components/icon';
+import { radii, sizes, spacing } from '@/core/theme/tokens';
+import { useScreenSize } from '@/core/theme/use-screen-size';
+import { useTheme } from '@/core/theme/use-theme';
+import { useRailNames } from '@/features/rail/presentation/use-rail-names';
+
+import type { WalkSeal } from '../../../domain/walk-seal';
+import { AnimatedSeal } from '../_animated-seal';
+import type { OverlayHandler } from '../_walk-overlay';
+
+const SEAL_SIZE = 64;
+
+interface SealRowProps {
+  readonly seal: WalkSeal;
+  readonly onOpen: OverlayHandler;
+}
+
+/** A seal earned before the challenge ends. It opens the certificate. */
+export function SealRow({ seal, onOpen }: SealRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { isShort } = useScreenSize();
+  const line = useRailNames().getLineName(seal.line);
+  const title = t(`activeWalk.sealTitle.${seal.kind}`, { line });
+  const backgroundColor = useTheme().colors.surface;
+
+  return (
+    <AppPressable
+      label={`${title} ${t('activeWalk.viewCertificate')}`}
+      onPress={() => onOpen({ name: 'share' })}
+      style={[styles.row, { backgroundColor, borderColor: seal.line.colorHex }]}
+    >
+      <AnimatedSeal
+        seal={seal}
+        size={isShort ? sizes.touchTarget : SEAL_SIZE}
+      />
+      <Column flex={1}>
+        <AppText variant={isShort ? 'footnote' : 'body'} weight="bold">
+          {title}
+        </AppText>
+        <AppText
+          variant={isShort ? 'footnote' : 'subhead'}
+          weight="semibold"
+          color="accent"
+        >
+          {t('activeWalk.viewCertificate')}
+        </AppText>
+      </Column>
+      <Icon source={ChevronIcon} size="sm" color="textSecondary" />
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginVertical: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xxs,
+    borderRadius: radii.button,
+    borderWidth: spacing.xxs,
+  },
+});
