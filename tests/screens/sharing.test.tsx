@@ -1,11 +1,17 @@
 import { Image } from 'expo-image';
 import { fireEvent, screen, within } from 'expo-router/testing-library';
 
+import { toDayNumber } from '@/core/time/japan-time';
 import { LineSeal, StationStamp } from '@/features/rail/presentation/stamp';
 
 import { addPauses } from '../../dev/samples/sample-pauses';
 import { addPhotoIds } from '../../dev/samples/sample-photos';
-import { getButton, pressButton, selectOption } from '../support/actions';
+import {
+  getButton,
+  pressButton,
+  queryButton,
+  selectOption,
+} from '../support/actions';
 import { buildWalk } from '../support/builders';
 import { renderApp } from '../support/render-app';
 
@@ -27,7 +33,7 @@ const estimatedSection = {
 const NOTE = '<b>カレー</b> & {{line}} $t(common.appName)';
 const notes = { 'yamanote-1': NOTE };
 
-/** Opens Share from the Complete state, and returns the file service's mocks. */
+/** Opens Share, by default from the Complete state, and returns the file mocks. */
 async function openShareSheet(options) {
   const { files } = await renderApp({
     path: '/walk/yamanote',
@@ -242,6 +248,38 @@ describe('Share as text', () => {
 
     expect(screen.getByText(/^Couldn’t share/)).toBeOnTheScreen();
   });
+});
+
+describe('one day of a completed line', () => {
+  // The last leg is walked on 3 January.
+  const lastDay = {
+    path: `/challenges/yamanote?day=${toDayNumber('2027-01-03T12:00+09:00')}`,
+    walks: [addPauses(fullLoop, (legIndex) => (legIndex === 29 ? 86_400 : 0))],
+  };
+
+  it('has a walking record instead of the certificate', async () => {
+    await openShareSheet(lastDay);
+
+    expect(getCard().getByText('Walking record')).toBeOnTheScreen();
+  });
+
+  it('has a timetable of only its own legs', async () => {
+    await openShareSheet(lastDay);
+
+    await selectOption('Timetable');
+
+    const times = getCard().getAllByText(/^\d\d:\d\d$/);
+    expect(times.map((time) => time.props.children)).toEqual([
+      '13:50',
+      '14:00',
+    ]);
+  });
+});
+
+it('is not offered for a challenge without legs', async () => {
+  await renderApp({ path: '/challenges/yamanote', walks: [buildWalk()] });
+
+  expect(queryButton('Share')).toBeNull();
 });
 
 describe('Share image', () => {
