@@ -1,7 +1,10 @@
 import { getItem } from '@/core/collections/get-item';
 import { MS_PER_SECOND } from '@/core/time/timestamp';
+import { sumLegKm } from '@/features/rail/domain/route';
 
 import { calculateMovingMs } from './leg-timer';
+import { estimateDurationSec } from './pace';
+import type { SegmentRecord } from './segment-record';
 import { sumRecords } from './totals';
 import { setLegsDone, setLegTimer } from './transitions';
 import type { Walk } from './walk';
@@ -13,7 +16,26 @@ export function removeLegs(walk: Walk, legCount: number): Walk {
   return { challenge: { ...challenge, undoableLegCount: 0 }, records };
 }
 
-/** Removes the last `legCount` legs, and adds their moving time to the leg timer. */
+/**
+ * Returns the timer's reading before the arrival that created `records`. A 5 km/h
+ * estimate replaced that reading, and would lose its mark on the timer.
+ */
+export function calculateTimedMs(records: readonly SegmentRecord[]): number {
+  const movingSec = sumRecords(records).sec;
+  const movingMs = movingSec * MS_PER_SECOND;
+  const isStandardEstimate =
+    records.every(({ timeSource }) => timeSource === 'estimate') &&
+    movingSec === estimateDurationSec(sumLegKm(records));
+  if (!isStandardEstimate) return movingMs;
+
+  // Only an estimate that replaced a longer reading keeps the timer's start.
+  const spanMs =
+    Date.parse(getItem(records, records.length - 1).arrivedAt) -
+    Date.parse(getItem(records, 0).startedAt);
+  return spanMs > movingMs ? spanMs : 0;
+}
+
+/** Removes the last `legCount` legs, and returns their timed part to the leg timer. */
 export function mergeLegsIntoTimer(
   walk: Walk,
   legCount: number,
@@ -24,8 +46,7 @@ export function mergeLegsIntoTimer(
   const timer = {
     startMs: Date.parse(getItem(removedRecords, 0).startedAt),
     movingMs:
-      sumRecords(removedRecords).sec * MS_PER_SECOND +
-      calculateMovingMs(challenge, now),
+      calculateTimedMs(removedRecords) + calculateMovingMs(challenge, now),
   };
   return { challenge: setLegTimer(challenge, timer, now), records };
 }

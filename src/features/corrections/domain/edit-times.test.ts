@@ -75,6 +75,15 @@ it('moves completedAt with the last arrival', () => {
   expect(result.value.challenge.completedAt).toBe(getTimestamp(-DAY_SEC));
 });
 
+it('moves createdAt with the date of the first leg', () => {
+  const result = editLeg(buildWalk({ legsDone: 1 }), 1, {
+    arrivalSec: -DAY_SEC,
+    elapsedSec: 600,
+  });
+
+  expect(result.value.challenge.createdAt).toBe(getTimestamp(-DAY_SEC - 600));
+});
+
 it('rejects a moving time that consumes the previous leg', () => {
   const result = editLeg(buildWalk({ legsDone: 2 }), 2, {
     arrivalSec: -120,
@@ -108,5 +117,42 @@ it('leaves the previous leg unchanged when the arrival stays out of order', () =
   expect(result.value.records).toMatchObject([
     { elapsedSec: 600, arrivedAt: getTimestamp(-120) },
     { elapsedSec: 480 },
+  ]);
+});
+
+it('keeps the entered times of earlier legs, and moves them back', () => {
+  const walk = buildWalk({
+    legsDone: 3,
+    startedAt: getTimestamp(-90),
+    getLegSec: () => 30,
+  });
+  const first = editLeg(walk, 1, { arrivalSec: -60, elapsedSec: 960 });
+  const second = editLeg(first.value, 2, { arrivalSec: -30, elapsedSec: 480 });
+
+  const result = editLeg(second.value, 3, { arrivalSec: 0, elapsedSec: 720 });
+
+  expect(result.value.records).toMatchObject([
+    { startedAt: getTimestamp(-2160), elapsedSec: 960 },
+    { startedAt: getTimestamp(-1200), elapsedSec: 480 },
+    { startedAt: getTimestamp(-720), elapsedSec: 720 },
+  ]);
+});
+
+it('ignores a next arrival that precedes the previous one', () => {
+  const { challenge, records } = buildWalk({ legsDone: 3 });
+  const walk = {
+    challenge,
+    records: [
+      records[0],
+      { ...records[1], arrivedAt: getTimestamp(DAY_SEC) },
+      { ...records[2], arrivedAt: getTimestamp(-DAY_SEC) },
+    ],
+  };
+
+  const result = editLeg(walk, 2, { arrivalSec: -720, elapsedSec: 600 });
+
+  expect(result.value.records.slice(1)).toMatchObject([
+    { arrivedAt: getTimestamp(-720) },
+    { arrivedAt: getTimestamp(-DAY_SEC), elapsedSec: 600 },
   ]);
 });

@@ -1,5 +1,6 @@
 import { ok } from 'neverthrow';
 
+import { getItem } from '@/core/collections/get-item';
 import type { AppResult } from '@/core/errors/app-error';
 import { toDayNumber } from '@/core/time/japan-time';
 import { MS_PER_SECOND, toTimestamp } from '@/core/time/timestamp';
@@ -16,11 +17,9 @@ import type {
 } from '@/features/challenges/domain/segment-record';
 import type { Walk } from '@/features/challenges/domain/walk';
 
-import {
-  fitChallenge,
-  fitEarlierRecords,
-  fitNextRecord,
-} from './fit-neighbors';
+import { fitCreatedAt } from './fit-created-at';
+import { fitEarlierRecords } from './fit-earlier-records';
+import { fitChallenge, fitNextRecord } from './fit-next-leg';
 import { validateArrival, validateDuration } from './validate-times';
 
 export interface TimesEdit {
@@ -70,6 +69,18 @@ function editRecord(record: SegmentRecord, edit: TimesEdit): SegmentRecord {
   };
 }
 
+/** Skips a next record whose arrival, by a wrong clock, leaves no valid time for `index`. */
+function findNextRecord(
+  records: readonly SegmentRecord[],
+  index: number
+): SegmentRecord | undefined {
+  const previous = records[index - 1];
+  const next = records[index + 1];
+  return previous && next && next.arrivedAt < previous.arrivedAt
+    ? undefined
+    : next;
+}
+
 /** Returns `walk` with the edited leg, and with the legs on each side fitted to it. */
 export function applyTimesEdit(
   { challenge, records }: Walk,
@@ -84,7 +95,8 @@ export function applyTimesEdit(
 
   const earlierRecords = records.slice(0, index);
   const previous = records[index - 1];
-  const next = records[index + 1];
+  const next = findNextRecord(records, index);
+  const isLast = index === records.length - 1;
   const move = { fromMs: Date.parse(record.arrivedAt), toMs: edit.arrivalMs };
   const isMoved = move.toMs !== move.fromMs;
   // An arrival that a wrong clock put out of order says nothing about the previous leg.
@@ -101,7 +113,7 @@ export function applyTimesEdit(
     )
     .map((fittedRecords) => ({
       challenge:
-        isMoved && !next ? fitChallenge(challenge, move, now) : challenge,
+        isMoved && isLast ? fitChallenge(challenge, move, now) : challenge,
       records: [
         ...fittedRecords,
         editRecord(record, edit),
@@ -111,7 +123,8 @@ export function applyTimesEdit(
             isMoved && later === next ? fitNextRecord(later, move) : later
           ),
       ],
-    }));
+    }))
+    .map((walk) => fitCreatedAt(walk, getItem(records, 0).startedAt));
 }
 
 export function editLegTimes(record: SegmentRecord, edit: TimesEdit): Command {

@@ -1,4 +1,9 @@
 import {
+  pauseChallenge,
+  resumeChallenge,
+} from '@/features/challenges/domain/commands/timer-commands';
+
+import {
   applyCommands,
   buildHistory,
   buildWalk,
@@ -39,6 +44,18 @@ it('uses the reading of a running timer at an earlier arrival', () => {
   ]);
 });
 
+it('marks an earlier arrival as an estimate if the leg had a pause', () => {
+  const { walks } = applyCommands(
+    buildHistory([buildWalk({ legAgeSec: 2100 })]),
+    [-900, pauseChallenge('yamanote')],
+    [-300, resumeChallenge('yamanote')]
+  );
+
+  const result = runArrival(walks[0], { atSec: -1140 });
+
+  expect(result.value.records[0].timeSource).toBe('estimate');
+});
+
 it.each([10, 3 * HOUR_SEC])(
   'uses 5 km/h instead of a timer at %i s',
   (legAgeSec) => {
@@ -56,6 +73,12 @@ it('limits an estimate to the time since the previous arrival', () => {
   );
 
   expect(result.value.records[1].elapsedSec).toBe(300);
+});
+
+it('moves createdAt to a first leg on an earlier date', () => {
+  const result = runArrival(buildWalk(), { atSec: -DAY_SEC });
+
+  expect(result.value.challenge.createdAt).toBe(getTimestamp(-DAY_SEC - 960));
 });
 
 it('runs the next leg from a recent arrival', () => {

@@ -5,6 +5,7 @@ import { MS_PER_SECOND, toTimestamp } from '@/core/time/timestamp';
 import { appendLegs } from '@/features/challenges/domain/append-legs';
 import {
   type Challenge,
+  type ChallengeStatus,
   hasLegTimer,
   listRemainingLegs,
 } from '@/features/challenges/domain/challenge';
@@ -26,13 +27,14 @@ import {
   isPlausibleTime,
 } from '@/features/challenges/domain/pace';
 import type { TimeSource } from '@/features/challenges/domain/segment-record';
-import { setLegTimer } from '@/features/challenges/domain/transitions';
 import {
-  pauseIfInProgress,
-  type Walk,
-} from '@/features/challenges/domain/walk';
+  markChallengePausedAtZero,
+  setLegTimer,
+} from '@/features/challenges/domain/transitions';
+import type { Walk } from '@/features/challenges/domain/walk';
 import { sumLegKm } from '@/features/rail/domain/route';
 
+import { fitCreatedAt } from './fit-created-at';
 import { validateArrival } from './validate-times';
 
 export interface MissedArrival {
@@ -75,7 +77,11 @@ export function planMissedArrival(
     const distanceKm = sumLegKm(remainingLegs.slice(0, legCount));
     const timerMs = readTimerMs(challenge, arrivalMs);
     if (isPlausibleTime({ distanceKm, elapsedSec: timerMs / MS_PER_SECOND })) {
-      const isMeasured = legCount === 1 && challenge.status === 'walking';
+      // The timer does not know whether a pause came before an earlier arrival.
+      const isMeasured =
+        legCount === 1 &&
+        challenge.status === 'walking' &&
+        (arrivalMs === now || challenge.pausedMsInSegment === 0);
       return {
         legCount,
         startMs: getLegStartMs(challenge),
@@ -85,16 +91,33 @@ export function planMissedArrival(
       };
     }
 
-    const startMs = Math.max(
-      arrivalMs - estimateDurationSec(distanceKm) * MS_PER_SECOND,
-      previous ? Date.parse(previous.arrivedAt) : -Infinity
+    const movingMs = Math.min(
+      estimateDurationSec(distanceKm) * MS_PER_SECOND,
+      previous ? arrivalMs - Date.parse(previous.arrivedAt) : Infinity
     );
-    const movingMs = arrivalMs - startMs;
+    // An overdue timer keeps its start, from which Undo restores its reading.
+    const startMs =
+      timerMs > movingMs ? getLegStartMs(challenge) : arrivalMs - movingMs;
     return { legCount, startMs, arrivalMs, movingMs, timeSource: 'estimate' };
   });
 }
 
 /** The next leg runs from the arrival only if the walker can still be on it. */
+function pauseIfStopped(
+  arrived: Challenge,
+  previousStatus: ChallengeStatus,
+  now: number
+): Challenge {
+  if (arrived.status === 'completed') return arrived;
+  // Undo restarts a timer that is paused at a past arrival, so this pause is at `now`.
+  if (previousStatus === 'paused')
+    return markChallengePausedAtZero(arrived, now);
+
+  return arrived.isOneStationAtATime || isLegOverdue(arrived, now)
+    ? markChallengePausedAtZero(arrived, getLegStartMs(arrived))
+    : arrived;
+}
+
 function applyPlan(
   { challenge, records }: Walk,
   plan: ArrivalPlan,
@@ -110,15 +133,13 @@ function applyPlan(
     { ...plan, createId }
   );
   const arrived = {
-    ...appended,
-    challenge: { ...appended.challenge, arrivalRecordedAt: toTimestamp(now) },
+    ...pauseIfStopped(appended.challenge, challenge.status, now),
+    arrivalRecordedAt: toTimestamp(now),
   };
-  const isStillWalking =
-    challenge.status === 'walking' &&
-    !challenge.isOneStationAtATime &&
-    !isLegOverdue(arrived.challenge, now);
-
-  return isStillWalking ? arrived : pauseIfInProgress(arrived, plan.arrivalMs);
+  return fitCreatedAt(
+    { challenge: arrived, records: appended.records },
+    records[0]?.startedAt ?? getLegStartMs(challenge)
+  );
 }
 
 /**

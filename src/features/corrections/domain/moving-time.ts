@@ -16,6 +16,7 @@ import {
 import {
   calculateMovingMs,
   getLegStartMs,
+  isLegOverdue,
 } from '@/features/challenges/domain/leg-timer';
 import {
   calculateOverdueSec,
@@ -68,7 +69,10 @@ export function validateMovingTime(
   });
 }
 
-/** "I took a break": sets the timer, which stays running or paused. */
+/**
+ * "I took a break": sets the timer, which stays running or paused. An overdue
+ * `movingSec` counts as confirmed, so that the question is not repeated.
+ */
 export function setMovingTime(challengeId: string, movingSec: number): Command {
   return createWalkCommand(challengeId, (walk, { now }) => {
     const { challenge, records } = walk;
@@ -82,10 +86,9 @@ export function setMovingTime(challengeId: string, movingSec: number): Command {
         challenge.status === 'paused'
           ? markChallengePaused(challenge, now)
           : challenge;
-      return {
-        challenge: setLegTimer(current, { startMs, movingMs }, now),
-        records,
-      };
+      const timed = setLegTimer(current, { startMs, movingMs }, now);
+      const confirmedMovingMs = isLegOverdue(timed, now) ? movingMs : 0;
+      return { challenge: { ...timed, confirmedMovingMs }, records };
     });
   });
 }

@@ -1,12 +1,14 @@
 import { ok } from 'neverthrow';
 
+import { getItem } from '@/core/collections/get-item';
+
 import { appendLegs } from '../append-legs';
 import type { Challenge } from '../challenge';
 import { calculateGuardRemainingSec, isLongLegUnconfirmed } from '../leg-timer';
-import { mergeLegsIntoTimer } from '../remove-legs';
-import { startLegTimer } from '../transitions';
-import { canUndoArrival } from '../undo-window';
-import { pauseIfInProgress } from '../walk';
+import { calculateTimedMs, mergeLegsIntoTimer } from '../remove-legs';
+import { markChallengePausedAtZero, startLegTimer } from '../transitions';
+import { canUndoArrival, listLastArrivalRecords } from '../undo-window';
+import { pauseIfInProgress, type Walk } from '../walk';
 import {
   type Command,
   createWalkCommand,
@@ -48,23 +50,36 @@ export function recordArrival(displayed: Challenge): Command {
   });
 }
 
-/** Runs a timer that the last arrival stopped, as if it had never stopped. */
-function restartStoppedTimer(challenge: Challenge): Challenge {
-  const { status, isOneStationAtATime, arrivalRecordedAt } = challenge;
-  const isStoppedByArrival =
-    status === 'completed' || (status === 'paused' && isOneStationAtATime);
-  return isStoppedByArrival && arrivalRecordedAt !== null
-    ? startLegTimer(challenge, Date.parse(arrivalRecordedAt))
-    : challenge;
+/** True after a completion, a one-station pause, or a pause at a past arrival. */
+function isStoppedByArrival(challenge: Challenge, arrivedAt: string): boolean {
+  const { status, pausedAt, isOneStationAtATime, arrivalRecordedAt } =
+    challenge;
+  if (status === 'completed') return true;
+  return (
+    pausedAt === arrivedAt &&
+    (isOneStationAtATime || arrivedAt !== arrivalRecordedAt)
+  );
+}
+
+/** Runs a timer that the last arrival stopped, unless that timer had not run. */
+function restartStoppedTimer(walk: Walk, now: number): Challenge {
+  const { challenge, records } = walk;
+  const { arrivedAt } = getItem(records, records.length - 1);
+  if (!isStoppedByArrival(challenge, arrivedAt)) return challenge;
+
+  return calculateTimedMs(listLastArrivalRecords(walk)) > 0
+    ? startLegTimer(challenge, Date.parse(arrivedAt))
+    : markChallengePausedAtZero(challenge, now);
 }
 
 /** Removes every leg that the last arrival recorded, within the undo window. */
 export function undoArrival(challengeId: string): Command {
-  return createWalkCommand(challengeId, ({ challenge, records }, { now }) => {
+  return createWalkCommand(challengeId, (walk, { now }) => {
+    const { challenge, records } = walk;
     if (!canUndoArrival(challenge, now)) {
       return rejectOutdated('undoArrival', challenge);
     }
-    const walk = { challenge: restartStoppedTimer(challenge), records };
-    return ok(mergeLegsIntoTimer(walk, challenge.undoableLegCount, now));
+    const openWalk = { challenge: restartStoppedTimer(walk, now), records };
+    return ok(mergeLegsIntoTimer(openWalk, challenge.undoableLegCount, now));
   });
 }

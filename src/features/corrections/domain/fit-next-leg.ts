@@ -1,6 +1,3 @@
-import { err, ok } from 'neverthrow';
-
-import { AppError, type AppResult } from '@/core/errors/app-error';
 import { MS_PER_SECOND, toTimestamp } from '@/core/time/timestamp';
 import {
   type Challenge,
@@ -41,34 +38,6 @@ function setElapsedSec(
   const timeSource =
     record.timeSource === 'walker' ? 'timer' : record.timeSource;
   return { ...record, elapsedSec, timeSource };
-}
-
-/** Moves the last arrival of `earlierRecords` back to `departureMs`, if it is later. */
-export function fitEarlierRecords(
-  earlierRecords: readonly SegmentRecord[],
-  departureMs: number
-): AppResult<readonly SegmentRecord[]> {
-  const previous = earlierRecords.at(-1);
-  if (!previous) return ok(earlierRecords);
-
-  const overlapMs = Date.parse(previous.arrivedAt) - departureMs;
-  // elapsedSec is rounded, so consecutive legs can overlap by a fraction of a second.
-  if (overlapMs < MS_PER_SECOND) return ok(earlierRecords);
-
-  const elapsedSec =
-    previous.elapsedSec - Math.round(overlapMs / MS_PER_SECOND);
-  const lowerBound = earlierRecords.at(-2)?.arrivedAt ?? previous.startedAt;
-  if (elapsedSec < 1 || departureMs <= Date.parse(lowerBound)) {
-    const message = `departureMs ${departureMs} leaves no moving time for record "${previous.id}"`;
-    return err(new AppError('duration_overlaps_previous', message));
-  }
-  return ok([
-    ...earlierRecords.slice(0, -1),
-    {
-      ...setElapsedSec(previous, elapsedSec),
-      arrivedAt: toTimestamp(departureMs),
-    },
-  ]);
 }
 
 /**
