@@ -13,6 +13,8 @@ const history = buildTypicalHistory();
 
 const SECOND_LEG = /^(Omote-sando to|表参道から)/;
 
+const PHOTO = /^View the photo|の写真を見る$/;
+
 const ginzaDetail = { path: '/challenges/ginza', history };
 
 function buildDetail(options) {
@@ -62,7 +64,8 @@ function buildDays(daysHistory, prepareDays) {
   };
 }
 
-async function scrollDown(page) {
+async function scrollToPhotos(page) {
+  await getButton(page, PHOTO).first().waitFor();
   await page.mouse.move(160, 400);
   await page.mouse.wheel(0, 650);
 }
@@ -81,7 +84,7 @@ export const SCENES = {
       }),
   },
   'days-month': buildDays(dailyHistory),
-  'days-cards': buildDays(dailyHistory, scrollDown),
+  'days-cards': buildDays(dailyHistory, scrollToPhotos),
   'days-selected': buildDays(dailyHistory, (page) =>
     page.getByRole('radio', { name: /km$/ }).first().click()
   ),
@@ -96,7 +99,7 @@ export const SCENES = {
   'challenge-photos-and-breaks': {
     path: '/challenges/yamanote',
     history: dailyHistory,
-    prepare: scrollDown,
+    prepare: scrollToPhotos,
   },
   'challenge-adjacent-outliers': buildDetail({
     lineId: 'keihin-tohoku',

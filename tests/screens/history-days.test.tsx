@@ -32,8 +32,6 @@ async function openDays(options) {
     ...options,
   });
   await selectOption('Days');
-  // The cards after the first render on the next frame.
-  await advanceTime(0.1);
 }
 
 function listCardLabels() {

@@ -1,6 +1,6 @@
 import { useRecyclingState } from '@shopify/flash-list';
 import TrashIcon from 'lucide-static/icons/trash-2.svg';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, {
@@ -30,8 +30,13 @@ export function SwipeToDelete({
   const { colors } = useTheme();
   const [isRevealed, setIsRevealed] = useRecyclingState(false, [itemId]);
   const swipeableRef = useRef<SwipeableMethods>(null);
+  // Swipeable is slow to mount, so the row's first frame omits it.
+  const isSwipeReady = useDeferredValue(true, false);
+  const content = <View style={styles.content}>{children(isRevealed)}</View>;
 
   useEffect(() => swipeableRef.current?.reset(), [itemId]);
+
+  if (!isSwipeReady) return <View style={styles.container}>{content}</View>;
 
   return (
     <Swipeable
@@ -59,7 +64,7 @@ export function SwipeToDelete({
         </AppPressable>
       )}
     >
-      <View style={styles.content}>{children(isRevealed)}</View>
+      {content}
     </Swipeable>
   );
 }

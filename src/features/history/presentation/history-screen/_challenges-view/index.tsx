@@ -1,5 +1,7 @@
+import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 
+import { useBottomPadding } from '@/core/theme/use-bottom-padding';
 import type { Walk } from '@/features/challenges/domain/walk';
 import type { Line } from '@/features/rail/domain/line';
 
@@ -8,17 +10,18 @@ import {
   sortWalksByLatestLeg,
 } from '../../../domain/challenge-list';
 import { DeleteChallengeDialog } from '../../delete-challenge-dialog';
-import { CardList } from '../_card-list';
 import { HistoryRow } from './_history-row';
 import { LineFilter } from './_line-filter';
 
-const FIRST_FRAME_ROW_COUNT = 3;
+/** About one row is rendered beyond the viewport. */
+const DRAW_DISTANCE = 100;
 
 interface ChallengesViewProps {
   readonly walks: readonly Walk[];
 }
 
 export function ChallengesView({ walks }: ChallengesViewProps): ReactNode {
+  const paddingBottom = useBottomPadding();
   const [pickedLine, setPickedLine] = useState<Line | null>(null);
   const [walkToDelete, setWalkToDelete] = useState<Walk | null>(null);
   const lines = listLinesWithChallenges(walks);
@@ -30,9 +33,11 @@ export function ChallengesView({ walks }: ChallengesViewProps): ReactNode {
 
   return (
     <>
-      <CardList
-        items={sortWalksByLatestLeg(visibleWalks)}
-        firstFrameItemCount={FIRST_FRAME_ROW_COUNT}
+      <FlashList
+        data={sortWalksByLatestLeg(visibleWalks)}
+        drawDistance={DRAW_DISTANCE}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom }}
         keyExtractor={(walk) => walk.challenge.id}
         renderItem={({ item }) => (
           <HistoryRow walk={item} onDelete={() => setWalkToDelete(item)} />

@@ -83,7 +83,6 @@ export function DayWalkCard({
       </AppPressable>
       {photoRecords.length > 0 && (
         <ScrollView
-          key={lastRecord.id}
           horizontal
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.photos}

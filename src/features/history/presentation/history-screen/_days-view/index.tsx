@@ -1,13 +1,14 @@
 import CalendarIcon from 'lucide-static/icons/calendar-days.svg';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/core/components/button';
 import { Card } from '@/core/components/card';
 import { StatusMessage } from '@/core/components/status-message';
 import { navigateHome } from '@/core/navigation/navigate';
 import { spacing } from '@/core/theme/tokens';
+import { useBottomPadding } from '@/core/theme/use-bottom-padding';
 import { useScreenSize } from '@/core/theme/use-screen-size';
 import { getMonthStart, listMonthDays } from '@/core/time/calendar';
 import type { DayNumber } from '@/core/time/japan-time';
@@ -17,13 +18,10 @@ import { buildWalkingCalendar } from '@/features/challenges/domain/walking-calen
 
 import { listDayWalks } from '../../../domain/day-walks';
 import { calculateMonthRange } from '../../../domain/month-range';
-import { CardList } from '../_card-list';
-import { DayWalkCard } from './_day-walk-card';
+import { DayWalkList } from './_day-walk-list';
 import { MonthGrid } from './_month-grid';
 import { MonthHeader } from './_month-header';
 import { WeekSummary } from './_week-summary';
-
-const FIRST_FRAME_CARD_COUNT = 1;
 
 interface DaysViewProps {
   readonly walks: readonly Walk[];
@@ -33,6 +31,7 @@ interface DaysViewProps {
 export function DaysView({ walks }: DaysViewProps): ReactNode {
   const { t } = useTranslation();
   const { isNarrow } = useScreenSize();
+  const paddingBottom = useBottomPadding();
   const today = useToday();
   const [pickedMonth, setPickedMonth] = useState<DayNumber | null>(null);
   const [pickedDay, setPickedDay] = useState<DayNumber | null>(null);
@@ -41,6 +40,7 @@ export function DaysView({ walks }: DaysViewProps): ReactNode {
   const walkedDays = listMonthDays(month).filter((day) => calendar.has(day));
   // An edit or a deletion can remove the picked day's legs.
   const selectedDay = walkedDays.find((day) => day === pickedDay) ?? null;
+  const listedDays = selectedDay === null ? walkedDays : [selectedDay];
 
   function changeMonth(nextMonth: DayNumber): void {
     setPickedMonth(nextMonth);
@@ -48,56 +48,48 @@ export function DaysView({ walks }: DaysViewProps): ReactNode {
   }
 
   return (
-    <CardList
-      items={listDayWalks(
-        calendar,
-        selectedDay === null ? walkedDays : [selectedDay]
-      )}
-      firstFrameItemCount={FIRST_FRAME_CARD_COUNT}
-      keyExtractor={({ day, challengeId }) => `${day}/${challengeId}`}
-      renderItem={({ item }) => (
-        <DayWalkCard dayWalk={item} isToday={item.day === today} />
-      )}
-      ListHeaderComponent={
-        <Card style={[styles.calendar, isNarrow && styles.narrowCalendar]}>
-          <MonthHeader
-            calendar={calendar}
-            month={month}
-            range={calculateMonthRange(calendar, today)}
-            onChange={changeMonth}
-          />
-          <MonthGrid
-            calendar={calendar}
-            month={month}
-            today={today}
-            selectedDay={selectedDay}
-            onSelect={setPickedDay}
-          />
-          <WeekSummary
-            calendar={calendar}
-            day={selectedDay ?? today}
-            today={today}
-          />
-        </Card>
-      }
-      ListEmptyComponent={
+    <ScrollView contentContainerStyle={{ paddingBottom }}>
+      <Card style={[styles.calendar, isNarrow && styles.narrowCalendar]}>
+        <MonthHeader
+          calendar={calendar}
+          month={month}
+          range={calculateMonthRange(calendar, today)}
+          onChange={changeMonth}
+        />
+        <MonthGrid
+          calendar={calendar}
+          month={month}
+          today={today}
+          selectedDay={selectedDay}
+          onSelect={setPickedDay}
+        />
+        <WeekSummary
+          calendar={calendar}
+          day={selectedDay ?? today}
+          today={today}
+        />
+      </Card>
+      <DayWalkList
+        key={month}
+        dayWalks={listDayWalks(calendar, listedDays)}
+        today={today}
+      />
+      {walkedDays.length === 0 && (
         <StatusMessage
           icon={CalendarIcon}
           message={t('calendar.emptyMonth')}
           action={{ label: t('history.pickLine'), onPress: navigateHome }}
         />
-      }
-      ListFooterComponent={
-        selectedDay === null ? null : (
-          <Button
-            label={t('calendar.showMonth')}
-            variant="plain"
-            size="small"
-            onPress={() => setPickedDay(null)}
-          />
-        )
-      }
-    />
+      )}
+      {selectedDay !== null && (
+        <Button
+          label={t('calendar.showMonth')}
+          variant="plain"
+          size="small"
+          onPress={() => setPickedDay(null)}
+        />
+      )}
+    </ScrollView>
   );
 }
 
