@@ -80,7 +80,7 @@ export const ja: typeof en = {
   pausedFor: '休憩{{duration}}',
   pausedSince: '{{date}}から',
   nearStation: '{{station}}の見どころ',
-  newStamp: '初スタンプ・{{earned}}/{{total}}駅',
+  newStamp: '新スタンプ・{{earned}}/{{total}}駅',
   lastStamp: '最後の1駅・{{earned}}/{{total}}駅',
   repeatVisit: '{{visit}}回目の訪問',
   stampLabel: '{{station}}のスタンプ',

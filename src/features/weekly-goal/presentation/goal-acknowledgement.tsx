@@ -46,6 +46,7 @@ export function GoalAcknowledgement({
 const styles = StyleSheet.create({
   badge: {
     alignSelf: 'flex-start',
+    marginVertical: spacing.xs,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xxs,
     borderRadius: radii.control,

@@ -39,7 +39,7 @@ export function ArrivalSummary({
 
   return (
     <Column
-      gap={isCompact ? undefined : 'xs'}
+      gap={isCompact ? undefined : 'sm'}
       style={isLargeText ? styles.fullWidth : styles.besideStamp}
     >
       <OutcomeLabel walk={walk} record={record} />
