@@ -40,7 +40,6 @@ async function openShareSheet(options) {
     walks: [section],
     ...options,
   });
-  files.shareMessage = jest.fn(async () => {});
   await pressButton('Share');
   return files;
 }

@@ -31,6 +31,7 @@ function createServices(
         bytes: Buffer.concat(chunks),
       });
     }),
+    shareMessage: jest.fn(async () => {}),
     shareViewImage: jest.fn(async () => {}),
     pickFile: jest.fn(async () => null),
     deleteCachedFiles: jest.fn(async () => {}),

@@ -14,11 +14,11 @@ export function getReminderPath(
   kind: ReminderKind,
   history: WalkHistory,
   now: number
-): string {
+): '/' | '/find' | `/walk/${string}` {
   const challenge = findActiveWalk(history)?.challenge;
   if (!challenge) return kind === 'walk' ? '/find' : '/';
 
-  const walkPath = `/walk/${challenge.id}`;
+  const walkPath = `/walk/${challenge.id}` as const;
   return kind === 'timer' && isLegOverdue(challenge, now)
     ? `${walkPath}?sheet=fixTimer`
     : walkPath;
