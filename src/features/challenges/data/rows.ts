@@ -1,5 +1,6 @@
 import { getItem } from '@/core/collections/get-item';
-import { getStopAfter, type Route } from '@/features/rail/domain/route';
+import { getLine } from '@/features/rail/domain/line';
+import { getStopIndexAfter, type Route } from '@/features/rail/domain/route';
 
 import type { Challenge } from '../domain/challenge';
 import { TIME_SOURCES_V2 } from '../domain/format-2';
@@ -27,7 +28,7 @@ export function encodeRoute(
   return [challengeNumber, id, lineId, direction, startIndex, legsTotal];
 }
 
-export function decodeRoute(row: RouteRow | ChallengeRow): IdentifiedRoute {
+export function decodeRoute(row: RouteRow): IdentifiedRoute {
   const [, id, lineId, direction, startIndex, legsTotal] = row;
   return { id, lineId, direction, startIndex, legsTotal };
 }
@@ -58,7 +59,11 @@ export function encodeChallenge(
 
 export function decodeChallenge(row: ChallengeRow): Challenge {
   return {
-    ...decodeRoute(row),
+    id: row[1],
+    lineId: row[2],
+    direction: row[3],
+    startIndex: row[4],
+    legsTotal: row[5],
     legsDone: row[6],
     currentIndex: row[7],
     status: row[8],
@@ -102,12 +107,13 @@ export function decodeRecord(
   attachments: Attachments | undefined
 ): SegmentRecord {
   const legIndex = row[1];
+  const { stationIds } = getLine(route.lineId);
   return {
     id: row[2],
     challengeId: route.id,
     lineId: route.lineId,
-    fromStationId: getStopAfter(route, legIndex).station.id,
-    toStationId: getStopAfter(route, legIndex + 1).station.id,
+    fromStationId: getItem(stationIds, getStopIndexAfter(route, legIndex)),
+    toStationId: getItem(stationIds, getStopIndexAfter(route, legIndex + 1)),
     startedAt: row[3],
     arrivedAt: row[4],
     elapsedSec: row[5],

@@ -54,9 +54,10 @@ export function buildCompleteHistory(
   now: number
 ): WalkHistory {
   const walks = partial.walks.flatMap(({ challenge, recordsByLegIndex }) => {
-    const records = [...recordsByLegIndex]
-      .sort(([firstIndex], [secondIndex]) => firstIndex - secondIndex)
-      .map(([, record]) => record);
+    const records = Array.from(
+      { length: recordsByLegIndex.size },
+      (_, legIndex) => recordsByLegIndex.get(legIndex)
+    ).filter((record) => record !== undefined);
     return challenge ? { challenge, records } : [];
   });
   return createHistory(walks, partial.activeChallengeId, now);
