@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
-import { pressButton } from '../support/actions';
+import { pressButton, queryButton } from '../support/actions';
 import { buildWalk } from '../support/builders';
 import { HOUR_SEC } from '../support/clock';
 import { createFakeNotificationService } from '../support/fake-notification-service';
@@ -74,6 +74,26 @@ describe('a tap while the app runs', () => {
       expect(screen).toHavePathname(expectedPath);
     }
   );
+
+  it('hides an open sheet of the previous screen', async () => {
+    const app = await renderApp({ path: '/stamps/yamanote' });
+    await pressButton(/^JY01/);
+
+    await tapReminder(app, 'walk');
+
+    expect(queryButton('Walk from here')).toBeNull();
+    expect(screen.getByLabelText('Start station')).toBeOnTheScreen();
+  });
+
+  it('shows the sheet again when its screen regains focus', async () => {
+    const app = await renderApp({ path: '/stamps/yamanote' });
+    await pressButton(/^JY01/);
+    await tapReminder(app, 'walk');
+
+    await pressButton('Back');
+
+    expect(queryButton('Walk from here')).toBeOnTheScreen();
+  });
 
   it('does not stack a second Home', async () => {
     const app = await renderApp({ path: '/settings' });

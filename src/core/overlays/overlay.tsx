@@ -1,4 +1,5 @@
 import { Portal } from '@gorhom/portal';
+import { useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect, useId } from 'react';
 import { StyleSheet, TouchableWithoutFeedback, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
@@ -21,12 +22,7 @@ interface OverlayProps {
   readonly children: ReactNode;
 }
 
-/** A modal layer that is open while it is mounted. */
-export function Overlay({
-  label,
-  onDismiss,
-  children,
-}: OverlayProps): ReactNode {
+function OverlayLayer({ label, onDismiss, children }: OverlayProps): ReactNode {
   const { colors } = useTheme();
   const { overlayIds, setOverlayIds } = useRequiredContext(OverlayStackContext);
   // The portal host renders overlays as an array without keys.
@@ -71,4 +67,12 @@ export function Overlay({
       </Animated.View>
     </Portal>
   );
+}
+
+/**
+ * A modal layer that is open while it is mounted and its screen has focus, so
+ * that it never covers a screen that a reminder or a link opens.
+ */
+export function Overlay(props: OverlayProps): ReactNode {
+  return useIsFocused() ? <OverlayLayer {...props} /> : null;
 }
