@@ -166,6 +166,18 @@ describe('Walk from here', () => {
 
     await pressButton('Walk from here');
 
-    expect(screen).toHavePathnameWithParams('/unlock?lineId=ginza');
+    expect(screen).toHavePathnameWithParams(
+      '/unlock?lineId=ginza&startIndex=12'
+    );
+  });
+
+  it('keeps the start station through a purchase', async () => {
+    await openSheet({ isUnlocked: false });
+    await selectOption(/^Ginza Line/);
+    await pressButton('Walk from here');
+
+    await pressButton('Unlock for ¥980');
+
+    expect(queryButton('Start from Kanda')).toBeOnTheScreen();
   });
 });

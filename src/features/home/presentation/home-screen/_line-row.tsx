@@ -1,10 +1,11 @@
-import { type Href, router } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppPressable } from '@/core/components/app-pressable';
 import { spacing } from '@/core/theme/tokens';
+import { buildLineHref } from '@/features/billing/presentation/line-href';
 import { useIsLineLocked } from '@/features/billing/presentation/use-entitlement';
 import {
   calculateCompletionPercent,
@@ -31,14 +32,11 @@ export function LineRow({ totals }: LineRowProps): ReactNode {
     total: line.stationIds.length,
     percent: calculateCompletionPercent(totals),
   });
-  const href: Href = isLocked
-    ? `/unlock?lineId=${line.id}`
-    : `/lines/${line.id}`;
 
   return (
     <AppPressable
       label={isLocked ? `${label}, ${t('challenge.locked')}` : label}
-      onPress={() => router.navigate(href)}
+      onPress={() => router.navigate(buildLineHref(line, { isLocked }))}
       style={styles.row}
     >
       <LineProgress totals={totals} isLocked={isLocked} />

@@ -1,10 +1,11 @@
-import { type Href, router } from 'expo-router';
+import { router } from 'expo-router';
 import FootprintsIcon from 'lucide-static/icons/footprints.svg';
 import LockIcon from 'lucide-static/icons/lock.svg';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/core/components/button';
+import { buildLineHref } from '@/features/billing/presentation/line-href';
 import { useIsLineLocked } from '@/features/billing/presentation/use-entitlement';
 import type { Stop } from '@/features/rail/domain/line';
 
@@ -20,9 +21,6 @@ export function WalkFromHereButton({
 }: WalkFromHereButtonProps): ReactNode {
   const { t } = useTranslation();
   const isLocked = useIsLineLocked(line);
-  const href: Href = isLocked
-    ? `/unlock?lineId=${line.id}`
-    : `/lines/${line.id}?startIndex=${index}`;
 
   return (
     <Button
@@ -30,7 +28,7 @@ export function WalkFromHereButton({
       icon={isLocked ? LockIcon : FootprintsIcon}
       onPress={() => {
         onNavigate();
-        router.navigate(href);
+        router.navigate(buildLineHref(line, { isLocked, startIndex: index }));
       }}
     />
   );
