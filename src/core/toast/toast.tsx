@@ -13,6 +13,7 @@ import { Icon } from '../components/icon';
 import { IconButton } from '../components/icon-button';
 import { announceText } from '../device/announce-text';
 import { durationsMs, radii, shadows, sizes, spacing } from '../theme/tokens';
+import { FIXED_AREA_TEXT_SCALE } from '../theme/typography';
 import { useTheme } from '../theme/use-theme';
 import { useToastStore } from './toast-store';
 
@@ -55,7 +56,12 @@ export function Toast(): ReactNode {
       ]}
     >
       <Icon source={icon} color={color} />
-      <AppText variant="subhead" weight="semibold" style={styles.message}>
+      <AppText
+        variant="subhead"
+        weight="semibold"
+        maxScale={FIXED_AREA_TEXT_SCALE}
+        style={styles.message}
+      >
         {message}
       </AppText>
       <IconButton

@@ -92,9 +92,17 @@ export function SuggestionCard({
             />
           )}
         </Row>
-        <Row gap="sm" style={[styles.footer, { borderColor: colors.fill }]}>
+        <Row
+          gap="sm"
+          justify="flex-end"
+          style={[styles.footer, { borderColor: colors.fill }]}
+        >
           <Icon source={texts.sightIcon} size="sm" color="textSecondary" />
-          <AppText variant="footnote" color="textSecondary" style={styles.text}>
+          <AppText
+            variant="footnote"
+            color="textSecondary"
+            style={[styles.sights, isLargeText && styles.wideSights]}
+          >
             {texts.sights}
           </AppText>
           {(isLocked || challengeId !== null) && (
@@ -116,8 +124,10 @@ export function SuggestionCard({
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   tint: { borderRadius: radii.card },
-  text: { flex: 1 },
+  sights: { flex: 1 },
+  // Wraps the Resume or Unlock label to a second row.
+  wideSights: { minWidth: '75%' },
   names: { flexWrap: 'wrap', columnGap: spacing.xs, paddingTop: spacing.xs },
   figures: { flexWrap: 'wrap', columnGap: spacing.sm },
-  footer: { paddingTop: spacing.sm, borderTopWidth: 1 },
+  footer: { flexWrap: 'wrap', paddingTop: spacing.sm, borderTopWidth: 1 },
 });
