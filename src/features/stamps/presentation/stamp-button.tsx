@@ -9,6 +9,8 @@ import type { StopStamp } from '@/features/stations/domain/stop-stamp';
 import { StampSlot } from '@/features/stations/presentation/stamp-slot';
 import { useEarnedLabel } from '@/features/stations/presentation/use-earned-label';
 
+import { GRID_TEXT_SCALE } from './grid-layout';
+
 interface StampButtonProps {
   readonly stamp: StopStamp;
   readonly size: number;
@@ -39,6 +41,7 @@ export function StampButton({
           weight={firstVisit ? 'semibold' : 'regular'}
           color={firstVisit ? 'text' : 'textSecondary'}
           align="center"
+          maxScale={GRID_TEXT_SCALE}
         >
           {name}
         </AppText>

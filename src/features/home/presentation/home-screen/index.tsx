@@ -2,7 +2,7 @@
  * Home: the network diagram and the totals, above a sheet with the active
  * challenge, this week's days and the 12 lines.
  */
-import { memo, type ReactNode, useDeferredValue } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -24,18 +24,21 @@ import {
   findActiveWalk,
   type WalkHistory,
 } from '@/features/challenges/domain/walk-history';
-import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
 import { OpenChallengeCard } from '@/features/challenges/presentation/open-challenge-card';
 import {
   buildCountStat,
   buildTotalsStats,
 } from '@/features/challenges/presentation/stats';
+import { useDeferredHistory } from '@/features/challenges/presentation/use-deferred-history';
 import { WeekRow } from '@/features/weekly-goal/presentation/week-row';
 
 import { HomeHeader } from './_home-header';
 import { LineRow } from './_line-row';
 import { LinesHeading } from './_lines-heading';
 import { NetworkDiagram } from './_network-diagram';
+
+const DIAGRAM_HEIGHT = 210;
+const SHORT_SCREEN_DIAGRAM_HEIGHT = 150;
 
 interface HomeContentProps {
   readonly history: WalkHistory;
@@ -65,7 +68,7 @@ const HomeContent = memo(function HomeContent({
       <NetworkDiagram
         lineTotals={lineTotals}
         markedStop={activeChallenge && getTargetStop(activeChallenge)}
-        height={isShort ? 150 : 210}
+        height={isShort ? SHORT_SCREEN_DIAGRAM_HEIGHT : DIAGRAM_HEIGHT}
       />
       <View style={styles.totals}>
         <BlurPanel>
@@ -91,9 +94,7 @@ const HomeContent = memo(function HomeContent({
 });
 
 export function HomeScreen(): ReactNode {
-  const history = useChallengeStore((state) => state.history);
-  // Home stays mounted beneath Active Walk, and must not delay an arrival.
-  return <HomeContent history={useDeferredValue(history)} />;
+  return <HomeContent history={useDeferredHistory()} />;
 }
 
 const styles = StyleSheet.create({

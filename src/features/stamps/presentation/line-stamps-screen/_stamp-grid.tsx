@@ -4,15 +4,14 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { ContentSheet } from '@/core/components/content-sheet';
 import { radii, spacing } from '@/core/theme/tokens';
 import { useBottomPadding } from '@/core/theme/use-bottom-padding';
-import { useScreenSize } from '@/core/theme/use-screen-size';
 import { useTheme } from '@/core/theme/use-theme';
 import { getLineTotals } from '@/features/challenges/domain/line-totals';
 import type { Walk } from '@/features/challenges/domain/walk';
 import { type Line, listStops, type Stop } from '@/features/rail/domain/line';
 import { getStopStamp } from '@/features/stations/domain/stop-stamp';
 
+import { useColumnCount, useColumnWidth } from '../grid-layout';
 import { StampButton } from '../stamp-button';
-import { useColumnWidth } from '../use-column-width';
 import { SealSummary } from './_seal-summary';
 
 /** The rows of the first frame. The list adds the others in batches. */
@@ -31,7 +30,7 @@ export const StampGrid = memo(function StampGrid({
 }: StampGridProps): ReactNode {
   const backgroundColor = useTheme().colors.surface;
   const paddingBottom = useBottomPadding();
-  const columnCount = useScreenSize().isLargeText ? 2 : 3;
+  const columnCount = useColumnCount();
   const size = useColumnWidth(columnCount, spacing.md);
 
   function renderStamp({ item }: { item: Stop }): ReactElement {

@@ -11,8 +11,8 @@ import { EmptyStamp } from '@/features/rail/presentation/stamp';
 import { StationSheet } from '@/features/stations/presentation/station-sheet';
 
 import { listLatestStamps } from '../../domain/latest-stamps';
+import { useColumnWidth } from '../grid-layout';
 import { StampButton } from '../stamp-button';
-import { useColumnWidth } from '../use-column-width';
 
 const SLOT_COUNT = 4;
 

@@ -1,20 +1,24 @@
 import { router } from 'expo-router';
-import { memo, type ReactNode, useDeferredValue } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppPressable } from '@/core/components/app-pressable';
 import { AppText } from '@/core/components/app-text';
+import { useDeferredItems } from '@/core/state/use-deferred-items';
 import { spacing } from '@/core/theme/tokens';
-import { useScreenSize } from '@/core/theme/use-screen-size';
 import { findSealVisit } from '@/features/challenges/domain/earned-stamps';
 import type { LineTotals } from '@/features/challenges/domain/line-totals';
 import { getLine } from '@/features/rail/domain/line';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 import { useEarnedLabel } from '@/features/stations/presentation/use-earned-label';
 
+import {
+  GRID_TEXT_SCALE,
+  useColumnCount,
+  useColumnWidth,
+} from '../grid-layout';
 import { SealSlot } from '../seal-slot';
-import { useColumnWidth } from '../use-column-width';
 
 const SEAL_SIZE = 86;
 /** The seals of the first frame. The others follow while the screen slides in. */
@@ -53,11 +57,16 @@ function SealButton({ totals, width }: SealButtonProps): ReactNode {
         variant="footnote"
         weight="semibold"
         align="center"
+        maxScale={GRID_TEXT_SCALE}
         style={styles.name}
       >
         {getShortLineName(line)}
       </AppText>
-      <AppText variant="caption" color="textSecondary">
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        maxScale={GRID_TEXT_SCALE}
+      >
         {t('stamps.shortProgress', counts)}
       </AppText>
     </AppPressable>
@@ -67,12 +76,8 @@ function SealButton({ totals, width }: SealButtonProps): ReactNode {
 export const SealGrid = memo(function SealGrid({
   lineTotals,
 }: SealGridProps): ReactNode {
-  const { isLargeText } = useScreenSize();
-  const width = useColumnWidth(isLargeText ? 2 : 3, 0);
-  const deferredTotals = useDeferredValue(
-    lineTotals,
-    lineTotals.slice(0, INITIAL_SEAL_COUNT)
-  );
+  const width = useColumnWidth(useColumnCount(), 0);
+  const deferredTotals = useDeferredItems(lineTotals, INITIAL_SEAL_COUNT);
 
   return (
     <View style={styles.grid}>

@@ -18,16 +18,16 @@ import {
   isLineComplete,
   listLineTotals,
 } from '@/features/challenges/domain/line-totals';
+import { useDeferredHistory } from '@/features/challenges/presentation/use-deferred-history';
 import { TOTAL_STOP_COUNT } from '@/features/rail/domain/line';
 
-import { useDeferredWalks } from '../use-deferred-walks';
 import { FinalSealRow } from './_final-seal-row';
 import { LatestStamps } from './_latest-stamps';
 import { SealGrid } from './_seal-grid';
 
 export function StampsScreen(): ReactNode {
   const { t } = useTranslation();
-  const lineTotals = listLineTotals(useDeferredWalks());
+  const lineTotals = listLineTotals(useDeferredHistory().walks);
   const stampCount = countWalkedStops(lineTotals);
   const finalSealVisit = findSealVisit(lineTotals);
 

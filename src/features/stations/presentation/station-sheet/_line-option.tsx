@@ -13,6 +13,7 @@ import type { StopStamp } from '../../domain/stop-stamp';
 import { useEarnedLabel } from '../use-earned-label';
 
 const CHECK_SIZE = 10;
+const CHECK_STROKE_WIDTH = 4;
 const INDICATOR_HEIGHT = 3;
 
 interface LineOptionProps {
@@ -57,7 +58,7 @@ export function LineOption({
             width={CHECK_SIZE}
             height={CHECK_SIZE}
             color={colors.surface}
-            strokeWidth={4}
+            strokeWidth={CHECK_STROKE_WIDTH}
           />
         </View>
       )}

@@ -3,7 +3,7 @@
  * visits on all lines, and Walk from here on the selected line.
  */
 import StampIcon from 'lucide-static/icons/stamp.svg';
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,6 +11,7 @@ import { AppText } from '@/core/components/app-text';
 import { Column } from '@/core/components/flex';
 import { Notice } from '@/core/components/notice';
 import { ListSheet } from '@/core/overlays/list-sheet';
+import { useDeferredItems } from '@/core/state/use-deferred-items';
 import { spacing } from '@/core/theme/tokens';
 import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
 import type { Stop } from '@/features/rail/domain/line';
@@ -41,10 +42,7 @@ function StationSheetContent({ stop, onClose }: StationSheetProps): ReactNode {
     () => listStationVisits(walks, station.id),
     [walks, station.id]
   );
-  const deferredVisits = useDeferredValue(
-    visits,
-    visits.slice(0, INITIAL_VISIT_COUNT)
-  );
+  const deferredVisits = useDeferredItems(visits, INITIAL_VISIT_COUNT);
 
   return (
     <ListSheet
