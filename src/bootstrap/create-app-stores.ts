@@ -7,7 +7,7 @@ import type { DateTimePicker } from '@/core/date-time/date-time-picker';
 import { toAppResult } from '@/core/errors/to-app-result';
 import type { DocumentStorage } from '@/core/files/document-storage';
 import type { FileService } from '@/core/files/file-service';
-import { toLanguage } from '@/core/i18n/language';
+import { resolveLanguage } from '@/core/i18n/language';
 import { createJsonStorage } from '@/core/storage/json-storage';
 import {
   createTapGuardStore,
@@ -70,7 +70,7 @@ export function createAppStores({
 }: AppServices): AppStores {
   const storage = createJsonStorage(AsyncStorage);
   const snapshotFiles = createSnapshotFiles(documents);
-  const deviceLanguage = toLanguage(getLocales()[0].languageCode);
+  const deviceLanguage = resolveLanguage(getLocales()[0].languageCode);
 
   const settingsStore = createSettingsStore(
     createSettingsRepository(storage, async () => {

@@ -56,7 +56,7 @@ describe('the cached entitlement', () => {
   const renderOffline = () =>
     renderApp({ billing: createFakeBilling({ mode: 'unavailable' }) });
 
-  it('holds offline at exactly 7 days', async () => {
+  it('stays valid offline at exactly 7 days', async () => {
     await renderOffline();
 
     await suspendApp(7 * DAY_SEC);
@@ -80,7 +80,7 @@ describe('the cached entitlement', () => {
     expect(countLockedLines()).toBe(11);
   });
 
-  it('is renewed on foreground when the store answers', async () => {
+  it('is renewed on foreground when the store responds', async () => {
     await renderApp();
 
     await suspendApp(30 * DAY_SEC);
@@ -88,7 +88,7 @@ describe('the cached entitlement', () => {
     expect(countLockedLines()).toBe(0);
   });
 
-  it('delays no screen when the store never answers', async () => {
+  it('delays no screen when the store never responds', async () => {
     const billing = {
       ...createFakeBilling(),
       getEntitlement: () => new Promise(() => {}),
@@ -120,7 +120,7 @@ describe('a challenge on a line that has become locked', () => {
     await advanceTime(0);
   }
 
-  it('leads to Unlock at Arrived, and records nothing', async () => {
+  it('opens Unlock at Arrived, and records nothing', async () => {
     await renderLapsedWalk();
 
     await pressButton('Arrived');
@@ -142,7 +142,7 @@ describe('a challenge on a line that has become locked', () => {
     });
   });
 
-  it('can be paused, but leads to Unlock at Resume', async () => {
+  it('can be paused, but opens Unlock at Resume', async () => {
     await renderLapsedWalk();
 
     await pressButtons('Pause', 'Resume');

@@ -39,7 +39,7 @@ describe('the offer combined with One station at a time', () => {
     expect(screen.queryByText(OFFER_TITLE)).toBeNull();
   });
 
-  it('links to the phone’s settings after a refusal', async () => {
+  it('links to the system settings after a denied permission', async () => {
     await renderForgottenTimer(
       {},
       createFakeNotificationService({ permission: 'denied' })
@@ -87,7 +87,7 @@ describe('the offer on its own', () => {
     expect(app.notifications.requestPermission).not.toHaveBeenCalled();
   });
 
-  it('links to the phone’s settings after a refusal', async () => {
+  it('links to the system settings after a denied permission', async () => {
     await renderForgottenTimer(
       settings,
       createFakeNotificationService({ permission: 'denied' })

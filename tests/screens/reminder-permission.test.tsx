@@ -55,7 +55,7 @@ describe('a refused permission', () => {
     expect(await readSchedule(app)).toEqual([]);
   });
 
-  it('links to the phone’s settings', async () => {
+  it('links to the system settings', async () => {
     const app = await refusePermission();
 
     await pressButton('Open phone settings');
@@ -63,7 +63,7 @@ describe('a refused permission', () => {
     expect(app.notifications.openSystemSettings).toHaveBeenCalledTimes(1);
   });
 
-  it('shows an error if the phone’s settings do not open', async () => {
+  it('shows an error if the system settings do not open', async () => {
     const app = await refusePermission();
     app.notifications.openSystemSettings.mockRejectedValue(
       new Error('no activity')
@@ -76,7 +76,7 @@ describe('a refused permission', () => {
     ).toBeOnTheScreen();
   });
 
-  it('schedules the reminder once the phone’s settings grant it', async () => {
+  it('schedules the reminder once the system settings grant it', async () => {
     const app = await refusePermission();
     await readSchedule(app);
     app.notifications.permission = 'granted';

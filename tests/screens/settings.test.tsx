@@ -28,18 +28,15 @@ describe('language', () => {
   it.each([
     ['ja', '路線を選ぶ'],
     ['fr', 'Choose a line'],
-  ])(
-    'follows a phone set to %s at first',
-    async (languageCode, expectedText) => {
-      getLocales.mockReturnValueOnce([{ languageCode }]);
+  ])('defaults to the system locale %s', async (languageCode, expectedText) => {
+    getLocales.mockReturnValueOnce([{ languageCode }]);
 
-      await launchApp();
+    await launchApp();
 
-      expect(screen.getByText(expectedText)).toBeOnTheScreen();
-    }
-  );
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
 
-  it('applies at once, dates included', async () => {
+  it('applies immediately, dates included', async () => {
     await renderApp(settingsScreen);
 
     await selectOption('日本語');
@@ -66,7 +63,7 @@ describe('language', () => {
     expect(screen.getByRole('button', { name: '履歴' })).toBeOnTheScreen();
   });
 
-  it('stays as it was when the write is rejected', async () => {
+  it('is unchanged when the write is rejected', async () => {
     await renderApp(settingsScreen);
     rejectNextWrite();
 
@@ -80,7 +77,7 @@ describe('language', () => {
 describe('keep awake', () => {
   const awakeWalk = { walks: [buildWalk()], settings: { keepAwake: true } };
 
-  it('is off at first', async () => {
+  it('is disabled by default', async () => {
     await renderApp({ walks: [buildWalk()] });
 
     expect(activateKeepAwakeAsync).not.toHaveBeenCalled();
@@ -192,7 +189,7 @@ describe('About', () => {
     ).toBeOnTheScreen();
   });
 
-  it('says what Directions passes to the maps app', async () => {
+  it('states what Directions passes to the maps app', async () => {
     await renderApp({ path: '/about' });
 
     await pressButton('Privacy policy');
@@ -200,7 +197,7 @@ describe('About', () => {
     expect(screen.getByText(/only the station’s position/)).toBeOnTheScreen();
   });
 
-  it('says what Find in Maps passes to the maps app', async () => {
+  it('states what Find in Maps passes to the maps app', async () => {
     await renderApp({ path: '/privacy' });
 
     expect(

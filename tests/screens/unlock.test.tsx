@@ -84,7 +84,7 @@ describe('offers', () => {
     ).toBeOnTheScreen();
   });
 
-  it('give way to an existing purchase after a retry', async () => {
+  it('are skipped when a retry finds an existing purchase', async () => {
     const { billing } = await renderUnlock({
       mode: 'unavailable',
       purchasedProductId: PRODUCT_IDS.oneTime,
@@ -204,7 +204,7 @@ describe('a purchase', () => {
     expect(screen.getByText('Your payment is pending')).toBeOnTheScreen();
   });
 
-  it('is granted by a slow refresh that an inactive response overtook', async () => {
+  it('is granted by a slow refresh that resolves after a later inactive response', async () => {
     const { billing } = await renderUnlock();
     await startSlowRefresh(billing, { active: true });
 
@@ -247,7 +247,7 @@ describe('a purchase', () => {
 });
 
 describe('Restore purchases', () => {
-  it('says when there is nothing to restore', async () => {
+  it('shows a toast when there is nothing to restore', async () => {
     await renderUnlock();
 
     await pressButton('Restore purchases');

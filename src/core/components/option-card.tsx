@@ -5,6 +5,8 @@ import { radii, spacing } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
 import { AppPressable } from './app-pressable';
 
+const BORDER_WIDTH = 2;
+
 interface OptionCardProps {
   readonly label: string;
   readonly isSelected: boolean;
@@ -40,5 +42,9 @@ export function OptionCard({
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.md, borderRadius: radii.button, borderWidth: 2 },
+  card: {
+    padding: spacing.md,
+    borderRadius: radii.button,
+    borderWidth: BORDER_WIDTH,
+  },
 });

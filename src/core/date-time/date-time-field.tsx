@@ -27,7 +27,7 @@ interface DateTimeFieldProps extends Pick<
   readonly onChange: (valueMs: number) => void;
 }
 
-/** Shows a date or a time in Japan time, and opens the phone's picker for it. */
+/** Shows a date or a time in Japan time, and opens the native picker for it. */
 export function DateTimeField({
   label,
   mode,

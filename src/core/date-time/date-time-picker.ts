@@ -10,7 +10,7 @@ export interface DateTimePickerProps {
   readonly onDismiss: () => void;
 }
 
-/** The phone's own date or time picker. It is open while it is mounted. */
+/** The native date or time picker. It is open while it is mounted. */
 export type DateTimePicker = ComponentType<DateTimePickerProps>;
 
 export const DateTimePickerContext = createContext<DateTimePicker | null>(null);

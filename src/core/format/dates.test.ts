@@ -13,6 +13,6 @@ it('names the weekday in Japanese', () => {
   );
 });
 
-it('shows a time that daylight saving skips in the phone’s own time zone', () => {
+it('shows a time that daylight saving skips in the system time zone', () => {
   expect(formatClockTime('2027-03-14T02:30+09:00')).toBe('02:30');
 });

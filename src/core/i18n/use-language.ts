@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { type Language, toLanguage } from './language';
+import { type Language, resolveLanguage } from './language';
 
 export function useLanguage(): Language {
-  return toLanguage(useTranslation().i18n.language);
+  return resolveLanguage(useTranslation().i18n.language);
 }

@@ -18,9 +18,11 @@ import { radii, sizes, spacing } from '../theme/tokens';
 import { useTheme } from '../theme/use-theme';
 import { Overlay } from './overlay';
 
+const HANDLE_SIZE = { width: 40, height: 5 };
+
 export interface SheetProps {
   readonly title: string;
-  /** `undefined` for a question that must be answered. */
+  /** `undefined` makes the sheet non-dismissible. */
   readonly onClose: (() => void) | undefined;
   readonly children: ReactNode;
 }
@@ -102,7 +104,7 @@ export function SheetFrame({
 const styles = StyleSheet.create({
   area: { flex: 1, pointerEvents: 'box-none' },
   handleArea: { alignItems: 'center', paddingTop: spacing.sm },
-  handle: { width: 40, height: 5, borderRadius: radii.pill },
+  handle: { ...HANDLE_SIZE, borderRadius: radii.pill },
   titleRow: {
     minHeight: sizes.touchTarget,
     paddingLeft: spacing.lg,

@@ -20,7 +20,7 @@ it('writes a value of exactly 2,000,000 bytes', async () => {
   expect(storage.values.key).toHaveLength(2_000_000);
 });
 
-it('refuses a value over 2,000,000 bytes of UTF-8', async () => {
+it('rejects a value over 2,000,000 bytes of UTF-8', async () => {
   const storage = createMemoryStorage();
 
   const result = await createJsonStorage(storage).writeJson(

@@ -4,10 +4,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TextScaleContext } from './text-scale';
 
+const MIN_REGULAR_HEIGHT = 680;
+const MIN_REGULAR_WIDTH = 350;
+const MAX_REGULAR_TEXT_SCALE = 1.3;
+
 interface ScreenSize {
-  /** The phone is too short for full-size display text. */
+  /** The window is too short for full-size display text. */
   readonly isShort: boolean;
-  /** Rows must stack, because the phone is narrow or its text is large. */
+  /** Rows must stack, because the window is narrow or its text is large. */
   readonly isNarrow: boolean;
   /** Side-by-side columns would break words. */
   readonly isLargeText: boolean;
@@ -19,8 +23,8 @@ export function useScreenSize(): ScreenSize {
   const textScale = use(TextScaleContext);
 
   return {
-    isShort: height - top - bottom < 680,
-    isNarrow: width / textScale < 350,
-    isLargeText: textScale > 1.3,
+    isShort: height - top - bottom < MIN_REGULAR_HEIGHT,
+    isNarrow: width / textScale < MIN_REGULAR_WIDTH,
+    isLargeText: textScale > MAX_REGULAR_TEXT_SCALE,
   };
 }

@@ -10,7 +10,7 @@ export interface Theme {
 export const lightTheme: Theme = { isDark: false, colors: lightColors };
 export const darkTheme: Theme = { isDark: true, colors: darkColors };
 
-/** The root provides the phone's theme. A subtree can override it. */
+/** The root provides the system theme. A subtree can override it. */
 export const ThemeContext = createContext(lightTheme);
 
 export function useTheme(): Theme {

@@ -314,7 +314,7 @@ describe('purchase', () => {
     );
   });
 
-  it('rejects when the store refuses the payment', async () => {
+  it('rejects when the store declines the payment', async () => {
     const { billing, nativeModule } = setUpBilling();
     nativeModule.launchPurchase.mockRejectedValue(
       new Error('BILLING_UNAVAILABLE')

@@ -26,8 +26,8 @@ export async function queryOffers(
   ]);
 
   const offers: Offer[] = [];
-  if (oneTime) offers.push(toOneTimeOffer(oneTime));
-  if (subscription) offers.push(toSubscriptionOffer(subscription));
+  if (oneTime) offers.push(buildOneTimeOffer(oneTime));
+  if (subscription) offers.push(buildSubscriptionOffer(subscription));
 
   if (offers.length === 0) {
     throw new AppError(
@@ -51,7 +51,7 @@ export async function queryBaseOffer(
   return offers.find((offer) => !offer.offerId);
 }
 
-function toOneTimeOffer({ formattedPrice }: NativeOffer): Offer {
+function buildOneTimeOffer({ formattedPrice }: NativeOffer): Offer {
   return {
     kind: 'oneTime',
     productId: PRODUCT_IDS.oneTime,
@@ -59,7 +59,7 @@ function toOneTimeOffer({ formattedPrice }: NativeOffer): Offer {
   };
 }
 
-function toSubscriptionOffer({
+function buildSubscriptionOffer({
   formattedPrice,
   billingPeriod,
 }: NativeOffer): Offer {

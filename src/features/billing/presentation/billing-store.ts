@@ -45,22 +45,22 @@ export function createBillingStore(
       appliedResponseCount += 1;
       set({ hasRefreshFailed: false });
       const { settings, updateSettings } = settingsStore.getState();
-      const saved = await updateSettings(
+      const writeResult = await updateSettings(
         buildEntitlementSettings(entitlement, settings)
       );
-      if (!entitlement.active) return saved;
+      if (!entitlement.active) return writeResult;
 
-      return saved.mapErr(
+      return writeResult.mapErr(
         (cause) => new AppError('purchase_not_saved', cause.message, { cause })
       );
     }
 
     async function applyPendingPayment(): Promise<AppResult<void>> {
       appliedResponseCount += 1;
-      const saved = await settingsStore.getState().updateSettings({
+      const writeResult = await settingsStore.getState().updateSettings({
         paymentPendingSince: toTimestamp(Date.now()),
       });
-      return saved.mapErr(
+      return writeResult.mapErr(
         (cause) =>
           new AppError('pending_payment_not_saved', cause.message, { cause })
       );

@@ -10,7 +10,7 @@ export interface LocalNotification {
   readonly body: string;
 }
 
-/** The phone's local notifications. Android's settings show `channelName`. */
+/** Schedules local notifications. Android's settings show `channelName`. */
 export interface NotificationService {
   /** Never shows a prompt. */
   getPermission(): Promise<NotificationPermission>;

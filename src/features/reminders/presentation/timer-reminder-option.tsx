@@ -8,7 +8,7 @@ import { useSettingsStore } from '@/features/stored-settings/presentation/settin
 import { PermissionNotice } from './permission-notice';
 import { TimerReminderRow } from './timer-reminder-row';
 
-/** Offers the timer reminder below another dialog's buttons, whatever their answer. */
+/** Offers the timer reminder below another dialog's buttons, independently of them. */
 export function TimerReminderOption(): ReactNode {
   const { colors } = useTheme();
   const isEnabled = useSettingsStore(

@@ -8,8 +8,8 @@ import { useReminderStore } from './reminder-store';
 
 /**
  * The returned function asks for the permission, saves `changes`, and resolves to
- * whether it saved. A refusal does not stop the save, so that the reminder starts
- * as soon as the phone's settings allow it.
+ * whether it saved. A denial does not stop the save, so that the reminder starts
+ * as soon as the permission is granted.
  */
 export function useEnableReminder(): (
   changes: Partial<Settings>

@@ -14,7 +14,7 @@ import { useReminderStore } from './reminder-store';
 const RECONCILE_DELAY_MS = 500;
 
 /**
- * Reconciles the phone's schedule after the launch, each change of the history or
+ * Reconciles the system schedule after the launch, each change of the history or
  * the settings, each permission request, and each return to the foreground.
  */
 export function useReminderSync(): void {

@@ -1,3 +1,4 @@
+/** The privacy policy or the terms of use, as titled sections. */
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 

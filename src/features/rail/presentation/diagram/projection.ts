@@ -13,13 +13,13 @@ interface Bounds extends Size {
   readonly center: Point;
 }
 
-function toPlanePoint(stationId: StationId): Point {
+function getPlanePoint(stationId: StationId): Point {
   const { lat, lon } = getStation(stationId);
   return [lon * LONGITUDE_SCALE, -lat];
 }
 
 function calculateBounds(stationIds: readonly StationId[]): Bounds {
-  const points = stationIds.map(toPlanePoint);
+  const points = stationIds.map(getPlanePoint);
   const xValues = points.map(([x]) => x);
   const yValues = points.map(([, y]) => y);
   const [minX, maxX] = [Math.min(...xValues), Math.max(...xValues)];
@@ -50,7 +50,7 @@ export function fitProjection(
   );
 
   return (stationId) => {
-    const [x, y] = toPlanePoint(stationId);
+    const [x, y] = getPlanePoint(stationId);
     return [
       size.width / 2 + (x - center[0]) * scale,
       size.height / 2 + (y - center[1]) * scale,

@@ -14,6 +14,9 @@ import { useRailNames } from '../use-rail-names';
 import { SignBand } from './_sign-band';
 import { SignName } from './_sign-name';
 
+const BAND_HEIGHT = 16;
+const SHORT_SCREEN_BAND_HEIGHT = 10;
+
 interface StationSignProps {
   readonly route: Route;
   /** The sign shows the stop after this many legs; 0 is the start station. */
@@ -67,7 +70,10 @@ export function StationSign({ route, legCount }: StationSignProps): ReactNode {
         <SignName stop={stop} />
       </Animated.View>
 
-      <SignBand color={stop.line.colorHex} height={isShort ? 10 : 16} />
+      <SignBand
+        color={stop.line.colorHex}
+        height={isShort ? SHORT_SCREEN_BAND_HEIGHT : BAND_HEIGHT}
+      />
       <Row style={styles.neighbors}>
         <AppText
           variant={neighborVariant}

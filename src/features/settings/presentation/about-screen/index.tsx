@@ -18,6 +18,8 @@ import { radii, spacing } from '@/core/theme/tokens';
 
 import { LicenseList } from './_license-list';
 
+const APP_ICON_SIZE = 80;
+
 export function AboutScreen(): ReactNode {
   const { t } = useTranslation();
 
@@ -70,8 +72,8 @@ export function AboutScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   icon: {
-    width: 80,
-    height: 80,
+    width: APP_ICON_SIZE,
+    height: APP_ICON_SIZE,
     marginBottom: spacing.xs,
     borderRadius: radii.button,
   },
