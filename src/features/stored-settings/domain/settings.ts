@@ -10,7 +10,7 @@ function createRangeSchema(min: number, max: number): v.GenericSchema<number> {
   return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 }
 
-export const SettingsSchema = v.object({
+const SettingsSchema = v.object({
   tutorialDone: v.boolean(),
   language: v.picklist(LANGUAGES),
   keepAwake: v.boolean(),

@@ -16,6 +16,29 @@ function isLastArrivalAcknowledged(todayWalk, goalDays) {
   return isGoalArrival(walks, progress, todayWalk.records.at(-1));
 }
 
+it.each([
+  [true, 1],
+  [true, 2],
+  [false, 3],
+  [false, null],
+])(
+  'sets isGoalMet to %s for two walked days with goalDays %s',
+  (expected, goalDays) => {
+    const walks = [
+      thursdayWalk,
+      buildSection({ legsTotal: 1 }, { ageDays: 0 }),
+    ];
+
+    const progress = calculateWeekProgress(
+      walks,
+      toDayNumber(START_TIME),
+      goalDays
+    );
+
+    expect(progress.isGoalMet).toBe(expected);
+  }
+);
+
 describe('isGoalArrival on the second walked day', () => {
   it.each([
     [true, 2],

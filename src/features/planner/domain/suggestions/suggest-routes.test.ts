@@ -114,6 +114,15 @@ describe('ranking', () => {
     });
   });
 
+  it('does not prioritize a short route from the last arrival', () => {
+    // Two legs remain between the last arrival and the terminus.
+    const walk = buildSection({ lineId: 'ginza', startIndex: 8, legsTotal: 8 });
+
+    const suggestions = suggestRoutes([walk], QUERY);
+
+    expect(listReasons(suggestions)).not.toContain('continuesLastWalk');
+  });
+
   it('follows two short routes with one that uses the time', () => {
     const almostComplete = ['ginza', 'hanzomon', 'namboku'].map((lineId) => {
       const route = getFullRoute(getLine(lineId), 'forward');
