@@ -68,7 +68,12 @@ if (Platform.OS === 'ios') {
 
     spinWheels();
 
-    expect(getButton('Arrival time: 11:58')).toBeOnTheScreen();
+    // The open picker hides the sheet beneath it from accessibility queries.
+    expect(
+      screen.getByLabelText('Arrival time: 11:58', {
+        includeHiddenElements: true,
+      })
+    ).toBeOnTheScreen();
   });
 } else {
   const getDialogOptions = () => DateTimePickerAndroid.open.mock.lastCall[0];
