@@ -6,6 +6,8 @@ export const en = {
   legAgainstEstimate: '{{time}} · {{minutes}} min at 5 km/h',
   barLabel:
     'Leg {{number}}, to {{station}}: {{duration}}, against {{minutes}} min at 5 km/h',
+  outliers: 'Longest',
+  outlier: '{{duration}} to {{station}}',
   previousLeg: 'Previous leg',
   nextLeg: 'Next leg',
   kcalColumn: 'kcal est.',
@@ -24,13 +26,15 @@ export const en = {
 };
 
 export const ja: typeof en = {
-  empty: 'まだ区間の記録がありません。到着するとここに並びます。',
-  emptyAbandoned: '最初の駅に着く前に終了したチャレンジです。',
+  empty: 'まだ区間の記録がありません。\n到着すると、ここに並びます。',
+  emptyAbandoned: '最初の駅に着く前に\nリタイアしたチャレンジです。',
   chartTitle: '区間ごとの時間（分）',
   chartLegend: '時速5 km',
   legAgainstEstimate: '{{time}}・時速5 kmなら{{minutes}}分',
   barLabel:
     '第{{number}}区間、{{station}}まで{{duration}}。時速5 kmなら{{minutes}}分',
+  outliers: '特に長い区間',
+  outlier: '{{station}}まで{{duration}}',
   previousLeg: '前の区間',
   nextLeg: '次の区間',
   kcalColumn: '推定kcal',

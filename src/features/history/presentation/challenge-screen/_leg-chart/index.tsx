@@ -13,9 +13,16 @@ import type { SegmentRecord } from '@/features/challenges/domain/segment-record'
 import { estimateMinutes } from '@/features/rail/domain/estimates';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
-import { calculateAxisWidth } from './_chart-layout';
+import {
+  calculateAxisMaxMinutes,
+  listLabelledIndices,
+} from '../../../domain/chart-axis';
 import { ChartPlot } from './_chart-plot';
 import { ChartSelection } from './_chart-selection';
+import { ESTIMATE_MARK_HEIGHT, PLOT_HEIGHT } from './_chart-sizes';
+import { MinutesAxis } from './_minutes-axis';
+import { OutlierCaption } from './_outlier-caption';
+import { StationAxis } from './_station-axis';
 
 interface LegChartProps {
   readonly records: readonly SegmentRecord[];
@@ -23,6 +30,7 @@ interface LegChartProps {
   readonly onSelect: (index: number) => void;
 }
 
+/** A selectable bar for each leg's minutes, with a mark at its 5 km/h estimate. */
 export function LegChart({
   records,
   selectedIndex,
@@ -31,6 +39,8 @@ export function LegChart({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { getStationName } = useRailNames();
+  const axisMaxMinutes = calculateAxisMaxMinutes(records);
+  const labelledIndices = listLabelledIndices(records.length);
 
   return (
     <Column gap="xs">
@@ -45,39 +55,45 @@ export function LegChart({
           </AppText>
         </Row>
       </Row>
-      <View>
-        <MeasuredView testID="leg-chart" aria-hidden style={styles.plot}>
-          {({ width, height }) => (
-            <ChartPlot
-              width={width}
-              height={height}
-              records={records}
-              selectedIndex={selectedIndex}
-            />
-          )}
-        </MeasuredView>
-        <View
-          role="radiogroup"
-          aria-label={t('challengeDetail.chartTitle')}
-          style={[styles.targets, { left: calculateAxisWidth(records) }]}
-        >
-          {records.map((record, index) => (
-            <AppPressable
-              key={record.id}
-              role="radio"
-              aria-checked={index === selectedIndex}
-              label={t('challengeDetail.barLabel', {
-                number: index + 1,
-                station: getStationName(record.toStationId),
-                duration: formatDuration(record.elapsedSec, t),
-                minutes: estimateMinutes(record.distanceKm),
-              })}
-              onPress={() => onSelect(index)}
-              style={styles.target}
-            />
-          ))}
-        </View>
-      </View>
+      <Row gap="xs" align="flex-start">
+        <MinutesAxis axisMaxMinutes={axisMaxMinutes} />
+        <Column flex={1}>
+          <MeasuredView testID="leg-chart" aria-hidden style={styles.plot}>
+            {({ width }) => (
+              <ChartPlot
+                width={width}
+                axisMaxMinutes={axisMaxMinutes}
+                labelledIndices={labelledIndices}
+                records={records}
+                selectedIndex={selectedIndex}
+              />
+            )}
+          </MeasuredView>
+          <StationAxis records={records} labelledIndices={labelledIndices} />
+          <View
+            role="radiogroup"
+            aria-label={t('challengeDetail.chartTitle')}
+            style={[StyleSheet.absoluteFill, styles.targets]}
+          >
+            {records.map((record, index) => (
+              <AppPressable
+                key={record.id}
+                role="radio"
+                aria-checked={index === selectedIndex}
+                label={t('challengeDetail.barLabel', {
+                  number: index + 1,
+                  station: getStationName(record.toStationId),
+                  duration: formatDuration(record.elapsedSec, t),
+                  minutes: estimateMinutes(record.distanceKm),
+                })}
+                onPress={() => onSelect(index)}
+                style={styles.target}
+              />
+            ))}
+          </View>
+        </Column>
+      </Row>
+      <OutlierCaption records={records} />
       {selectedIndex !== null && (
         <ChartSelection
           records={records}
@@ -90,15 +106,9 @@ export function LegChart({
 }
 
 const styles = StyleSheet.create({
-  header: { flexWrap: 'wrap' },
-  legendMark: { width: spacing.md, height: 2 },
-  plot: { height: 150 },
-  targets: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    flexDirection: 'row',
-  },
+  header: { flexWrap: 'wrap', marginTop: spacing.xs },
+  legendMark: { width: spacing.md, height: ESTIMATE_MARK_HEIGHT },
+  plot: { height: PLOT_HEIGHT },
+  targets: { flexDirection: 'row' },
   target: { flex: 1 },
 });
