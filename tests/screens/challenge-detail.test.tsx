@@ -29,7 +29,7 @@ describe('Challenge Detail', () => {
     expect(screen.getByText('Fri 8 Jan')).toBeOnTheScreen();
   });
 
-  it('shows Japan time on a phone set to Los Angeles', async () => {
+  it('shows Japan time in the America/Los_Angeles time zone', async () => {
     expect(new Date().getTimezoneOffset()).toBe(480);
 
     await renderApp({
@@ -60,7 +60,7 @@ describe('Challenge Detail', () => {
     expect(screen.getByRole('radio', { name: /^Leg 3/ })).toBeChecked();
   });
 
-  it('says when there are no legs', async () => {
+  it('shows the empty state without legs', async () => {
     await renderApp({ ...detail, walks: [buildWalk()] });
 
     expect(screen.getByText(/^No legs yet/)).toBeOnTheScreen();
@@ -109,6 +109,14 @@ describe('two legs with a 25 min break, and a third on the next day', () => {
 
     expect(getButton('Share image')).toBeOnTheScreen();
   });
+
+  it('has no second Share in the menu', async () => {
+    await pressButton('More');
+
+    expect(
+      screen.getAllByText('Share', { includeHiddenElements: true })
+    ).toHaveLength(1);
+  });
 });
 
 describe('a completed challenge without breaks', () => {
@@ -147,7 +155,16 @@ describe('a leg’s photo', () => {
   });
 });
 
-it('leads to Home from an abandoned challenge without legs', async () => {
+it('labels the end of an abandoned challenge as its last arrival', async () => {
+  await renderApp({
+    ...detail,
+    walks: [buildWalk({ legsDone: 2, status: 'abandoned' })],
+  });
+
+  expect(screen.getByLabelText(/^Last arrival: /)).toBeOnTheScreen();
+});
+
+it('navigates to Home from an abandoned challenge without legs', async () => {
   await renderApp({ ...detail, walks: [buildWalk({ status: 'abandoned' })] });
 
   await pressButton('Pick a line');

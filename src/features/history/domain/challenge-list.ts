@@ -1,3 +1,4 @@
+import { toDayNumber } from '@/core/time/japan-time';
 import { compareTimestamps } from '@/core/time/timestamp';
 import type { Walk } from '@/features/challenges/domain/walk';
 import { getLine, type Line, LINES } from '@/features/rail/domain/line';
@@ -24,4 +25,10 @@ export function listLinesWithChallenges(walks: readonly Walk[]): Line[] {
 export function isSectionRoute(route: Route): boolean {
   const fullRoute = getFullRoute(getLine(route.lineId), route.direction);
   return route.legsTotal < fullRoute.legsTotal;
+}
+
+export function spansMultipleDays({ records }: Walk): boolean {
+  return (
+    new Set(records.map(({ arrivedAt }) => toDayNumber(arrivedAt))).size > 1
+  );
 }

@@ -52,7 +52,7 @@ export function ChallengeBody({ walk }: ChallengeBodyProps): ReactNode {
       <WalkHeading walk={walk} records={records} day={day} />
       <TimingRows
         records={records}
-        isFinished={day !== undefined || !isChallengeOpen(challenge)}
+        isFinished={day !== undefined || challenge.status === 'completed'}
       />
       {isChallengeOpen(challenge) && (
         <OpenChallengeCard challenge={challenge} />

@@ -1,4 +1,3 @@
-import ShareIcon from 'lucide-static/icons/share.svg';
 import TrashIcon from 'lucide-static/icons/trash-2.svg';
 import UndoIcon from 'lucide-static/icons/undo-2.svg';
 import { type ReactNode, useState } from 'react';
@@ -9,11 +8,10 @@ import type { Walk } from '@/features/challenges/domain/walk';
 import { RemoveArrivalDialog } from '@/features/corrections/presentation/remove-arrival-dialog';
 import { getLine } from '@/features/rail/domain/line';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
-import { ShareSheet } from '@/features/sharing/presentation/share-sheet';
 
 import { DeleteChallengeDialog } from '../delete-challenge-dialog';
 
-type OverlayName = 'share' | 'removeArrival' | 'delete';
+type OverlayName = 'removeArrival' | 'delete';
 
 interface ChallengeMenuProps {
   readonly walk: Walk;
@@ -28,18 +26,11 @@ export function ChallengeMenu({
   const { getLineName } = useRailNames();
   const [overlay, setOverlay] = useState<OverlayName | null>(null);
   const closeOverlay = (): void => setOverlay(null);
-  const hasNoLegs = walk.records.length === 0;
   const items = [
-    {
-      icon: ShareIcon,
-      label: t('sharing.share'),
-      isHidden: hasNoLegs,
-      onSelect: () => setOverlay('share'),
-    },
     {
       icon: UndoIcon,
       label: t('corrections.removeArrival'),
-      isHidden: hasNoLegs,
+      isHidden: walk.records.length === 0,
       onSelect: () => setOverlay('removeArrival'),
     },
     {
@@ -56,7 +47,6 @@ export function ChallengeMenu({
         title={getLineName(getLine(walk.challenge.lineId))}
         items={items}
       />
-      {overlay === 'share' && <ShareSheet walk={walk} onClose={closeOverlay} />}
       {overlay === 'removeArrival' && (
         <RemoveArrivalDialog walk={walk} onClose={closeOverlay} />
       )}

@@ -8,10 +8,12 @@ import { ScreenHeader } from '@/core/components/screen-header';
 import { joinPhrases } from '@/core/format/join-phrases';
 import { useLanguage } from '@/core/i18n/use-language';
 import { navigateBack, navigateHome } from '@/core/navigation/navigate';
+import { useScreenSize } from '@/core/theme/use-screen-size';
 import { useWalkFromParams } from '@/features/challenges/presentation/use-walk-from-params';
 import { getLine } from '@/features/rail/domain/line';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
+import { spansMultipleDays } from '../../domain/challenge-list';
 import { formatWalkDates } from '../format-walk-dates';
 import { ChallengeBody } from './_challenge-body';
 import { ChallengeMenu } from './_challenge-menu';
@@ -25,6 +27,7 @@ export function ChallengeScreen(): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { getLineName } = useRailNames();
+  const { isNarrow } = useScreenSize();
   const navigation = useNavigation();
   const walk = useWalkFromParams();
   const [isDeleted, setIsDeleted] = useState(false);
@@ -42,14 +45,21 @@ export function ChallengeScreen(): ReactNode {
 
   const { lineId, status } = walk.challenge;
   const line = getLine(lineId);
+  const subtitleParts = [
+    t(`challenge.status.${status}`),
+    formatWalkDates(walk, language),
+  ];
+  // On one narrow row, a date range would wrap in the middle of a date.
+  const isSubtitleStacked = isNarrow && spansMultipleDays(walk);
   return (
     <Screen tintColor={line.colorHex}>
       <ScreenHeader
         title={getLineName(line)}
-        subtitle={joinPhrases([
-          t(`challenge.status.${status}`),
-          formatWalkDates(walk, language),
-        ])}
+        subtitle={
+          isSubtitleStacked
+            ? subtitleParts.join('\n')
+            : joinPhrases(subtitleParts)
+        }
         action={<ChallengeMenu walk={walk} onDeleted={handleDeleted} />}
       />
       {walk.records.length > 0 ? (

@@ -16,6 +16,7 @@ import { EditTimesSheet } from '@/features/corrections/presentation/edit-times-s
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
 import { LegRow } from './_leg-row';
+
 const THUMBNAIL_SIZE = 72;
 
 type OverlayName = 'menu' | 'time' | 'note' | 'photo';

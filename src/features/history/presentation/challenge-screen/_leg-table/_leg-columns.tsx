@@ -8,6 +8,7 @@ import { useScreenSize } from '@/core/theme/use-screen-size';
 
 /** Relative widths of time, km, kcal and arrival. */
 const COLUMN_FLEX_WEIGHTS = [76, 34, 56, 48];
+const VALUE_COLUMNS_WIDTH = 214;
 
 interface LegColumnsProps {
   readonly values: readonly [string, string, string, string];
@@ -48,5 +49,5 @@ export function LegColumns({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  values: { width: 214 },
+  values: { width: VALUE_COLUMNS_WIDTH },
 });

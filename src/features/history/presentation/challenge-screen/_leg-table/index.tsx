@@ -1,4 +1,4 @@
-import { Fragment, type ReactNode, useDeferredValue } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { groupBy } from '@/core/collections/group-by';
@@ -6,6 +6,7 @@ import { AppText } from '@/core/components/app-text';
 import { Column } from '@/core/components/flex';
 import { formatDate } from '@/core/format/dates';
 import { useLanguage } from '@/core/i18n/use-language';
+import { useDeferredItems } from '@/core/state/use-deferred-items';
 import { getDayStartMs, toDayNumber } from '@/core/time/japan-time';
 import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
 import { calculateBreakSec } from '@/features/challenges/domain/walk-timing';
@@ -30,10 +31,9 @@ export function LegTable({
 }: LegTableProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const rowCount = useDeferredValue(records.length, FIRST_FRAME_ROW_COUNT);
-  const entriesByDay = groupBy(
-    [...records.slice(0, rowCount).entries()],
-    ([, record]) => toDayNumber(record.arrivedAt)
+  const visibleRecords = useDeferredItems(records, FIRST_FRAME_ROW_COUNT);
+  const entriesByDay = groupBy([...visibleRecords.entries()], ([, record]) =>
+    toDayNumber(record.arrivedAt)
   );
 
   return (
