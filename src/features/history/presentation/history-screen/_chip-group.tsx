@@ -41,7 +41,10 @@ export function ChipGroup<Value>({
         onPress={() => onChange(option.value)}
         style={[
           styles.chip,
-          { backgroundColor: isSelected ? colors.text : colors.surface },
+          {
+            backgroundColor: isSelected ? colors.text : colors.surface,
+            borderColor: colors.outline,
+          },
         ]}
       >
         {option.dotColor !== undefined && (
@@ -80,6 +83,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.pill,
+    borderWidth: StyleSheet.hairlineWidth,
   },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: radii.pill },
 });

@@ -16,7 +16,7 @@ import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 import { buildTimingStats } from '../format-times';
 import { CardNotes } from './_card-notes';
 import { EstimateLegend } from './_estimate-legend';
-import { CARD_PADDING } from './card-layout';
+import { CARD_PADDING, RULE_WIDTH } from './card-layout';
 
 const LINE_BAND_HEIGHT = 6;
 /** Fits the longest line name on one row. */
@@ -93,6 +93,6 @@ const styles = StyleSheet.create({
   footer: {
     paddingTop: spacing.md,
     paddingHorizontal: spacing.xs,
-    borderTopWidth: 1,
+    borderTopWidth: RULE_WIDTH,
   },
 });

@@ -16,6 +16,7 @@ import { summarizeTiming } from '@/features/challenges/domain/walk-timing';
 import { hasEstimatedTime, isSingleDay } from '../../domain/shared-records';
 import { MIN_LISTED_BREAK_SEC } from '../../domain/timetable';
 import { buildTimingStats, markEstimate } from '../format-times';
+import { RULE_WIDTH } from './card-layout';
 
 interface SummaryTotalsProps {
   readonly records: readonly SegmentRecord[];
@@ -53,7 +54,7 @@ const styles = StyleSheet.create({
   stats: {
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.xs,
-    borderTopWidth: 1,
-    borderBottomWidth: 1,
+    borderTopWidth: RULE_WIDTH,
+    borderBottomWidth: RULE_WIDTH,
   },
 });

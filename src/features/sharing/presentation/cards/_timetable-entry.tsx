@@ -34,6 +34,9 @@ const SIZES = {
     gap: 'md',
   },
 } as const;
+const DATE_PADDING = 1;
+/** The track overlaps the next row, so that scaling leaves no gap between rows. */
+const TRACK_OVERLAP = 1;
 
 interface TimetableEntryProps {
   readonly row: TimetableRow;
@@ -116,15 +119,14 @@ const styles = StyleSheet.create({
   date: {
     marginVertical: spacing.xxs,
     marginRight: spacing.xs,
-    paddingVertical: 1,
+    paddingVertical: DATE_PADDING,
     paddingHorizontal: spacing.xs,
     borderRadius: spacing.xs,
   },
   row: { paddingLeft: spacing.xs },
   track: {
     alignSelf: 'stretch',
-    // Overlaps the next row, so that scaling leaves no gap between rows.
-    marginBottom: -1,
+    marginBottom: -TRACK_OVERLAP,
     justifyContent: 'center',
     paddingHorizontal: spacing.xxs,
   },

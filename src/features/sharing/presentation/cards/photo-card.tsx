@@ -22,6 +22,7 @@ const STAMP_SCALE = 0.88;
 const DENSE_LINE_HEIGHT = 13;
 
 interface PhotoCardProps extends CardProps {
+  readonly showsStamps: boolean;
   readonly onPhotoDisplay: (photoId: string) => void;
 }
 
@@ -35,6 +36,7 @@ function countColumns(tileCount: number): number {
 export function PhotoCard({
   line,
   records,
+  showsStamps,
   onPhotoDisplay,
 }: PhotoCardProps): ReactNode {
   const { colors } = useTheme();
@@ -57,7 +59,9 @@ export function PhotoCard({
 
   function renderArrival(record: SegmentRecord): ReactNode {
     const { id, photoId, toStationId, arrivedAt } = record;
-    const stamp = <RecordStamp record={record} size={tileSize * STAMP_SCALE} />;
+    const stamp = showsStamps && (
+      <RecordStamp record={record} size={tileSize * STAMP_SCALE} />
+    );
 
     return (
       <View key={id} accessible style={{ width: tileSize }}>

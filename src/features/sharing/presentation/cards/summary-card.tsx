@@ -19,6 +19,7 @@ import { CardNotes } from './_card-notes';
 import { EstimateLegend } from './_estimate-legend';
 import { RecordArtwork } from './_record-artwork';
 import { SummaryTotals } from './_summary-totals';
+import { RULE_WIDTH } from './card-layout';
 
 const SEAL_SIZE = 208;
 const TITLE_LETTER_SPACING = 1.5;
@@ -104,7 +105,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.lg,
     paddingBottom: spacing.md,
     paddingHorizontal: spacing.lg,
-    borderWidth: 1,
+    borderWidth: RULE_WIDTH,
     borderRadius: radii.control - spacing.xs,
   },
   title: { letterSpacing: TITLE_LETTER_SPACING, textTransform: 'uppercase' },

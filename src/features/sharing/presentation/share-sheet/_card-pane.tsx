@@ -1,6 +1,12 @@
 import ShareIcon from 'lucide-static/icons/share.svg';
 import TextIcon from 'lucide-static/icons/text.svg';
-import { type ReactNode, useCallback, useRef, useState } from 'react';
+import {
+  type ReactNode,
+  useCallback,
+  useDeferredValue,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type View } from 'react-native';
 
@@ -29,7 +35,7 @@ interface CardPaneProps extends SummaryCardProps {
   readonly cardKind: CardKind;
 }
 
-/** One card and its buttons. Share image waits until every photo is displayed. */
+/** One card and its buttons. Share image waits for every stamp and photo. */
 export function CardPane({
   cardKind,
   walk,
@@ -44,6 +50,8 @@ export function CardPane({
   const cardRef = useRef<View>(null);
   const [isSharingImage, setIsSharingImage] = useState(false);
   const [displayedPhotoIds, setDisplayedPhotoIds] = useState(new Set<string>());
+  // The photo card has up to 46 stamps, so its first frame omits them.
+  const showsStamps = useDeferredValue(true, cardKind !== 'photos');
 
   const markPhotoDisplayed = useCallback((photoId: string) => {
     setDisplayedPhotoIds((photoIds) => new Set(photoIds).add(photoId));
@@ -78,6 +86,7 @@ export function CardPane({
           <PhotoCard
             line={line}
             records={records}
+            showsStamps={showsStamps}
             onPhotoDisplay={markPhotoDisplayed}
           />
         )}
@@ -98,7 +107,7 @@ export function CardPane({
             label={t('sharing.shareImage')}
             icon={isNarrow ? undefined : ShareIcon}
             size="regular"
-            isBusy={isLoadingPhotos || isSharingImage}
+            isBusy={!showsStamps || isLoadingPhotos || isSharingImage}
             onPress={shareImage}
             style={styles.button}
           />

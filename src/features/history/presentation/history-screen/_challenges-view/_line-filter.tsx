@@ -2,11 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useDeferredItems } from '@/core/state/use-deferred-items';
 import { spacing } from '@/core/theme/tokens';
 import type { Line } from '@/features/rail/domain/line';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
 import { ChipGroup } from '../_chip-group';
+
+/** With All lines, these chips fill the widest screen. */
+const FIRST_FRAME_LINE_COUNT = 4;
 
 interface LineFilterProps {
   readonly lines: readonly Line[];
@@ -22,7 +26,8 @@ export function LineFilter({
 }: LineFilterProps): ReactNode {
   const { t } = useTranslation();
   const { getShortLineName } = useRailNames();
-  const lineOptions = lines.map((line) => ({
+  const visibleLines = useDeferredItems(lines, FIRST_FRAME_LINE_COUNT);
+  const lineOptions = visibleLines.map((line) => ({
     value: line,
     label: getShortLineName(line),
     dotColor: line.colorHex,

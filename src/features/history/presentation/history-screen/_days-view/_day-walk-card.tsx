@@ -72,7 +72,9 @@ export function DayWalkCard({
           <AppText variant={isNarrow ? 'subhead' : 'body'} weight="semibold">
             {section}
           </AppText>
-          <AppText variant="footnote">{summary}</AppText>
+          <AppText variant={isNarrow ? 'caption' : 'footnote'}>
+            {summary}
+          </AppText>
           {[...recordByMark.values()].map((record) => (
             <TimeMark key={record.id} record={record} />
           ))}

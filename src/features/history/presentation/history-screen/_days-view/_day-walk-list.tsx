@@ -1,5 +1,6 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 
+import { useDeferredItems } from '@/core/state/use-deferred-items';
 import type { DayNumber } from '@/core/time/japan-time';
 
 import type { DayWalk } from '../../../domain/day-walks';
@@ -12,15 +13,13 @@ interface DayWalkListProps {
 
 /** Renders its cards after the first frame, so that their stamps do not delay the calendar. */
 export function DayWalkList({ dayWalks, today }: DayWalkListProps): ReactNode {
-  const cardCount = useDeferredValue(dayWalks.length, 0);
+  const visibleDayWalks = useDeferredItems(dayWalks, 0);
 
-  return dayWalks
-    .slice(0, cardCount)
-    .map((dayWalk) => (
-      <DayWalkCard
-        key={dayWalk.lastRecord.id}
-        dayWalk={dayWalk}
-        isToday={dayWalk.day === today}
-      />
-    ));
+  return visibleDayWalks.map((dayWalk) => (
+    <DayWalkCard
+      key={dayWalk.lastRecord.id}
+      dayWalk={dayWalk}
+      isToday={dayWalk.day === today}
+    />
+  ));
 }

@@ -114,5 +114,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.control,
   },
-  selected: { borderWidth: 2 },
+  selected: { borderWidth: spacing.xxs },
 });

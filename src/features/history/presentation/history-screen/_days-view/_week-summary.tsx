@@ -47,7 +47,7 @@ export function WeekSummary({
     calendar,
     listWeekDays(day)
   );
-  const streakWeekCount = countStreakWeeks(calendar, today);
+  const streakWeekCount = isCurrentWeek ? countStreakWeeks(calendar, today) : 0;
   const title = isCurrentWeek
     ? t('calendar.thisWeek')
     : t('calendar.weekOf', {
@@ -64,7 +64,7 @@ export function WeekSummary({
         <AppText role="heading" variant="footnote" weight="semibold">
           {title}
         </AppText>
-        {isCurrentWeek && streakWeekCount > 0 && (
+        {streakWeekCount > 0 && (
           <Row gap="xs">
             <Icon source={StreakIcon} size="sm" color="accent" />
             <AppText variant="footnote" weight="semibold" color="accent">
