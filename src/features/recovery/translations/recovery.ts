@@ -35,19 +35,19 @@ export const en = {
 export const ja: typeof en = {
   title: '記録を読み込めません',
   message:
-    'データは変更も削除もしていません。もう一度試すか、端末を再起動してください。',
+    'データは変更も削除もしていません。\nもう一度試すか、\n端末を再起動してください。',
   tooNewTitle: 'アップデートが必要です',
   tooNewMessage:
-    '新しいバージョンで保存された記録です。データはそのまま残っており、アップデートすると開けます。',
+    '新しいバージョンの記録です。\nデータはそのまま残っており、\nアップデートすると開けます。',
   otherOptions: 'それでも開けないとき',
   keepReadable: '読める記録を残す',
   useSnapshot: '自動保存の控えを使う',
   confirmTitle: 'この記録で続けますか？',
   nothingLost: '区間もメモも、すべてそろっています。',
   estimatedLegs_one:
-    '{{count, number}}区間は推定の時間になります。あとから直せます。',
+    '{{count, number}}区間は推定の時間になります。\nあとから直せます。',
   estimatedLegs_other:
-    '{{count, number}}区間は推定の時間になります。あとから直せます。',
+    '{{count, number}}区間は推定の時間になります。\nあとから直せます。',
   mayBeIncomplete:
     '読めない部分があるため、チャレンジやメモ、写真が欠けているかもしれません。',
   confirm: '復旧する',
@@ -58,10 +58,10 @@ export const ja: typeof en = {
   eraseConfirm: '削除する',
   restoredTitle: '記録を復元しました',
   restoredMessage:
-    '保存データが壊れていたか見つからなかったため、{{time}}に自動保存した控えから戻しました。',
+    '保存データを読み込めなかったため、{{time}}に自動保存した控えから戻しました。',
   continue: '続ける',
   crashTitle: '問題が発生しました',
-  crashMessage: '画面を表示できませんでした。保存済みの記録は無事です。',
+  crashMessage: '画面を表示できませんでした。\n保存済みの記録は無事です。',
   copyIncomplete:
     '端末が一部のデータを読み出せなかったため、この控えは不完全です。復旧や削除の前に、アプリを終了して開き直してください。',
 };
