@@ -9,12 +9,15 @@ import { openScene, SCENES } from './scenes';
 import { downloadFile, pickFile, pressButton } from './support/actions';
 import { NOW, openApp } from './support/open-app';
 
+/** The browser stand-in copies each element's styles, which is slow on two cores. */
+const CAPTURE_TIMEOUT_MS = 120_000;
+
 async function readStoredHistory(page) {
   const entries = await page.evaluate(() => ({ ...localStorage }));
   return loadHistory(createMemoryStorage(entries));
 }
 
-test('backup, erase and restore give back 12,000 legs', async ({ page }) => {
+test('a backup of 12,000 legs is restored after an erase', async ({ page }) => {
   const walks = generateWalks(12_000, 3, NOW);
   await openApp(page, {
     path: '/settings',
@@ -53,6 +56,8 @@ function decodeImage(page, bytes, point = [0, 0]) {
 test('a card larger than the screen is exported at its full size', async ({
   page,
 }) => {
+  test.slow();
+  page.setDefaultTimeout(CAPTURE_TIMEOUT_MS);
   await page.setViewportSize({ width: 320, height: 568 });
   await openScene(page, SCENES['share-timetable-30-days'], 'en');
   const cardHeight = await page

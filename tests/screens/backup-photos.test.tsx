@@ -69,7 +69,7 @@ describe('Save a backup', () => {
     ]);
   });
 
-  it('says that it left out a missing photo', async () => {
+  it('reports an omitted photo whose file is missing', async () => {
     await renderSettings({
       walks,
       photoFiles: { 'photo-ginza-1': Uint8Array.of(1) },
@@ -186,7 +186,7 @@ describe('Restore from a backup', () => {
     expect(app.photos.files).toEqual(photoFiles);
   });
 
-  it('says that it adds nothing when every file exists', async () => {
+  it('reports no changes when every file exists', async () => {
     setPickedFile(
       await renderSettings({ walks, photoFiles }),
       await buildBackupArchive()
@@ -197,7 +197,7 @@ describe('Restore from a backup', () => {
     expect(screen.getByText(/already on this phone/)).toBeOnTheScreen();
   });
 
-  it('says that the archive lacks a photo', async () => {
+  it('reports a photo that the archive lacks', async () => {
     setPickedFile(await renderSettings(), await buildBackupArchive({}));
 
     await runTasks('Restore from a backup', 'Restore');
@@ -209,7 +209,7 @@ describe('Restore from a backup', () => {
     [/^This phone/, ['local', 'photo-ginza-2']],
     [/^Backup/, ['photo-ginza-1', 'photo-ginza-2']],
   ])(
-    'keeps only the files that the choice %s names',
+    'keeps only the files that the choice %s references',
     async (choice, expectedIds) => {
       const [first, ...others] = plainWalk.records;
       const app = await renderSettings({
@@ -243,7 +243,7 @@ describe('Restore from a backup', () => {
     expect((await readStoredHistory()).walks).toEqual([]);
   });
 
-  it('refuses a corrupt archive with its cause', async () => {
+  it('rejects a corrupt archive with its cause', async () => {
     const archive = await buildBackupArchive({
       'photos/photo-ginza-2.jpg': 'pixels',
     });
@@ -272,7 +272,7 @@ describe('Erase', () => {
     await pressButton('Erase');
   }
 
-  it('deletes every photo file, also one that no record names', async () => {
+  it('deletes every photo file, also one that no record references', async () => {
     const app = await renderSettings({
       walks,
       photoFiles: { ...photoFiles, orphan: Uint8Array.of(0) },

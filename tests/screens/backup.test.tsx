@@ -23,7 +23,7 @@ function renderSettings(options) {
 }
 
 describe('Save a backup', () => {
-  it('needs no purchase', async () => {
+  it('shares a file without an entitlement', async () => {
     const app = await renderSettings({ walks, isUnlocked: false });
 
     await pressButton(/^Save a backup/);
@@ -53,7 +53,7 @@ describe('Save a backup', () => {
     ]);
   });
 
-  it('leaves out the entitlement', async () => {
+  it('omits the entitlement', async () => {
     const app = await renderSettings({ walks, isUnlocked: true });
 
     await pressButton(/^Save a backup/);
@@ -89,7 +89,7 @@ it('exports the legs as CSV without a purchase', async () => {
 });
 
 it.each([/^Save a backup/, 'Export as CSV'])(
-  'says that %s has nothing to save without walks',
+  'reports an empty history on %s',
   async (name) => {
     await renderSettings();
 
@@ -121,7 +121,7 @@ describe('Restore from a backup', () => {
     expect(await readStoredHistory()).toEqual(buildHistory(walks, notes));
   });
 
-  it('says when the backup adds nothing', async () => {
+  it('reports a backup without new records', async () => {
     setPickedFile(await renderSettings({ walks, notes }), backupText);
 
     await pressButton('Restore from a backup');

@@ -1,7 +1,4 @@
-import { screen } from 'expo-router/testing-library';
-
-import { toDayNumber } from '@/core/time/japan-time';
-import { ShareSheet } from '@/features/sharing/presentation/share-sheet';
+import { screen, within } from 'expo-router/testing-library';
 
 import { addPhotoIds } from '../../dev/samples/sample-photos';
 import { buildScheduledWalk } from '../../dev/samples/scheduled-walk';
@@ -77,7 +74,7 @@ describe('the month', () => {
     expect(getButton('Next month')).toBeDisabled();
   });
 
-  it('jumps to a month of an earlier year in 3 taps', async () => {
+  it('selects a month of an earlier year in 3 taps', async () => {
     await openDays({ walks: [buildScheduledWalk(['2019-05-03T10:00+09:00'])] });
 
     await pressButton(/^January 2027/);
@@ -260,9 +257,8 @@ describe('one day of a longer challenge', () => {
   it('shares only that day', async () => {
     await pressButton('Share');
 
-    expect(screen.UNSAFE_getByType(ShareSheet).props.day).toBe(
-      toDayNumber('2027-01-09')
-    );
+    const card = within(screen.getByTestId('share-card'));
+    expect(card.getByText('Kanda → Akihabara')).toBeOnTheScreen();
   });
 
   it('falls back to the whole challenge when the day’s only leg is removed', async () => {

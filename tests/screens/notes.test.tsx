@@ -66,7 +66,7 @@ describe('a note', () => {
     expect(await readStoredNotes()).toEqual({ 'yamanote-1': '🐼'.repeat(500) });
   });
 
-  it('is not saved or cut at 501 characters', async () => {
+  it('is not saved or truncated at 501 characters', async () => {
     await renderApp(justArrived);
 
     await typeNote('a'.repeat(501));
@@ -78,7 +78,7 @@ describe('a note', () => {
     expect(await readStoredNotes()).toEqual({});
   });
 
-  it('goes away with an undone leg', async () => {
+  it('is deleted when its arrival is undone', async () => {
     await renderApp(withNote);
 
     await pressButtons('Undo', 'Undo and delete');
@@ -86,7 +86,7 @@ describe('a note', () => {
     expect(await readStoredNotes()).toEqual({});
   });
 
-  it('goes away with a deleted challenge', async () => {
+  it('is deleted with its challenge', async () => {
     await renderApp({ ...withNote, path: '/challenges/yamanote' });
 
     await pressButtons('More', 'Delete challenge', 'Delete');
@@ -116,7 +116,7 @@ describe('typed text', () => {
     expect(await readStoredNotes()).toEqual({ 'yamanote-1': 'Curry' });
   });
 
-  it('is not discarded without a question', async () => {
+  it('is not discarded without confirmation', async () => {
     await renderApp(justArrived);
     await typeNote('Curry');
 

@@ -110,7 +110,7 @@ describe('adding a photo', () => {
     expect(queryButton('Take a photo')).toBeNull();
   });
 
-  it('leads to the system settings when the camera is denied', async () => {
+  it('opens the system settings when the camera is denied', async () => {
     const app = await openStation();
     app.photos.requestCameraPermission.mockResolvedValue(false);
     Linking.openSettings.mockResolvedValue();

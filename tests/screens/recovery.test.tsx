@@ -37,7 +37,7 @@ describe('unreadable data', () => {
     expect(AsyncStorage.multiSet).not.toHaveBeenCalled();
   });
 
-  it('asks for an update if a newer version stored it', async () => {
+  it('requires an update if a newer version stored it', async () => {
     await renderApp({ storage: { challenges: '{"schemaVersion":3}' } });
 
     expect(screen.getByText('Update Hitoeki to continue')).toBeOnTheScreen();
@@ -66,7 +66,7 @@ describe('unreadable data', () => {
     expect(JSON.parse(getSharedFile(app).text).segmentRecords).toBe('{"sch');
   });
 
-  it('says when the shared copy is incomplete', async () => {
+  it('reports an incomplete shared copy', async () => {
     await renderApp({ walks, storage: { challenges: '[' } });
     rejectReadsOf('segmentRecords');
     await pressButton('Try again');
@@ -132,7 +132,7 @@ describe('unreadable data', () => {
   });
 });
 
-it('falls back to default settings without touching the walks', async () => {
+it('falls back to default settings without changing the walks', async () => {
   const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
   await renderApp({ walks, storage: { settings: '{' } });
 

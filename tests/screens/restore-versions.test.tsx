@@ -32,7 +32,7 @@ describe('an older backup with fewer legs', () => {
     )
   );
 
-  it('says what its version would remove', () => {
+  it('lists what its version would remove', () => {
     expect(
       screen.getByText('Removes from this phone: 2 legs, 1 note')
     ).toBeOnTheScreen();
@@ -44,7 +44,7 @@ describe('an older backup with fewer legs', () => {
     expect((await readStoredWalk()).records).toHaveLength(3);
   });
 
-  it('replaces the challenge if the walker chooses its version', async () => {
+  it('replaces the challenge if its version is selected', async () => {
     await selectOption(/^Backup, 1 leg/);
     await pressButton('Restore');
 
@@ -52,7 +52,7 @@ describe('an older backup with fewer legs', () => {
   });
 });
 
-it('takes an edited note and time from a newer backup', async () => {
+it('restores an edited note and time from a newer backup', async () => {
   const local = {
     walks: [buildPausedWalk(1)],
     notes: { 'yamanote-1': 'Curry' },
@@ -72,7 +72,7 @@ it('takes an edited note and time from a newer backup', async () => {
   ]);
 });
 
-it('takes the note of the same leg that another phone recorded', async () => {
+it('merges the note of the same leg that another device recorded', async () => {
   const walk = buildPausedWalk(1);
   const records = [{ ...walk.records[0], id: 'other', note: 'Curry' }];
   await pickBackup({ walks: [walk] }, buildHistory([{ ...walk, records }]));

@@ -170,7 +170,7 @@ describe('the files', () => {
     expect(listPhotoFileNames()).toEqual([]);
   });
 
-  it('does not list the partial file of a killed write', async () => {
+  it('does not list the partial file of an interrupted write', async () => {
     await photos.writePhoto('a', Uint8Array.of(1));
     new File(Paths.document, 'photos/b.partial').create();
 

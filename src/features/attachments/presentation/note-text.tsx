@@ -22,5 +22,9 @@ export function NoteText({ note }: NoteTextProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  note: { marginTop: spacing.xs, paddingLeft: spacing.sm, borderLeftWidth: 2 },
+  note: {
+    marginTop: spacing.xs,
+    paddingLeft: spacing.sm,
+    borderLeftWidth: spacing.xxs,
+  },
 });

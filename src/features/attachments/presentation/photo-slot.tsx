@@ -17,6 +17,8 @@ import { PhotoThumbnail } from './photo-thumbnail';
 
 export const PHOTO_SLOT_SIZE = 88;
 
+const BORDER_WIDTH = 1;
+
 interface PhotoSlotProps {
   readonly record: SegmentRecord;
 }
@@ -63,7 +65,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    borderWidth: 1,
+    borderWidth: BORDER_WIDTH,
     borderStyle: 'dashed',
     borderRadius: radii.control,
   },

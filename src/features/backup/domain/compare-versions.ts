@@ -54,7 +54,7 @@ function pairRecords(
   );
 }
 
-/** A recovered record stands for the lost one, whatever id that had. */
+/** A recovered record matches the lost record, regardless of its id. */
 function isRecovered(record: SegmentRecord): boolean {
   return record.timeSource === 'recovery';
 }

@@ -83,7 +83,7 @@ describe('a valid archive', () => {
     expect(await readPhotos(archive)).toEqual({ 'photo-yamanote-1': 'pixels' });
   });
 
-  it('ignores an entry that no record names', async () => {
+  it('ignores an entry that no record references', async () => {
     const archive = await buildArchive({ ...ENTRIES, '../other.jpg': 'other' });
 
     expect(await readPhotos(archive)).toEqual({ 'photo-yamanote-1': 'pixels' });

@@ -26,7 +26,7 @@ async function openJsonFile({
     .map((backup) => ({ backup, photoReaders: new Map() }));
 }
 
-/** Validates a JSON or ZIP backup, which it tells apart by content. */
+/** Validates a JSON or ZIP backup, and detects the format from the content. */
 export async function openBackup(
   file: PickedFile,
   reportProgress: ReportProgress

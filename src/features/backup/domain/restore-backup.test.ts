@@ -57,6 +57,12 @@ describe('the default version', () => {
     expect(getDefaultSource(edited.walks, original.walks)).toBe('local');
   });
 
+  it('is local if it has the same records and the same updatedAt', () => {
+    expect(getDefaultSource(original.walks, [buildPausedWalk(2)])).toBe(
+      'local'
+    );
+  });
+
   it('is local if the records diverge', () => {
     expect(
       getDefaultSource(
@@ -73,7 +79,7 @@ describe('the default version', () => {
   });
 });
 
-it('takes the edits of a newer backup', () => {
+it('applies the edits of a newer backup', () => {
   const history = restoreBackup(original, buildBackup(edited.walks));
 
   expect(history.walks[0].records[0]).toMatchObject({
@@ -92,7 +98,7 @@ it('applies a choice other than the default', () => {
   expect(history.walks[0].challenge.legsDone).toBe(1);
 });
 
-it('takes a note from another record of the same leg', () => {
+it('merges a note from another record of the same leg', () => {
   const backup = buildBackup([replaceLastRecordId(buildPausedWalk(2))], {
     other: 'Radios',
   });

@@ -4,7 +4,7 @@ import type { WalkHistory } from '@/features/challenges/domain/walk-history';
 
 import { BACKUP_APP_ID, BACKUP_VERSION, type BackupV2 } from './backup-formats';
 
-/** Settings are left out, so that a backup can never carry the entitlement. */
+/** Settings are omitted, so that a backup never contains the entitlement. */
 export function serializeBackup(history: WalkHistory, now: number): string {
   const file: BackupV2 = {
     app: BACKUP_APP_ID,

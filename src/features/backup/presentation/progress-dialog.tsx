@@ -67,7 +67,7 @@ function RunningDialog({
           />
         </>
       }
-      // A stray tap outside must not cancel minutes of work.
+      // A backdrop press must not cancel a long-running task.
       onDismiss={() => undefined}
     >
       <Button

@@ -31,7 +31,7 @@ export function ErrorScreen({ retry, header }: ErrorScreenProps): ReactNode {
   );
 }
 
-/** Replaces one route after a render error, and keeps the way back open. */
+/** Replaces one route after a render error, and keeps navigation available. */
 export function RouteErrorScreen(props: ErrorBoundaryProps): ReactNode {
   return <ErrorScreen {...props} header={<ScreenHeader />} />;
 }

@@ -13,7 +13,7 @@ interface RestoredSnapshotDialogProps {
   readonly savedAt: string;
 }
 
-/** Says that the launch restored the snapshot, and what it now has. */
+/** Reports a snapshot restore at launch, with the restored counts. */
 export function RestoredSnapshotDialog({
   savedAt,
 }: RestoredSnapshotDialogProps): ReactNode {

@@ -20,6 +20,12 @@ describe('buildTimetable', () => {
     );
   });
 
+  it('lists a break of exactly one minute', () => {
+    expect(listRowKinds('2027-01-02T09:00+09:00', 60)).toBe(
+      'departure arrival break arrival'
+    );
+  });
+
   it('adds a date and a departure after an overnight pause', () => {
     expect(listRowKinds('2027-01-02T09:00+09:00', 86_400)).toBe(
       'date departure arrival date departure arrival'
