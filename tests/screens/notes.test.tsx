@@ -86,6 +86,16 @@ describe('a note', () => {
     expect(await readStoredNotes()).toEqual({});
   });
 
+  it('is deleted by an Undo that is confirmed after the undo window', async () => {
+    await renderApp(withNote);
+    await pressButton('Undo');
+    await advanceTime(120);
+
+    await pressButton('Undo and delete');
+
+    expect(await readStoredNotes()).toEqual({});
+  });
+
   it('is deleted with its challenge', async () => {
     await renderApp({ ...withNote, path: '/challenges/yamanote' });
 

@@ -19,7 +19,7 @@ interface ArrivalActions {
   readonly handleArrival: () => Promise<void>;
   /** Gives the feedback for a saved arrival that brought the count to `legsDone`. */
   readonly acknowledgeArrival: (legsDone: number) => void;
-  readonly handleUndo: () => Promise<void>;
+  readonly handleUndo: (requestedAtMs: number) => Promise<void>;
 }
 
 /** Each action gives its haptic and announcement only after it is saved. */
@@ -57,8 +57,8 @@ export function useArrivalActions(challenge: Challenge): ArrivalActions {
       }
     },
 
-    async handleUndo() {
-      if (!(await runCommand(undoArrival(challenge.id)))) return;
+    async handleUndo(requestedAtMs) {
+      if (!(await runCommand(undoArrival(challenge.id, requestedAtMs)))) return;
       playImpactHaptic();
       announceText(t('activeWalk.undoAnnouncement'));
     },

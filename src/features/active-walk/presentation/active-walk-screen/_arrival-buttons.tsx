@@ -45,7 +45,9 @@ export function ArrivalButtons({
           style={styles.button}
         />
       ))}
-      {canUndo && <UndoButton walk={walk} style={styles.button} />}
+      {canUndo && (
+        <UndoButton walk={walk} style={styles.button} onOpen={onOpen} />
+      )}
     </Row>
   );
 }

@@ -1,5 +1,5 @@
 import NavigationIcon from 'lucide-static/icons/navigation.svg';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -25,6 +25,9 @@ import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 import { useOpenDirections } from '@/features/stations/presentation/use-open-directions';
 
 import { WalkHeader } from './_walk-header';
+import { type OverlayRequest, WalkOverlay } from './_walk-overlay';
+
+const MIN_DIAGRAM_HEIGHT = 116;
 
 interface PreStartViewProps {
   readonly walk: Walk;
@@ -35,6 +38,7 @@ export function PreStartView({ walk }: PreStartViewProps): ReactNode {
   const { getStationName } = useRailNames();
   const runCommand = useRunCommand();
   const openDirections = useOpenDirections();
+  const [overlay, setOverlay] = useState<OverlayRequest | null>(null);
   const { challenge } = walk;
   const startStop = getStopAfter(challenge, 0);
   const distanceKm = sumLegKm(listLegs(challenge));
@@ -53,7 +57,7 @@ export function PreStartView({ walk }: PreStartViewProps): ReactNode {
 
   return (
     <>
-      <WalkHeader walk={walk} />
+      <WalkHeader walk={walk} onOpen={setOverlay} />
       <ScreenBody hasFooter style={styles.body}>
         <LockNotice lineId={challenge.lineId} />
         <StationSign route={challenge} legCount={0} />
@@ -87,11 +91,16 @@ export function PreStartView({ walk }: PreStartViewProps): ReactNode {
           <ResumeButton challenge={challenge} size="huge" />
         )}
       </ScreenFooter>
+      <WalkOverlay
+        walk={walk}
+        request={overlay}
+        onClose={() => setOverlay(null)}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   body: { gap: spacing.xs },
-  diagram: { flexGrow: 1, minHeight: 116 },
+  diagram: { flexGrow: 1, minHeight: MIN_DIAGRAM_HEIGHT },
 });

@@ -128,6 +128,18 @@ describe('undoArrival', () => {
     );
   });
 
+  it('applies the undo window to requestedAtMs', () => {
+    const requestedAtMs = Date.parse(getTimestamp(359));
+
+    const next = applyCommands(
+      history,
+      [300, arrive],
+      [400, undoArrival('yamanote', requestedAtMs)]
+    );
+
+    expect(next.walks[0].records).toEqual([]);
+  });
+
   it('is rejected once the challenge is abandoned', () => {
     const abandoned = applyCommands(
       history,

@@ -72,11 +72,18 @@ function restartStoppedTimer(walk: Walk, now: number): Challenge {
     : markChallengePausedAtZero(challenge, now);
 }
 
-/** Removes every leg that the last arrival recorded, within the undo window. */
-export function undoArrival(challengeId: string): Command {
+/**
+ * Removes every leg that the last arrival recorded, within the undo window.
+ *
+ * @param requestedAtMs - the time of the tap on Undo, if a confirmation followed it.
+ */
+export function undoArrival(
+  challengeId: string,
+  requestedAtMs?: number
+): Command {
   return createWalkCommand(challengeId, (walk, { now }) => {
     const { challenge, records } = walk;
-    if (!canUndoArrival(challenge, now)) {
+    if (!canUndoArrival(challenge, requestedAtMs ?? now)) {
       return rejectOutdated('undoArrival', challenge);
     }
     const openWalk = { challenge: restartStoppedTimer(walk, now), records };

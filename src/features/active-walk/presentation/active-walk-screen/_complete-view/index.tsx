@@ -65,13 +65,11 @@ export function CompleteView({ walk }: CompleteViewProps): ReactNode {
           />
         </Row>
       </ScreenFooter>
-      {overlay && (
-        <WalkOverlay
-          walk={walk}
-          request={overlay}
-          onClose={() => setOverlay(null)}
-        />
-      )}
+      <WalkOverlay
+        walk={walk}
+        request={overlay}
+        onClose={() => setOverlay(null)}
+      />
     </>
   );
 }

@@ -25,12 +25,16 @@ export function LegView({ walk }: LegViewProps): ReactNode {
   const { challenge } = walk;
   const timerFix = useTimerFix(challenge);
   const arrivalRecord = useIsArrivalVisible(walk) && walk.records.at(-1);
-  // Held here, so that an editor stays open after the undo window closes.
+  // Held here, so that an overlay stays open after the undo window closes.
   const [overlay, setOverlay] = useState<OverlayRequest | null>(null);
 
   return (
     <>
-      <WalkHeader walk={walk} onFixTimer={timerFix.openSheet} />
+      <WalkHeader
+        walk={walk}
+        onOpen={setOverlay}
+        onFixTimer={timerFix.openSheet}
+      />
       {arrivalRecord ? (
         <ArrivalCard
           key={arrivalRecord.id}
@@ -49,13 +53,11 @@ export function LegView({ walk }: LegViewProps): ReactNode {
         />
         <ArrivedButton challenge={challenge} />
       </ScreenFooter>
-      {overlay && (
-        <WalkOverlay
-          walk={walk}
-          request={overlay}
-          onClose={() => setOverlay(null)}
-        />
-      )}
+      <WalkOverlay
+        walk={walk}
+        request={overlay}
+        onClose={() => setOverlay(null)}
+      />
       <TimerFixOverlay walk={walk} flow={timerFix} />
     </>
   );

@@ -7,7 +7,7 @@ import ListIcon from 'lucide-static/icons/list.svg';
 import NoteIcon from 'lucide-static/icons/square-pen.svg';
 import TimerIcon from 'lucide-static/icons/timer-reset.svg';
 import UndoIcon from 'lucide-static/icons/undo-2.svg';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { joinPhrases } from '@/core/format/join-phrases';
@@ -17,28 +17,26 @@ import { getTimeMark } from '@/features/challenges/domain/pace';
 import type { Walk } from '@/features/challenges/domain/walk';
 import { OneStationSwitch } from '@/features/challenges/presentation/one-station-switch';
 import { useRunCommand } from '@/features/challenges/presentation/use-run-command';
-import { RemoveArrivalDialog } from '@/features/corrections/presentation/remove-arrival-dialog';
 import { getStopAfter } from '@/features/rail/domain/route';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
-import { WalkOverlay } from '../_walk-overlay';
-import { AbandonDialog } from './_abandon-dialog';
-import { FinishHereDialog } from './_finish-here-dialog';
+import type { OverlayHandler } from '../_walk-overlay';
 
-type OverlayName =
-  'note' | 'photo' | 'editTimes' | 'removeArrival' | 'finish' | 'abandon';
-
-interface WalkMenuProps {
+export interface WalkMenuProps {
   readonly walk: Walk;
+  readonly onOpen: OverlayHandler;
+  /** Absent before the first leg, which has no timer. */
   readonly onFixTimer?: () => void;
 }
 
-export function WalkMenu({ walk, onFixTimer }: WalkMenuProps): ReactNode {
+export function WalkMenu({
+  walk,
+  onOpen,
+  onFixTimer,
+}: WalkMenuProps): ReactNode {
   const { t } = useTranslation();
   const { getLegName, getLineName, getStationName } = useRailNames();
   const runCommand = useRunCommand();
-  const [overlay, setOverlay] = useState<OverlayName | null>(null);
-  const closeOverlay = (): void => setOverlay(null);
 
   const { challenge } = walk;
   const lastRecord = walk.records.at(-1);
@@ -64,25 +62,25 @@ export function WalkMenu({ walk, onFixTimer }: WalkMenuProps): ReactNode {
           mark ? t(`corrections.marks.${mark}`) : null,
         ]),
       isHidden: !lastRecord,
-      onSelect: () => setOverlay('editTimes'),
+      onSelect: () => onOpen({ name: 'editTimes' }),
     },
     {
       icon: CameraIcon,
       label: t(hasPhoto ? 'photos.viewFor' : 'photos.addFor', { station }),
       isHidden: !lastRecord,
-      onSelect: () => setOverlay('photo'),
+      onSelect: () => onOpen({ name: 'photo' }),
     },
     {
       icon: NoteIcon,
       label: t(hasNote ? 'notes.editFor' : 'notes.addFor', { station }),
       isHidden: !lastRecord,
-      onSelect: () => setOverlay('note'),
+      onSelect: () => onOpen({ name: 'note' }),
     },
     {
       icon: UndoIcon,
       label: t('corrections.removeArrival'),
       isHidden: !lastRecord,
-      onSelect: () => setOverlay('removeArrival'),
+      onSelect: () => onOpen({ name: 'removeArrival' }),
     },
     {
       icon: ListIcon,
@@ -93,48 +91,28 @@ export function WalkMenu({ walk, onFixTimer }: WalkMenuProps): ReactNode {
       icon: FinishIcon,
       label: t('activeWalk.finishHere'),
       isHidden: !lastRecord,
-      onSelect: () => setOverlay('finish'),
+      onSelect: () => onOpen({ name: 'finishHere' }),
     },
     {
       icon: AbandonIcon,
       label: t('activeWalk.abandon'),
       isDestructive: true,
-      onSelect: () => setOverlay('abandon'),
+      onSelect: () => onOpen({ name: 'abandon' }),
     },
   ];
 
   return (
-    <>
-      <MenuButton
-        title={getLineName(lastStop.line)}
-        items={items}
-        header={
-          <OneStationSwitch
-            value={challenge.isOneStationAtATime}
-            onChange={(value) =>
-              runCommand(setOneStationAtATime(challenge.id, value))
-            }
-          />
-        }
-      />
-      {(overlay === 'note' ||
-        overlay === 'photo' ||
-        overlay === 'editTimes') && (
-        <WalkOverlay
-          walk={walk}
-          request={{ name: overlay }}
-          onClose={closeOverlay}
+    <MenuButton
+      title={getLineName(lastStop.line)}
+      items={items}
+      header={
+        <OneStationSwitch
+          value={challenge.isOneStationAtATime}
+          onChange={(value) =>
+            runCommand(setOneStationAtATime(challenge.id, value))
+          }
         />
-      )}
-      {overlay === 'removeArrival' && (
-        <RemoveArrivalDialog walk={walk} onClose={closeOverlay} />
-      )}
-      {overlay === 'finish' && (
-        <FinishHereDialog challenge={challenge} onClose={closeOverlay} />
-      )}
-      {overlay === 'abandon' && (
-        <AbandonDialog challengeId={challenge.id} onClose={closeOverlay} />
-      )}
-    </>
+      }
+    />
   );
 }
