@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -23,6 +23,9 @@ import {
 } from '../../domain/missed-arrival';
 import { ArrivalFields } from '../arrival-fields';
 import { useNow } from '../use-now';
+
+/** The other rows render after the first frame, while the sheet slides in. */
+const FIRST_FRAME_STOP_COUNT = 3;
 
 interface MissedArrivalSheetProps {
   readonly walk: Walk;
@@ -90,12 +93,20 @@ export function MissedArrivalSheet({
   const [walk] = useState(currentWalk);
   const [legCount, setLegCount] = useState(1);
   const tagsByIndex = { 0: t('rail.fromTag'), [legCount]: t('rail.toTag') };
+  const stops = listRouteStops(walk.challenge).slice(walk.challenge.legsDone);
+  // Not useDeferredValue: FlashList throws if a render with longer `data` is interrupted.
+  const [isFirstFrame, setIsFirstFrame] = useState(true);
+
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => setIsFirstFrame(false));
+    return () => cancelAnimationFrame(frameId);
+  }, []);
 
   return (
     <ListSheet
       title={t('corrections.whereArrived')}
       onClose={onClose}
-      data={listRouteStops(walk.challenge).slice(walk.challenge.legsDone)}
+      data={isFirstFrame ? stops.slice(0, FIRST_FRAME_STOP_COUNT) : stops}
       renderItem={({ item, index }) => (
         <StopOption
           stop={item}

@@ -1,57 +1,22 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '@/core/components/card';
-import { Column, Row } from '@/core/components/flex';
+import { Column } from '@/core/components/flex';
 import { ScreenBody } from '@/core/components/screen';
-import { spacing } from '@/core/theme/tokens';
-import { useScreenSize } from '@/core/theme/use-screen-size';
 import { LockNotice } from '@/features/billing/presentation/lock-notice';
-import { getTargetStop } from '@/features/challenges/domain/challenge';
-import { collectWalkedSegments } from '@/features/challenges/domain/line-totals';
-import type { Walk } from '@/features/challenges/domain/walk';
-import { RouteDiagram } from '@/features/rail/presentation/diagram/route-diagram';
 import { StationSign } from '@/features/rail/presentation/station-sign';
 
-import type { TimerFixFlow } from '../../use-timer-fix';
-import { Divider } from '../_divider';
-import type { OverlayHandler } from '../_walk-overlay';
-import { DirectionsButton } from './_directions-button';
-import { FinishEstimate } from './_finish-estimate';
-import { LegTimer } from './_leg-timer';
-import { SealRow } from './_seal-row';
-import { SightRow } from './_sight-row';
-import { useArrivalSeal } from './_use-arrival-seal';
-import { WalkTotals } from './_walk-totals';
+import { LegDetails, type LegDetailsProps } from './_leg-details';
 
-const MIN_DIAGRAM_WIDTH = 76;
-const MAX_DIAGRAM_HEIGHT = 220;
-
-interface CurrentLegProps {
-  readonly walk: Walk;
-  readonly timerFix: TimerFixFlow;
-  readonly onOpen: OverlayHandler;
-}
-
-/** The next station's sign, the timer beside the line's diagram, the sight and the totals. */
+/** The next station's sign, above the details of the leg. */
 export function CurrentLeg({
   walk,
   timerFix,
   onOpen,
-}: CurrentLegProps): ReactNode {
-  const { isShort, isLargeText } = useScreenSize();
+}: LegDetailsProps): ReactNode {
   const { challenge } = walk;
-  const nextStop = getTargetStop(challenge);
-  const seal = useArrivalSeal(walk);
-  const diagram = (
-    <RouteDiagram
-      line={nextStop.line}
-      walkedSegmentIndices={collectWalkedSegments([walk])}
-      markedStop={nextStop}
-      isCompact
-      style={isLargeText ? styles.stackedDiagram : styles.diagram}
-    />
-  );
+  // The details follow the first render, so that they do not delay the sign.
+  const isFirstRender = useDeferredValue(false, true);
 
   return (
     <ScreenBody hasFooter style={styles.body}>
@@ -59,40 +24,13 @@ export function CurrentLeg({
         <LockNotice lineId={challenge.lineId} />
         <StationSign route={challenge} legCount={challenge.legsDone + 1} />
       </Column>
-      <Row style={[styles.timerRow, isShort && styles.shortTimerRow]}>
-        <LegTimer challenge={challenge} timerFix={timerFix} />
-        {!isLargeText && (
-          <Column justify="center" style={styles.diagramColumn}>
-            {diagram}
-          </Column>
-        )}
-      </Row>
-      <Card style={isShort ? styles.shortCard : styles.card}>
-        <SightRow stop={nextStop} onOpen={onOpen} />
-        {!isShort && <Divider />}
-        <WalkTotals walk={walk} />
-      </Card>
-      <Row gap="sm">
-        <FinishEstimate walk={walk} />
-        <DirectionsButton challenge={challenge} />
-      </Row>
-      {seal && <SealRow seal={seal} onOpen={onOpen} />}
-      {isLargeText && diagram}
+      {!isFirstRender && (
+        <LegDetails walk={walk} timerFix={timerFix} onOpen={onOpen} />
+      )}
     </ScreenBody>
   );
 }
 
 const styles = StyleSheet.create({
   body: { gap: 0, paddingBottom: 0 },
-  timerRow: {
-    flexGrow: 1,
-    paddingLeft: spacing.md,
-    paddingVertical: spacing.sm,
-  },
-  shortTimerRow: { paddingLeft: spacing.xs, paddingVertical: spacing.xxs },
-  diagramColumn: { flex: 1, alignSelf: 'stretch', minWidth: MIN_DIAGRAM_WIDTH },
-  diagram: { flex: 1, maxHeight: MAX_DIAGRAM_HEIGHT },
-  stackedDiagram: { height: MAX_DIAGRAM_HEIGHT },
-  card: { gap: spacing.sm, paddingTop: spacing.sm },
-  shortCard: { gap: 0, paddingTop: 0, paddingBottom: spacing.sm },
 });

@@ -17,19 +17,21 @@ export function ArrivalCard({
   onOpen,
 }: ArrivalDetailsProps): ReactNode {
   const { isShort } = useScreenSize();
-  // The details follow the first render, so that they do not delay the next station.
+  // The content follows the first render, so that it does not delay the next station.
   const isFirstRender = useDeferredValue(false, true);
 
   return (
     <Card style={[styles.card, isShort && styles.shortCard]}>
       {!isFirstRender && (
-        <ArrivalDetails walk={walk} record={record} onOpen={onOpen} />
+        <>
+          <ArrivalDetails walk={walk} record={record} onOpen={onOpen} />
+          <View style={isShort ? styles.shortButtons : styles.buttons}>
+            <TextScaleLimit max={FIXED_AREA_TEXT_SCALE}>
+              <ArrivalButtons walk={walk} onOpen={onOpen} />
+            </TextScaleLimit>
+          </View>
+        </>
       )}
-      <View style={isShort ? styles.shortButtons : styles.buttons}>
-        <TextScaleLimit max={FIXED_AREA_TEXT_SCALE}>
-          <ArrivalButtons walk={walk} onOpen={onOpen} />
-        </TextScaleLimit>
-      </View>
     </Card>
   );
 }
@@ -37,7 +39,6 @@ export function ArrivalCard({
 const styles = StyleSheet.create({
   card: {
     flex: 1,
-    justifyContent: 'flex-end',
     gap: 0,
     marginHorizontal: spacing.lg,
     marginVertical: spacing.xs,
