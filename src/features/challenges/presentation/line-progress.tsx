@@ -18,6 +18,8 @@ import {
   type LineTotals,
 } from '../domain/line-totals';
 
+const MIN_PERCENT_WIDTH = 38;
+
 interface LineProgressProps {
   readonly totals: LineTotals;
   readonly isLocked?: boolean;
@@ -28,7 +30,7 @@ export function LineProgress({
   isLocked = false,
 }: LineProgressProps): ReactNode {
   const { getLineName } = useRailNames();
-  const { isNarrow } = useScreenSize();
+  const { isNarrow, isLargeText } = useScreenSize();
   const line = getLine(totals.lineId);
   const percent = calculateCompletionPercent(totals);
 
@@ -36,7 +38,11 @@ export function LineProgress({
     <Row gap="md">
       <LineBadge line={line} />
       <Column flex={1} gap="xs">
-        <Row gap="xs" justify="space-between">
+        <Row
+          gap="xs"
+          justify="space-between"
+          style={isLargeText && styles.wrapped}
+        >
           <Row gap="xs" style={styles.name}>
             <AppText
               variant={isNarrow ? 'subhead' : 'body'}
@@ -74,5 +80,6 @@ export function LineProgress({
 
 const styles = StyleSheet.create({
   name: { flexShrink: 1 },
-  percent: { minWidth: 38 },
+  wrapped: { flexWrap: 'wrap' },
+  percent: { minWidth: MIN_PERCENT_WIDTH },
 });

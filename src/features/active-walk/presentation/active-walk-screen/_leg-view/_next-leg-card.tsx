@@ -26,10 +26,16 @@ import { WalkTotals } from './_walk-totals';
 interface NextLegCardProps {
   readonly walk: Walk;
   readonly timerFix: TimerFixFlow;
+  /** False at large text, where the totals scroll with the arrival. */
+  readonly hasTotals: boolean;
 }
 
 /** Keeps the next station, the timer and the totals visible below an arrival. */
-export function NextLegCard({ walk, timerFix }: NextLegCardProps): ReactNode {
+export function NextLegCard({
+  walk,
+  timerFix,
+  hasTotals,
+}: NextLegCardProps): ReactNode {
   const { t } = useTranslation();
   const { isShort, isNarrow } = useScreenSize();
   const { challenge } = walk;
@@ -46,7 +52,12 @@ export function NextLegCard({ walk, timerFix }: NextLegCardProps): ReactNode {
   ]);
 
   return (
-    <Card style={isShort ? styles.shortCard : styles.card}>
+    <Card
+      style={[
+        isShort ? styles.shortCard : styles.card,
+        !hasTotals && styles.singleRow,
+      ]}
+    >
       <Row gap="sm">
         <StopBadge stop={to} size={isShort ? 'sm' : 'md'} />
         <Column
@@ -77,7 +88,7 @@ export function NextLegCard({ walk, timerFix }: NextLegCardProps): ReactNode {
           )}
         </TimerButton>
       </Row>
-      <WalkTotals walk={walk} />
+      {hasTotals && <WalkTotals walk={walk} />}
     </Card>
   );
 }
@@ -90,6 +101,7 @@ const styles = StyleSheet.create({
     paddingTop: 0,
     paddingBottom: spacing.sm,
   },
+  singleRow: { paddingTop: spacing.xs, paddingBottom: spacing.xs },
   timer: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { ScreenFooter } from '@/core/components/screen';
 import { spacing } from '@/core/theme/tokens';
+import { useScreenSize } from '@/core/theme/use-screen-size';
 import type { Walk } from '@/features/challenges/domain/walk';
 
 import { useTimerFix } from '../../use-timer-fix';
@@ -23,6 +24,7 @@ interface LegViewProps {
 /** The walking and paused states: the last arrival or the current leg, above the same controls. */
 export function LegView({ walk }: LegViewProps): ReactNode {
   const { challenge } = walk;
+  const { isLargeText } = useScreenSize();
   const timerFix = useTimerFix(challenge);
   const arrivalRecord = useIsArrivalVisible(walk) && walk.records.at(-1);
   // Held here, so that an overlay stays open after the undo window closes.
@@ -46,7 +48,13 @@ export function LegView({ walk }: LegViewProps): ReactNode {
         <CurrentLeg walk={walk} timerFix={timerFix} onOpen={setOverlay} />
       )}
       <ScreenFooter style={styles.footer}>
-        {arrivalRecord && <NextLegCard walk={walk} timerFix={timerFix} />}
+        {arrivalRecord && (
+          <NextLegCard
+            walk={walk}
+            timerFix={timerFix}
+            hasTotals={!isLargeText}
+          />
+        )}
         <PauseControls
           challenge={challenge}
           onStopForToday={timerFix.stopForToday}

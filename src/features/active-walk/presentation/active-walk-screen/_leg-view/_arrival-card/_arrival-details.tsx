@@ -14,6 +14,7 @@ import { SightStory } from '../../_sight-story';
 import type { OverlayHandler } from '../../_walk-overlay';
 import { SealRow } from '../_seal-row';
 import { useArrivalSeal } from '../_use-arrival-seal';
+import { WalkTotals } from '../_walk-totals';
 import { ArrivalSummary } from './_arrival-summary';
 import { useStampSize } from './_use-stamp-size';
 
@@ -41,7 +42,10 @@ export function ArrivalDetails({
       alwaysBounceVertical={false}
       persistentScrollbar
       style={styles.scrollView}
-      contentContainerStyle={[styles.content, isShort && styles.shortContent]}
+      contentContainerStyle={[
+        styles.content,
+        isShort && !isLargeText && styles.shortContent,
+      ]}
     >
       <LockNotice lineId={record.lineId} />
       {seal && <SealRow seal={seal} onOpen={onOpen} />}
@@ -57,6 +61,7 @@ export function ArrivalDetails({
           onOpen={onOpen}
         />
       </Row>
+      {isLargeText && <WalkTotals walk={walk} />}
     </ScrollView>
   );
 }
