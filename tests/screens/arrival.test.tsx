@@ -206,7 +206,7 @@ describe('the last arrival', () => {
     expect(getButton(/^Ginza Line, 9 Jan 2027, Completed/)).toBeOnTheScreen();
   });
 
-  it('says how many stations remain after a challenge from mid-line', async () => {
+  it('shows the remaining station count after a challenge from mid-line', async () => {
     await renderApp({
       walks: [buildWalk({ lineId: 'ginza', startIndex: 17 })],
     });

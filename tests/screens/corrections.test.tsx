@@ -52,7 +52,7 @@ describe('Edit times, after arrivals at 10:20 and 10:40 from a start at 10:00', 
     ).toBeOnTheScreen();
   });
 
-  it('refuses 10:45 with the reason', async () => {
+  it('rejects 10:45 with the reason', async () => {
     await pickTime('Arrival time', '10:45');
 
     expect(
@@ -81,7 +81,7 @@ describe('Edit times, after arrivals at 10:20 and 10:40 from a start at 10:00', 
   });
 
   it.each(['0', '1441', '-1', '1.5', 'ten'])(
-    'refuses %s minutes and names the range',
+    'rejects %s minutes and names the range',
     (minutes) => {
       typeText('Minutes', minutes);
 
@@ -270,7 +270,7 @@ describe('Remove the last arrival', () => {
   const removeLastArrival = () =>
     pressButtons('More', 'Remove the last arrival', 'Remove arrival');
 
-  it('times a 14 min leg afresh three days later', async () => {
+  it('times a 14 min leg from 0:00 three days later', async () => {
     await renderApp({ walks: [buildWalk({ legAgeSec: 840 })] });
     await pressButtons('Arrived', 'Pause');
     await suspendApp(3 * DAY_SEC);

@@ -33,7 +33,7 @@ function renderWalk(options) {
 }
 
 describe('an overdue leg', () => {
-  it('points to the sheet after twice the estimate plus 20 minutes', async () => {
+  it('shows the overdue hint after twice the estimate plus 20 minutes', async () => {
     await renderWalk({ legAgeSec: 52 * 60 });
     expect(screen.queryByText('Forgot to tap? Fix the timer')).toBeNull();
 
@@ -50,7 +50,7 @@ describe('an overdue leg', () => {
     expect(await readLegSeconds()).toEqual([10_800]);
   });
 
-  it('stops pointing to the sheet after Keep', async () => {
+  it('hides the overdue hint after Keep', async () => {
     await renderWalk({ legAgeSec: 3 * HOUR_SEC });
 
     await pressButtons(TIMER, 'Keep 3 h');
@@ -121,13 +121,13 @@ describe('"Still walking?" on the next evening', () => {
     expect(queryButton('Close')).toBeNull();
   });
 
-  it('returns when a follow-up form is closed', async () => {
+  it('reopens when a follow-up form is closed', async () => {
     await pressButtons('I took a break', 'Close');
 
     expect(screen.getByText('Still walking?')).toBeOnTheScreen();
   });
 
-  it('returns after Undo', async () => {
+  it('reopens after Undo', async () => {
     await pressButtons('Keep', 'Arrived', 'Undo');
 
     expect(screen.getByText('Still walking?')).toBeOnTheScreen();
@@ -200,7 +200,7 @@ describe('"I took a break"', () => {
     }
   );
 
-  it('refuses more than the time since the last arrival', async () => {
+  it('rejects more than the time since the last arrival', async () => {
     await renderWalk({ legsDone: 1, legAgeSec: 600 });
     await pressButtons(TIMER, 'I took a break');
 

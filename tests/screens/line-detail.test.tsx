@@ -28,7 +28,7 @@ describe('Line Detail', () => {
     expect(screen.getAllByLabelText(/^JY\d\d /)).toHaveLength(30);
   });
 
-  it('says that a line without legs is not started', async () => {
+  it('labels a line without legs "Not started"', async () => {
     await renderApp({ path: '/lines/yamanote' });
 
     expect(screen.getByText('Not started')).toBeOnTheScreen();
@@ -92,7 +92,7 @@ describe('Line Detail', () => {
     ).toBeOnTheScreen();
   });
 
-  it('says that the Honancho leg goes via Nakano-sakaue', async () => {
+  it('labels the Honancho leg "via Nakano-sakaue"', async () => {
     await renderApp({ path: '/lines/marunouchi' });
     await waitForNextFrame();
 

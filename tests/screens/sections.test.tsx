@@ -174,7 +174,7 @@ describe('I already walked this', () => {
   it.each([
     ['date', () => pickDate('Date', '2027-01-10')],
     ['finish', () => pickTime('Start time', '11:50')],
-  ])('refuses a future %s', async (_name, enterValue) => {
+  ])('rejects a future %s', async (_name, enterValue) => {
     await openForm();
 
     await enterValue();
@@ -215,17 +215,17 @@ describe('reaching a line’s last unwalked station before the challenge ends', 
     await pressButton('Arrived');
   });
 
-  it('is celebrated', () => {
+  it('shows the seal', () => {
     expect(screen.getByText('Ginza Line, walked.')).toBeOnTheScreen();
   });
 
-  it('gives a certificate', async () => {
+  it('offers a certificate', async () => {
     await pressButton(/View certificate/);
 
     expect(screen.getByText('Certificate of completion')).toBeOnTheScreen();
   });
 
-  it('is not celebrated again at the next station', async () => {
+  it('hides the seal at the next station', async () => {
     await suspendApp(480);
 
     await pressButton('Arrived');

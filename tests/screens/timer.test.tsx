@@ -40,7 +40,7 @@ describe('the timer', () => {
     expect(screen.getByText('2:45')).toBeOnTheScreen();
   });
 
-  it('catches up on return to the foreground', async () => {
+  it('updates on return to the foreground', async () => {
     await renderApp({ walks: [buildWalk({ legAgeSec: 0 })] });
 
     await suspendApp(HOUR_SEC + 5);
@@ -57,7 +57,7 @@ describe('the timer', () => {
     expect(screen.getByText('Timer running')).toBeOnTheScreen();
   });
 
-  it('gives a screen reader whole minutes', async () => {
+  it('has an accessible label in whole minutes', async () => {
     await renderApp({ walks: [buildWalk({ legAgeSec: 60 })] });
 
     await advanceTime(59);

@@ -81,11 +81,15 @@ export function useTimerFix(challenge: Challenge): TimerFixFlow {
     if (returnsHome) navigateHome();
   }
 
-  function handleAnswer({ challenge: saved, wasForgotten }: TimerFix): void {
-    if (saved.legsDone > challenge.legsDone) acknowledgeArrival(saved.legsDone);
+  function handleAnswer({
+    challenge: savedChallenge,
+    wasForgotten,
+  }: TimerFix): void {
+    if (savedChallenge.legsDone > challenge.legsDone)
+      acknowledgeArrival(savedChallenge.legsDone);
 
-    const offer = wasForgotten ? selectOffer(saved, settings) : null;
-    if (saved.status === 'completed') {
+    const offer = wasForgotten ? selectOffer(savedChallenge, settings) : null;
+    if (savedChallenge.status === 'completed') {
       // The Complete state follows, and its Done returns Home.
       showStep(null);
     } else if (offer) {

@@ -12,7 +12,7 @@ import { StampAnimation } from './stamp-animation';
 interface ArrivalStampProps {
   readonly record: SegmentRecord;
   readonly size: number;
-  /** Presses the stamp in, if this arrival earned it. */
+  /** Animates the stamp, if this arrival earned it. */
   readonly isAnimated?: boolean;
 }
 

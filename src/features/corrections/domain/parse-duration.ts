@@ -1,3 +1,5 @@
+import { secondsInHour, secondsInMinute } from 'date-fns/constants';
+
 export interface DurationFields {
   readonly hours: string;
   readonly minutes: string;
@@ -11,5 +13,7 @@ function parseField(text: string): number {
 
 /** @returns the total in seconds, or `NaN` if a field is not a whole number. */
 export function parseDurationSec({ hours, minutes }: DurationFields): number {
-  return parseField(hours) * 3600 + parseField(minutes) * 60;
+  return (
+    parseField(hours) * secondsInHour + parseField(minutes) * secondsInMinute
+  );
 }

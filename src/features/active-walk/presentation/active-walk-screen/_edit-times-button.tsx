@@ -60,7 +60,7 @@ export function EditTimesButton({
 }
 
 const styles = StyleSheet.create({
-  // The touch target is taller than the text, and overlaps its neighbours.
+  // The touch target is taller than the text, and overlaps its neighbors.
   button: {
     minHeight: sizes.touchTarget,
     marginVertical: -spacing.xs,

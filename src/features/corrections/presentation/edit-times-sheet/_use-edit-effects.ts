@@ -22,10 +22,10 @@ export interface EditEffect {
   readonly changes: readonly ValueChange[];
 }
 
-/** Lists what differs between `saved` and `edited`, other than the record `recordId`. */
+/** Lists what differs between `storedWalk` and `editedWalk`, other than the record `recordId`. */
 export function useEditEffects(
-  saved: Walk,
-  edited: Walk,
+  storedWalk: Walk,
+  editedWalk: Walk,
   recordId: string,
   now: number
 ): EditEffect[] {
@@ -54,7 +54,7 @@ export function useEditEffects(
   }
 
   function compareRecords(before: SegmentRecord, index: number): EditEffect[] {
-    const after = getItem(edited.records, index);
+    const after = getItem(editedWalk.records, index);
     if (before === after || before.id === recordId) return [];
     const changes = [
       compareTimes(t('corrections.arrived'), before.arrivedAt, after.arrivedAt),
@@ -79,15 +79,17 @@ export function useEditEffects(
       changes: [
         compareTimes(
           t('corrections.started'),
-          getStartedAt(saved),
-          getStartedAt(edited)
+          getStartedAt(storedWalk),
+          getStartedAt(editedWalk)
         ),
       ],
     },
-    ...saved.records.flatMap(compareRecords),
+    ...storedWalk.records.flatMap(compareRecords),
     {
       title: t('corrections.timerChanges'),
-      changes: [compareDurations(getTimerSec(saved), getTimerSec(edited))],
+      changes: [
+        compareDurations(getTimerSec(storedWalk), getTimerSec(editedWalk)),
+      ],
     },
   ]
     .map(({ title, changes }) => ({

@@ -120,7 +120,7 @@ function EditTimesForm({
   );
 }
 
-/** Edits a leg's arrival and moving time, and previews the effect on its neighbours. */
+/** Edits a leg's arrival and moving time, and previews the effect on its neighbors. */
 export function EditTimesSheet({
   record,
   onClose,

@@ -18,6 +18,9 @@ import { RouteDiagram } from '@/features/rail/presentation/diagram/route-diagram
 import { LineBadge } from '@/features/rail/presentation/line-badge';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
+const WIDE_DIAGRAM_HEIGHT = 140;
+const TALL_DIAGRAM_SIZE = { width: '44%', height: 224 } as const;
+
 interface LineHeroProps {
   readonly totals: LineTotals;
 }
@@ -74,9 +77,9 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
   },
   wideDiagram: {
-    height: 140,
+    height: WIDE_DIAGRAM_HEIGHT,
     marginTop: -spacing.lg,
     marginHorizontal: spacing.lg,
   },
-  tallDiagram: { width: '44%', height: 224, marginRight: spacing.xs },
+  tallDiagram: { ...TALL_DIAGRAM_SIZE, marginRight: spacing.xs },
 });

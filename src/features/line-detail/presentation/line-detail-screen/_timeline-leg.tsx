@@ -11,8 +11,9 @@ import { estimateMinutes } from '@/features/rail/domain/estimates';
 import type { Leg } from '@/features/rail/domain/route';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
-const SOLID_PATH = 'M20 6v18';
-const DOTTED_PATH = 'M20 6v.01M20 15v.01M20 24v.01';
+const TRACK_SIZE = { width: 40, height: 30 };
+const SOLID_TRACK = { d: 'M20 6v18', strokeWidth: 5 };
+const DOTTED_TRACK = { d: 'M20 6v.01M20 15v.01M20 24v.01', strokeWidth: 4 };
 
 interface TimelineLegProps {
   readonly leg: Leg;
@@ -27,11 +28,10 @@ export function TimelineLeg({ leg, isWalked }: TimelineLegProps): ReactNode {
 
   return (
     <Row gap="md">
-      <Svg width={40} height={30}>
+      <Svg {...TRACK_SIZE}>
         <Path
-          d={isWalked ? SOLID_PATH : DOTTED_PATH}
+          {...(isWalked ? SOLID_TRACK : DOTTED_TRACK)}
           stroke={to.line.colorHex}
-          strokeWidth={isWalked ? 5 : 4}
           strokeLinecap="round"
         />
       </Svg>

@@ -27,6 +27,9 @@ export const TUTORIAL_STEPS = [
   { name: 'arrive', Illustration: ArrivalIllustration },
 ] as const;
 
+/** Keeps the heading at the same position on steps with less text. */
+const MIN_TEXT_HEIGHT = 180;
+
 interface TutorialCardProps {
   readonly stepIndex: number;
 }
@@ -77,5 +80,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
   },
   text: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.sm },
-  tallText: { minHeight: 180 },
+  tallText: { minHeight: MIN_TEXT_HEIGHT },
 });

@@ -27,6 +27,7 @@ import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
 const EXAMPLE_ROUTE = getFullRoute(getLine('yamanote'), 'forward');
 const EXAMPLE_LEG = getLeg(EXAMPLE_ROUTE, 0);
+const STAMP_SIZES = { regular: 176, short: 104 };
 
 export function LineIllustration(): ReactNode {
   const { t } = useTranslation();
@@ -109,7 +110,7 @@ export function ArrivalIllustration(): ReactNode {
       <StationStamp
         stop={EXAMPLE_LEG.to}
         dateLabel={dateLabel}
-        size={isShort ? 104 : 176}
+        size={STAMP_SIZES[isShort ? 'short' : 'regular']}
       />
       <Card style={[styles.pill, { backgroundColor: colors.primary }]}>
         <Icon source={ArrivalIcon} color="onPrimary" />

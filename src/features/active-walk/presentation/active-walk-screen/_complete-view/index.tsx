@@ -24,7 +24,7 @@ interface CompleteViewProps {
   readonly walk: Walk;
 }
 
-/** A completed challenge. A section has no seal, and tells its last station's story. */
+/** A completed challenge. A section has no seal, and shows its last station's story. */
 export function CompleteView({ walk }: CompleteViewProps): ReactNode {
   const { t } = useTranslation();
   const walks = useChallengeStore((state) => state.history.walks);

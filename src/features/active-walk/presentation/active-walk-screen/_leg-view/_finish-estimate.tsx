@@ -1,3 +1,4 @@
+import { secondsInMinute } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -30,7 +31,7 @@ export function FinishEstimate({ walk }: FinishEstimateProps): ReactNode {
     const remainingSec = estimateRemainingSec(walk, now);
     if (!canShowFinishTime(walk, now)) {
       const duration = formatDuration(
-        Math.max(60, Math.round(remainingSec)),
+        Math.max(secondsInMinute, Math.round(remainingSec)),
         t
       );
       return t(`activeWalk.finishIn.${pace}`, { duration });

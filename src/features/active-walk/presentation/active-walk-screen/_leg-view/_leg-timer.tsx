@@ -39,7 +39,7 @@ function LegProgress({ challenge }: LegProgressProps): ReactNode {
   );
 }
 
-/** The large timer, above the leg's estimate or the overdue pointer. */
+/** The large timer, above the leg's estimate or the overdue hint. */
 export function LegTimer({ challenge, timerFix }: LegTimerProps): ReactNode {
   const { t } = useTranslation();
   const { isShort } = useScreenSize();

@@ -9,14 +9,14 @@ import { TimerReminderOption } from '@/features/reminders/presentation/timer-rem
 
 interface OneStationOfferProps {
   readonly challengeId: string;
-  /** Adds the timer reminder's switch below the answers. */
-  readonly hasReminderOption?: boolean;
+  /** Adds the timer reminder's switch below the buttons. */
+  readonly hasReminderOption: boolean;
   readonly onClose: () => void;
 }
 
 export function OneStationOffer({
   challengeId,
-  hasReminderOption = false,
+  hasReminderOption,
   onClose,
 }: OneStationOfferProps): ReactNode {
   const { t } = useTranslation();
