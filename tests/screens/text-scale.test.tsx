@@ -66,6 +66,12 @@ describe('Active Walk at a system scale of 2', () => {
     expect(screen.getByText('Arrived')).toHaveStyle({ fontSize: 36.4 });
   });
 
+  it('shows the totals once after an arrival', async () => {
+    await pressButton('Arrived');
+
+    expect(screen.getAllByLabelText(/^To go:/)).toHaveLength(1);
+  });
+
   it('records an arrival', async () => {
     await pressButton('Arrived');
 
