@@ -43,6 +43,14 @@ describe('One station at a time', () => {
     expect(screen.getByText('in 30 s')).toBeOnTheScreen();
   });
 
+  it('shows no break length for the pause at an arrival', async () => {
+    await arriveAtKanda();
+
+    await suspendApp(1500);
+
+    expect(screen.queryByText('for 25 min')).toBeNull();
+  });
+
   it('runs the timer again after Undo', async () => {
     await arriveAtKanda();
     await suspendApp(10);

@@ -67,7 +67,7 @@ export const en = {
 export const ja: typeof en = {
   legPosition: '{{direction}}・{{leg}}区間目（全{{total}}）',
   trackDistance: '線路の距離',
-  atWalkingSpeed: '時速5 km',
+  atWalkingSpeed: '時速5 kmの目安',
   atStart: 'ここからスタート',
   arrived: '到着',
   guardCountdown: 'あと{{seconds}}秒',
@@ -115,7 +115,7 @@ export const ja: typeof en = {
     '歩いた区間は記録に残りますが、このチャレンジは再開できなくなります。別の日に続けるなら「今日はここまで」を選んでください。',
   abandonConfirm: 'リタイア',
   abandonedTitle: 'リタイアしたチャレンジです',
-  abandonedMessage: '歩いた区間は、合計に含まれています。',
+  abandonedMessage: '歩いた区間は合計に含まれます。',
   oneStationTitle: 'ひと駅ずつ歩きますか？',
   oneStationMessage:
     '到着のたびにタイマーが止まるので、押すのは「再開」と「到着」だけ。メニューからいつでも変更できます。',

@@ -27,8 +27,8 @@ export const en = {
 
 export const ja: typeof en = {
   estimate: '時速5 kmで\n約{{minutes}}分（{{duration}}）',
-  runs_one: '達成回数',
-  runs_other: '達成回数',
+  runs_one: '達成',
+  runs_other: '達成',
   notStarted: 'まだ歩いていません',
   left: '完歩まであと{{stations}}・{{km}} km',
   allWalked: '全駅を完歩しました',

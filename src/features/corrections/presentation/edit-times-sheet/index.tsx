@@ -82,13 +82,16 @@ function EditTimesForm({
           onChange={draft.enterElapsedSec}
         />
         <Row justify="space-between" style={styles.wrap}>
-          <AppText variant="footnote" color="textSecondary">
-            {joinPhrases([
-              t('units.distance', { km: formatKm(record.distanceKm) }),
-              Number.isFinite(speed) &&
-                t('corrections.speed', { speed: formatKm(speed) }),
-            ])}
-          </AppText>
+          <Column gap="xxs">
+            {!error && <TimeMark record={{ ...record, ...edit }} />}
+            <AppText variant="footnote" color="textSecondary">
+              {joinPhrases([
+                t('units.distance', { km: formatKm(record.distanceKm) }),
+                Number.isFinite(speed) &&
+                  t('corrections.speed', { speed: formatKm(speed) }),
+              ])}
+            </AppText>
+          </Column>
           <Button
             label={t('corrections.useEstimate')}
             variant="plain"
@@ -97,7 +100,6 @@ function EditTimesForm({
             style={styles.estimate}
           />
         </Row>
-        {!error && <TimeMark record={{ ...record, ...edit }} />}
       </Column>
       <EditEffects effects={effects} line={line} />
       {error && <FormError error={error} />}

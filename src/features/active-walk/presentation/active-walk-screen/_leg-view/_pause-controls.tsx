@@ -1,7 +1,7 @@
 import MoonIcon from 'lucide-static/icons/moon.svg';
 import PauseIcon from 'lucide-static/icons/pause.svg';
 import PlayIcon from 'lucide-static/icons/play.svg';
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -9,6 +9,7 @@ import type { PressHandler } from '@/core/components/app-pressable';
 import { Button } from '@/core/components/button';
 import { Row } from '@/core/components/flex';
 import { playImpactHaptic } from '@/core/device/haptics';
+import { TextScaleContext } from '@/core/theme/text-scale';
 import { sizes } from '@/core/theme/tokens';
 import { useScreenSize } from '@/core/theme/use-screen-size';
 import type { Challenge } from '@/features/challenges/domain/challenge';
@@ -28,8 +29,12 @@ export function PauseControls({
 }: PauseControlsProps): ReactNode {
   const { t } = useTranslation();
   const runCommand = useRunCommand();
-  const minHeight = useScreenSize().isShort ? sizes.touchTarget : sizes.button;
+  const { isShort, isNarrow } = useScreenSize();
+  const textScale = use(TextScaleContext);
+  const isLabelOnly = isNarrow && textScale > 1;
+  const minHeight = isShort ? sizes.touchTarget : sizes.button;
   const isPaused = challenge.status === 'paused';
+  const toggleIcon = isPaused ? PlayIcon : PauseIcon;
 
   async function handlePause(): Promise<void> {
     if (await runCommand(pauseChallenge(challenge.id))) playImpactHaptic();
@@ -41,7 +46,7 @@ export function PauseControls({
         {({ requestResume }) => (
           <Button
             label={t(isPaused ? 'challenge.resume' : 'activeWalk.pause')}
-            icon={isPaused ? PlayIcon : PauseIcon}
+            icon={isLabelOnly ? undefined : toggleIcon}
             variant={isPaused ? 'primary' : 'secondary'}
             size="regular"
             onPress={isPaused ? () => requestResume(challenge.id) : handlePause}
@@ -51,7 +56,7 @@ export function PauseControls({
       </ChallengeActivator>
       <Button
         label={t('activeWalk.stopForToday')}
-        icon={MoonIcon}
+        icon={isLabelOnly ? undefined : MoonIcon}
         variant="secondary"
         size="regular"
         onPress={onStopForToday}

@@ -35,7 +35,10 @@ export function useLegEstimateText(challenge: Challenge): string {
   ]);
 }
 
-/** Returns the length of the pause, or `null` while walking and in its first minute. */
+/**
+ * Returns the length of the pause, or `null` while walking and in its first minute.
+ * The automatic pause of One station at a time has no length, only a start date.
+ */
 export function useBreakText(challenge: Challenge): string | null {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -45,8 +48,15 @@ export function useBreakText(challenge: Challenge): string | null {
   );
   if (pausedAt === null || minutes < 1) return null;
 
-  return minutes > MAX_BREAK_MINUTES
-    ? t('activeWalk.pausedSince', { date: formatDate(pausedAt, language) })
+  if (minutes > MAX_BREAK_MINUTES)
+    return t('activeWalk.pausedSince', {
+      date: formatDate(pausedAt, language),
+    });
+
+  const isAutomaticPause =
+    challenge.isOneStationAtATime && pausedAt === challenge.segmentStartedAt;
+  return isAutomaticPause
+    ? null
     : t('activeWalk.pausedFor', {
         duration: formatDuration(minutesToSeconds(minutes), t),
       });
