@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import {
+  advanceTime,
   getButton,
   pressButton,
   pressButtons,
@@ -46,7 +47,7 @@ describe('One station at a time', () => {
   it('shows no break length for the pause at an arrival', async () => {
     await arriveAtKanda();
 
-    await suspendApp(1500);
+    await advanceTime(25 * 60);
 
     expect(screen.queryByText('for 25 min')).toBeNull();
   });

@@ -15,11 +15,15 @@ import {
 } from '../../../../tests/support/clock';
 import { applyTimesEdit } from './edit-times';
 
-function editLeg(walk, legNumber, { arrivalSec, elapsedSec }) {
+function editLeg(
+  walk,
+  legNumber,
+  { arrivalSec, elapsedSec, timeSource = 'walker' }
+) {
   const edit = {
     arrivalMs: START_TIME + arrivalSec * 1000,
     elapsedSec,
-    timeSource: 'walker',
+    timeSource,
   };
   return applyTimesEdit(walk, walk.records[legNumber - 1].id, edit, START_TIME);
 }
@@ -155,4 +159,28 @@ it('ignores a next arrival that precedes the previous one', () => {
     { arrivedAt: getTimestamp(-720) },
     { arrivedAt: getTimestamp(-DAY_SEC), elapsedSec: 600 },
   ]);
+});
+
+it('saves an edited recovery record as an estimate', () => {
+  const result = editLeg(buildWalk({ legsDone: 1 }), 1, {
+    arrivalSec: -300,
+    elapsedSec: 420,
+    timeSource: 'recovery',
+  });
+
+  expect(result.value.records[0].timeSource).toBe('estimate');
+});
+
+it('clears the confirmation of a next leg whose moving time changes', () => {
+  const confirmedWalk = editLeg(buildWalk({ legsDone: 2 }), 2, {
+    arrivalSec: -120,
+    elapsedSec: 600,
+  }).value;
+
+  const result = editLeg(confirmedWalk, 1, {
+    arrivalSec: -780,
+    elapsedSec: 540,
+  });
+
+  expect(result.value.records[1].timeSource).toBe('timer');
 });

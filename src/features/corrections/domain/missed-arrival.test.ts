@@ -90,6 +90,18 @@ it('runs the next leg from a recent arrival', () => {
   });
 });
 
+it('pauses at a recent arrival with isOneStationAtATime', () => {
+  const { challenge, records } = buildWalk({ legAgeSec: 1200 });
+  const walk = {
+    challenge: { ...challenge, isOneStationAtATime: true },
+    records,
+  };
+
+  const result = runArrival(walk, { atSec: -300 });
+
+  expect(result.value.challenge.pausedAt).toBe(getTimestamp(-300));
+});
+
 it('pauses at an arrival after which the next leg would be overdue', () => {
   const result = runArrival(buildWalk({ legAgeSec: DAY_SEC }), {
     atSec: -HOUR_SEC,
