@@ -1,7 +1,7 @@
 // Line Detail: a line's diagram, totals, open challenges and stations, above the
 // buttons that resume a challenge or open the route picker.
 import { useLocalSearchParams } from 'expo-router';
-import { memo, type ReactNode, useDeferredValue, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 
 import { NotFoundScreen } from '@/core/components/not-found-screen';
 import { Screen, ScreenFooter } from '@/core/components/screen';
@@ -9,7 +9,7 @@ import { spacing } from '@/core/theme/tokens';
 import { useTheme } from '@/core/theme/use-theme';
 import { getLineTotals } from '@/features/challenges/domain/line-totals';
 import type { WalkHistory } from '@/features/challenges/domain/walk-history';
-import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
+import { useDeferredHistory } from '@/features/challenges/presentation/use-deferred-history';
 import { findLine, type Line, type Stop } from '@/features/rail/domain/line';
 import { StationSheet } from '@/features/stations/presentation/station-sheet';
 
@@ -64,8 +64,7 @@ const LineDetailContent = memo(function LineDetailContent({
 
 export function LineDetailScreen(): ReactNode {
   const { lineId } = useLocalSearchParams<{ lineId: string }>();
-  // The screen stays mounted beneath Active Walk, and must not delay an arrival.
-  const history = useDeferredValue(useChallengeStore((state) => state.history));
+  const history = useDeferredHistory();
   const line = findLine(lineId);
   if (!line) return <NotFoundScreen />;
 
