@@ -1,4 +1,5 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -7,14 +8,15 @@ import { Button } from '@/core/components/button';
 import { Row } from '@/core/components/flex';
 import { FormError } from '@/core/components/form-error';
 import { PillLabel } from '@/core/components/pill-label';
+import { ScreenFooter } from '@/core/components/screen';
 import { formatDuration } from '@/core/format/durations';
-import { ListSheet } from '@/core/overlays/list-sheet';
+import { SheetFrame, SheetTitle } from '@/core/overlays/sheet-frame';
 import { sizes, spacing } from '@/core/theme/tokens';
+import { useScreenSize } from '@/core/theme/use-screen-size';
 import { MS_PER_SECOND } from '@/core/time/timestamp';
 import type { Command } from '@/features/challenges/domain/commands/command';
 import type { Walk } from '@/features/challenges/domain/walk';
-import { getStopAfter, listRouteStops } from '@/features/rail/domain/route';
-import { StopOption } from '@/features/rail/presentation/stop-option';
+import { getStopAfter } from '@/features/rail/domain/route';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
 import {
@@ -23,9 +25,9 @@ import {
 } from '../../domain/missed-arrival';
 import { ArrivalFields } from '../arrival-fields';
 import { useNow } from '../use-now';
+import { ArrivalOptions } from './_arrival-options';
 
-/** The other rows render after the first frame, while the sheet slides in. */
-const FIRST_FRAME_STOP_COUNT = 3;
+const SNAP_POINTS = { regular: ['90%'], short: ['100%'] };
 
 interface MissedArrivalSheetProps {
   readonly walk: Walk;
@@ -92,39 +94,32 @@ export function MissedArrivalSheet({
   // The saved arrival advances `currentWalk` one render before the sheet closes.
   const [walk] = useState(currentWalk);
   const [legCount, setLegCount] = useState(1);
-  const tagsByIndex = { 0: t('rail.fromTag'), [legCount]: t('rail.toTag') };
-  const stops = listRouteStops(walk.challenge).slice(walk.challenge.legsDone);
-  // Not useDeferredValue: FlashList throws if a render with longer `data` is interrupted.
-  const [isFirstFrame, setIsFirstFrame] = useState(true);
-
-  useEffect(() => {
-    const frameId = requestAnimationFrame(() => setIsFirstFrame(false));
-    return () => cancelAnimationFrame(frameId);
-  }, []);
+  const { isShort } = useScreenSize();
+  const title = t('corrections.whereArrived');
 
   return (
-    <ListSheet
-      title={t('corrections.whereArrived')}
+    <SheetFrame
+      title={title}
+      snapPoints={SNAP_POINTS[isShort ? 'short' : 'regular']}
       onClose={onClose}
-      data={isFirstFrame ? stops.slice(0, FIRST_FRAME_STOP_COUNT) : stops}
-      renderItem={({ item, index }) => (
-        <StopOption
-          stop={item}
-          section={{ index, lastIndex: legCount }}
-          tag={tagsByIndex[index]}
-          isSelected={index === legCount}
-          isDisabled={index === 0}
-          onSelect={() => setLegCount(index)}
+    >
+      <SheetTitle title={title} onClose={onClose} />
+      <BottomSheetScrollView contentContainerStyle={styles.list}>
+        <ArrivalOptions
+          challenge={walk.challenge}
+          legCount={legCount}
+          onSelect={setLegCount}
         />
-      )}
-      footer={
+      </BottomSheetScrollView>
+      <ScreenFooter>
         <ArrivalForm walk={walk} legCount={legCount} onSubmit={onSubmit} />
-      }
-    />
+      </ScreenFooter>
+    </SheetFrame>
   );
 }
 
 const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.lg },
   summary: { minHeight: sizes.touchTarget, paddingRight: spacing.md },
   label: { flex: 1 },
 });
