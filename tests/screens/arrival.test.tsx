@@ -228,6 +228,21 @@ describe('the last arrival', () => {
     expect(screen).toHavePathname('/walk/ginza');
   });
 
+  it.each([
+    [59, '/walk/ginza'],
+    [60, '/'],
+  ])(
+    'after a relaunch %i s later, opens %s',
+    async (closedSec, expectedPath) => {
+      const app = await renderApp({ walks });
+      await pressButton('Arrived');
+
+      await relaunchApp(app, closedSec);
+
+      expect(screen).toHavePathname(expectedPath);
+    }
+  );
+
   it('can be undone', async () => {
     await renderApp({ walks });
     await pressButton('Arrived');

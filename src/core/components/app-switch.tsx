@@ -18,6 +18,7 @@ export function AppSwitch({
 
   return (
     <Switch
+      accessible
       accessibilityLabel={label}
       value={value}
       onValueChange={(nextValue) => void onChange(nextValue)}

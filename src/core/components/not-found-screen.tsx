@@ -7,6 +7,7 @@ import { Screen, ScreenBody } from './screen';
 import { ScreenHeader } from './screen-header';
 import { StatusMessage } from './status-message';
 
+/** Shown for an unknown route, line or challenge, with the way back to Home. */
 export function NotFoundScreen(): ReactNode {
   const { t } = useTranslation();
 

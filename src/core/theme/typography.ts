@@ -39,8 +39,9 @@ export const fontFamilies = {
   },
 } as const satisfies Record<string, Record<FontWeight, string>>;
 
-/** CJK punctuation, kana, kanji and full-width forms. */
-const JAPANESE_PATTERN = /[\u3000-\u30ff\u4e00-\u9fff\uff00-\uffef]/;
+/** CJK punctuation, kana, kanji with their variants, and full-width forms. */
+const JAPANESE_PATTERN =
+  /[\u3000-\u30ff\u4e00-\u9fff\uf900-\ufaff\uff00-\uffef]/;
 
 export function containsJapanese(text: string): boolean {
   return JAPANESE_PATTERN.test(text);

@@ -20,16 +20,18 @@ function fillFromSnapshot(stored: PartialWalk, snapshot: Walk): PartialWalk {
 
   snapshot.records
     .slice(0, countKnownLegs(stored))
-    .forEach((saved, legIndex) => {
+    .forEach((snapshotRecord, legIndex) => {
       const record = recordsByLegIndex.get(legIndex) ?? {
-        ...saved,
+        ...snapshotRecord,
         note: null,
         photoId: null,
         ...stored.attachmentsByLegIndex.get(legIndex),
       };
       recordsByLegIndex.set(
         legIndex,
-        stored.hasAllAttachments ? record : fillAttachments(record, saved)
+        stored.hasAllAttachments
+          ? record
+          : fillAttachments(record, snapshotRecord)
       );
     });
   const challenge = stored.challenge ?? snapshot.challenge;
@@ -50,11 +52,11 @@ export function recoverHistory(
   );
 
   for (const stored of partial.walks) {
-    const saved = walksById.get(stored.id);
-    if (saved && !isNewerThanSnapshot(stored, saved)) continue;
+    const snapshotWalk = walksById.get(stored.id);
+    if (snapshotWalk && !isNewerThanSnapshot(stored, snapshotWalk)) continue;
 
     const walk = recoverWalk(
-      saved ? fillFromSnapshot(stored, saved) : stored,
+      snapshotWalk ? fillFromSnapshot(stored, snapshotWalk) : stored,
       context
     );
     if (walk) walksById.set(stored.id, walk);
