@@ -21,9 +21,9 @@ import {
 import type { StationId } from '@/features/rail/domain/station';
 import { StationSheet } from '@/features/stations/presentation/station-sheet';
 
-import { SearchField } from './_search-field';
-import { SearchResults } from './_search-results';
 import { StartStation } from './_start-station';
+import { StartStationInput } from './_start-station-input';
+import { StationMatchList } from './_station-match-list';
 import { SuggestionList } from './_suggestion-list';
 import { DEFAULT_AVAILABLE_SEC, TimeOptions } from './_time-options';
 import { useFocusedWalks } from './_use-focused-walks';
@@ -62,7 +62,7 @@ export function FindWalkScreen(): ReactNode {
       />
       <View style={styles.search}>
         {startStationId === null ? (
-          <SearchField hasText={query !== ''} onChangeText={setQuery} />
+          <StartStationInput hasText={query !== ''} onChangeText={setQuery} />
         ) : (
           <StartStation
             stationId={startStationId}
@@ -82,7 +82,7 @@ export function FindWalkScreen(): ReactNode {
           />
         </ScreenBody>
       ) : (
-        <SearchResults
+        <StationMatchList
           query={query}
           onSelect={selectStart}
           onOpen={openStation}

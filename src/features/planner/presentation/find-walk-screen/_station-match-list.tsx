@@ -15,17 +15,17 @@ import { ResultRow } from './_result-row';
 /** About as many rows as fit above the keyboard. */
 const MAX_ROW_COUNT = 6;
 
-interface SearchResultsProps {
+interface StationMatchListProps {
   readonly query: string;
   readonly onSelect: (stationId: StationId) => void;
   readonly onOpen: (stationId: StationId) => void;
 }
 
-export function SearchResults({
+export function StationMatchList({
   query,
   onSelect,
   onOpen,
-}: SearchResultsProps): ReactNode {
+}: StationMatchListProps): ReactNode {
   const { t } = useTranslation();
   const paddingBottom = useBottomPadding();
   const stationIds = searchStations(query);

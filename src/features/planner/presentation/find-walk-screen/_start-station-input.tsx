@@ -13,16 +13,16 @@ import { useTheme } from '@/core/theme/use-theme';
 
 const MAX_QUERY_LENGTH = 60;
 
-interface SearchFieldProps {
+interface StartStationInputProps {
   readonly hasText: boolean;
   readonly onChangeText: (text: string) => void;
 }
 
 /** Uncontrolled, because setting `value` can interrupt Japanese composition. */
-export function SearchField({
+export function StartStationInput({
   hasText,
   onChangeText,
-}: SearchFieldProps): ReactNode {
+}: StartStationInputProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const inputRef = useRef<TextInput>(null);
