@@ -7,7 +7,7 @@ import type { DocumentStorage } from '@/core/files/document-storage';
 
 import type { StoredTexts } from './storage-format-2';
 
-/** A write is not atomic. Both files are written in turn, so one is always valid. */
+/** A write is not atomic, so an interrupted one must leave another file valid. */
 const SNAPSHOT_PATHS = ['snapshots/first.txt', 'snapshots/second.txt'];
 const DAMAGED_TEXT_PATH = 'snapshots/damaged.jsonl';
 
