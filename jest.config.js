@@ -1,10 +1,4 @@
-const ES_MODULE_PACKAGES = [
-  '@shopify/flash-list',
-  '@gorhom',
-  '@zip.js',
-  'd3-shape',
-  'd3-path',
-];
+const ES_MODULE_PACKAGES = ['@shopify/flash-list', '@gorhom', '@zip.js'];
 
 function createProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);

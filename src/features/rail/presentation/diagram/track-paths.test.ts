@@ -15,3 +15,19 @@ it('draws the Honancho leg to the junction and along the branch', () => {
   );
   expect(curveEnds).toEqual(['4-8', '5-6', '6-7', '7-8']);
 });
+
+it('gives two adjacent segments the same tangent at their shared station', () => {
+  // The line turns by 90° at its second station, which is at (12, 0).
+  const projectToCorner = (stationId) => {
+    const index = marunouchi.stationIds.indexOf(stationId);
+    return index === 0 ? [0, 0] : [12, 9 * (index - 1)];
+  };
+
+  const [first, second] = buildSegmentPaths(marunouchi, projectToCorner).map(
+    (path) =>
+      path.replace(/[\d.]+/g, (value) => Number(Number(value).toFixed(1)))
+  );
+
+  expect(first).toBe('M0,0C4,0,8.8,-2.4,12,0');
+  expect(second).toBe('M12,0C14.4,1.8,12,6,12,9');
+});

@@ -1,13 +1,22 @@
-import { curveCatmullRomOpen, line as createLineGenerator } from 'd3-shape';
-
 import { getItem } from '@/core/collections/get-item';
 
 import type { Line } from '../../domain/line';
 import { clampValue } from './clamp-value';
 import type { Point, Projection } from './projection';
 
-/** Draws between the middle two of four points; the outer two set the tangents. */
-const drawCurve = createLineGenerator().curve(curveCatmullRomOpen);
+/**
+ * Returns the Bézier control point near `[x, y]` of the curve to the next point.
+ * The tangent runs from the previous point to the next, so curves join smoothly.
+ */
+function calculateControlPoint(
+  [previousX, previousY]: Point,
+  [x, y]: Point,
+  [nextX, nextY]: Point
+): Point {
+  const angle = Math.atan2(nextY - previousY, nextX - previousX);
+  const length = Math.hypot(nextX - x, nextY - y) / 3;
+  return [x + length * Math.cos(angle), y + length * Math.sin(angle)];
+}
 
 /** Returns one SVG path for each item of `line.segmentKm`. */
 export function buildSegmentPaths(line: Line, project: Projection): string[] {
@@ -22,8 +31,15 @@ export function buildSegmentPaths(line: Line, project: Projection): string[] {
   }
 
   function drawTrack(fromIndex: number, toIndex: number): string {
-    const indices = [fromIndex - 1, fromIndex, toIndex, toIndex + 1];
-    return drawCurve(indices.map(getPoint)) ?? '';
+    const from = getPoint(fromIndex);
+    const to = getPoint(toIndex);
+    const fromControl = calculateControlPoint(
+      getPoint(fromIndex - 1),
+      from,
+      to
+    );
+    const toControl = calculateControlPoint(getPoint(toIndex + 1), to, from);
+    return `M${from}C${fromControl},${toControl},${to}`;
   }
 
   const paths = line.segmentKm.map((_, index) => drawTrack(index, index + 1));
