@@ -16,12 +16,15 @@ interface PhotoThumbnailProps {
   readonly record: SegmentRecord;
   /** The side of the square, at least `sizes.touchTarget`. */
   readonly size: number;
+  /** Replaces the thumbnail's own viewer, which closes when the thumbnail unmounts. */
+  readonly onPress?: () => void;
 }
 
 /** Opens the viewer. Renders nothing if `record` has no photo. */
 export function PhotoThumbnail({
   record,
   size,
+  onPress,
 }: PhotoThumbnailProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -34,7 +37,7 @@ export function PhotoThumbnail({
     <>
       <AppPressable
         label={t('photos.viewFor', { station })}
-        onPress={() => setIsViewerOpen(true)}
+        onPress={onPress ?? (() => setIsViewerOpen(true))}
       >
         <PhotoImage
           photoId={record.photoId}

@@ -1,5 +1,6 @@
 import CameraIcon from 'lucide-static/icons/camera.svg';
 import NoteIcon from 'lucide-static/icons/square-pen.svg';
+import UndoIcon from 'lucide-static/icons/undo-2.svg';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,10 +9,12 @@ import { Button } from '@/core/components/button';
 import { Row } from '@/core/components/flex';
 import { spacing } from '@/core/theme/tokens';
 import { useScreenSize } from '@/core/theme/use-screen-size';
+import { hasAttachments } from '@/features/challenges/domain/segment-record';
+import { listLastArrivalRecords } from '@/features/challenges/domain/undo-window';
 import type { Walk } from '@/features/challenges/domain/walk';
 
+import { useArrivalActions } from '../use-arrival-actions';
 import { useCanUndo } from '../use-walk-clock';
-import { UndoButton } from './_undo-button';
 import type { OverlayHandler } from './_walk-overlay';
 
 interface ArrivalButtonsProps {
@@ -26,32 +29,49 @@ export function ArrivalButtons({
 }: ArrivalButtonsProps): ReactNode {
   const { t } = useTranslation();
   const { isNarrow } = useScreenSize();
+  const { handleUndo } = useArrivalActions(walk.challenge);
   const canUndo = useCanUndo(walk);
-  const editors = [
-    { name: 'photo', label: t('photos.label'), icon: CameraIcon },
-    { name: 'note', label: t('notes.field'), icon: NoteIcon },
-  ] as const;
+  const hasIcons = !isNarrow || !canUndo;
+  const buttonProps = {
+    variant: 'secondary',
+    size: 'small',
+    style: canUndo ? styles.labelWidth : styles.equalWidth,
+  } as const;
+
+  async function requestUndo(): Promise<void> {
+    const requestedAtMs = Date.now();
+    const needsConfirmation = listLastArrivalRecords(walk).some(hasAttachments);
+    if (needsConfirmation) onOpen({ name: 'undo', requestedAtMs });
+    else await handleUndo(requestedAtMs);
+  }
 
   return (
     <Row gap="sm" align="stretch">
-      {editors.map(({ name, label, icon }) => (
-        <Button
-          key={name}
-          label={label}
-          icon={isNarrow && canUndo ? undefined : icon}
-          variant="secondary"
-          size="small"
-          onPress={() => onOpen({ name })}
-          style={styles.button}
-        />
-      ))}
+      <Button
+        {...buttonProps}
+        label={t('photos.label')}
+        icon={hasIcons ? CameraIcon : undefined}
+        onPress={() => onOpen({ name: 'photo' })}
+      />
+      <Button
+        {...buttonProps}
+        label={t('notes.field')}
+        icon={hasIcons ? NoteIcon : undefined}
+        onPress={() => onOpen({ name: 'note' })}
+      />
       {canUndo && (
-        <UndoButton walk={walk} style={styles.button} onOpen={onOpen} />
+        <Button
+          {...buttonProps}
+          label={t('activeWalk.undo')}
+          icon={hasIcons ? UndoIcon : undefined}
+          onPress={requestUndo}
+        />
       )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  equalWidth: { flex: 1 },
+  labelWidth: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

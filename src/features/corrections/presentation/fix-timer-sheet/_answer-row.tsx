@@ -1,13 +1,9 @@
-import ChevronIcon from 'lucide-static/icons/chevron-right.svg';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import {
-  AppPressable,
-  type PressHandler,
-} from '@/core/components/app-pressable';
+import type { PressHandler } from '@/core/components/app-pressable';
 import { AppText } from '@/core/components/app-text';
-import { Column } from '@/core/components/flex';
+import { ChevronRow } from '@/core/components/chevron-row';
 import { Icon, type IconSource } from '@/core/components/icon';
 import { radii, spacing } from '@/core/theme/tokens';
 import { useScreenSize } from '@/core/theme/use-screen-size';
@@ -30,35 +26,29 @@ export function AnswerRow({
   const { isShort } = useScreenSize();
 
   return (
-    <AppPressable
+    <ChevronRow
       label={label}
       accessibilityHint={hint}
       onPress={onPress}
+      leading={<Icon source={icon} />}
       style={[
         styles.row,
         isShort && styles.shortRow,
         { backgroundColor: colors.fill },
       ]}
     >
-      <Icon source={icon} />
-      <Column flex={1}>
-        <AppText variant={isShort ? 'subhead' : 'body'} weight="semibold">
-          {label}
-        </AppText>
-        <AppText variant="footnote" color="textSecondary">
-          {hint}
-        </AppText>
-      </Column>
-      <Icon source={ChevronIcon} size="sm" color="textSecondary" />
-    </AppPressable>
+      <AppText variant={isShort ? 'subhead' : 'body'} weight="semibold">
+        {label}
+      </AppText>
+      <AppText variant="footnote" color="textSecondary">
+        {hint}
+      </AppText>
+    </ChevronRow>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.button,

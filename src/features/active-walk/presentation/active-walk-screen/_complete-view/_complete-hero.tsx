@@ -24,7 +24,7 @@ import { GoalAcknowledgement } from '@/features/weekly-goal/presentation/goal-ac
 
 import type { WalkSeal } from '../../../domain/walk-seal';
 import { AnimatedSeal } from '../_animated-seal';
-import { ArrivalPhoto } from '../_arrival-photo';
+import { PhotoThumbnail } from '@/features/attachments/presentation/photo-thumbnail';
 import { ArrivalStampButton } from '../_arrival-stamp-button';
 import { Glow } from '../_glow';
 import type { OverlayHandler } from '../_walk-overlay';
@@ -84,7 +84,11 @@ export function CompleteHero({
             onOpen={onOpen}
           />
         )}
-        <ArrivalPhoto record={record} size={size.photo} onOpen={onOpen} />
+        <PhotoThumbnail
+          record={record}
+          size={size.photo}
+          onPress={() => onOpen({ name: 'photo' })}
+        />
       </Row>
       <Column gap="xs" align="center" style={styles.texts}>
         <AppText

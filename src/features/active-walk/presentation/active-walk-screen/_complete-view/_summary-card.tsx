@@ -15,7 +15,7 @@ import type { SegmentRecord } from '@/features/challenges/domain/segment-record'
 import { summarizeTiming } from '@/features/challenges/domain/walk-timing';
 import { buildSummaryStats } from '@/features/challenges/presentation/stats';
 
-import { Divider } from '../_divider';
+import { Divider } from '@/core/components/divider';
 import { EditTimesButton } from '../_edit-times-button';
 import type { OverlayHandler } from '../_walk-overlay';
 

@@ -11,7 +11,7 @@ import type { Walk } from '@/features/challenges/domain/walk';
 import { RouteDiagram } from '@/features/rail/presentation/diagram/route-diagram';
 
 import type { TimerFixFlow } from '../../use-timer-fix';
-import { Divider } from '../_divider';
+import { Divider } from '@/core/components/divider';
 import type { OverlayHandler } from '../_walk-overlay';
 import { DirectionsButton } from './_directions-button';
 import { FinishEstimate } from './_finish-estimate';

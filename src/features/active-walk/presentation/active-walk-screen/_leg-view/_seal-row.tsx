@@ -1,12 +1,9 @@
-import ChevronIcon from 'lucide-static/icons/chevron-right.svg';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppPressable } from '@/core/components/app-pressable';
+import { ChevronRow } from '@/core/components/chevron-row';
 import { AppText } from '@/core/components/app-text';
-import { Column } from '@/core/components/flex';
-import { Icon } from '@/core/components/icon';
 import { radii, sizes, spacing } from '@/core/theme/tokens';
 import { useScreenSize } from '@/core/theme/use-screen-size';
 import { useTheme } from '@/core/theme/use-theme';
@@ -29,39 +26,32 @@ export function SealRow({ seal, onOpen }: SealRowProps): ReactNode {
   const { isShort } = useScreenSize();
   const line = useRailNames().getLineName(seal.line);
   const title = t(`activeWalk.sealTitle.${seal.kind}`, { line });
+  const sealSize = isShort ? sizes.touchTarget : SEAL_SIZE;
   const backgroundColor = useTheme().colors.surface;
 
   return (
-    <AppPressable
+    <ChevronRow
       label={`${title} ${t('activeWalk.viewCertificate')}`}
       onPress={() => onOpen({ name: 'share' })}
+      leading={<AnimatedSeal seal={seal} size={sealSize} />}
       style={[styles.row, { backgroundColor, borderColor: seal.line.colorHex }]}
     >
-      <AnimatedSeal
-        seal={seal}
-        size={isShort ? sizes.touchTarget : SEAL_SIZE}
-      />
-      <Column flex={1}>
-        <AppText variant={isShort ? 'footnote' : 'body'} weight="bold">
-          {title}
-        </AppText>
-        <AppText
-          variant={isShort ? 'footnote' : 'subhead'}
-          weight="semibold"
-          color="accent"
-        >
-          {t('activeWalk.viewCertificate')}
-        </AppText>
-      </Column>
-      <Icon source={ChevronIcon} size="sm" color="textSecondary" />
-    </AppPressable>
+      <AppText variant={isShort ? 'footnote' : 'body'} weight="bold">
+        {title}
+      </AppText>
+      <AppText
+        variant={isShort ? 'footnote' : 'subhead'}
+        weight="semibold"
+        color="accent"
+      >
+        {t('activeWalk.viewCertificate')}
+      </AppText>
+    </ChevronRow>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.sm,
     marginVertical: spacing.xs,
     paddingHorizontal: spacing.sm,

@@ -1,14 +1,10 @@
-import ChevronIcon from 'lucide-static/icons/chevron-right.svg';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { AppPressable } from '@/core/components/app-pressable';
+import { ChevronRow } from '@/core/components/chevron-row';
 import { AppText } from '@/core/components/app-text';
-import { Column } from '@/core/components/flex';
 import { Icon } from '@/core/components/icon';
 import { joinPhrases } from '@/core/format/join-phrases';
-import { sizes, spacing } from '@/core/theme/tokens';
 import { useScreenSize } from '@/core/theme/use-screen-size';
 import type { Stop } from '@/features/rail/domain/line';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
@@ -30,32 +26,19 @@ export function SightRow({ stop, onOpen }: SightRowProps): ReactNode {
   const caption = t('activeWalk.nearStation', { station });
 
   return (
-    <AppPressable
+    <ChevronRow
       label={joinPhrases([caption, name])}
       onPress={() => onOpen({ name: 'station', stop })}
-      style={styles.row}
+      leading={<Icon source={icon} />}
     >
-      <Icon source={icon} />
-      <Column flex={1}>
-        {!isShort && (
-          <AppText variant="footnote" color="textSecondary">
-            {caption}
-          </AppText>
-        )}
-        <AppText variant={isShort ? 'footnote' : 'subhead'} weight="semibold">
-          {name}
+      {!isShort && (
+        <AppText variant="footnote" color="textSecondary">
+          {caption}
         </AppText>
-      </Column>
-      <Icon source={ChevronIcon} size="sm" color="textSecondary" />
-    </AppPressable>
+      )}
+      <AppText variant={isShort ? 'footnote' : 'subhead'} weight="semibold">
+        {name}
+      </AppText>
+    </ChevronRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.touchTarget,
-  },
-});

@@ -8,7 +8,7 @@ import { LockNotice } from '@/features/billing/presentation/lock-notice';
 import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
 import type { Walk } from '@/features/challenges/domain/walk';
 
-import { ArrivalPhoto } from '../../_arrival-photo';
+import { PhotoThumbnail } from '@/features/attachments/presentation/photo-thumbnail';
 import { ArrivalStampButton } from '../../_arrival-stamp-button';
 import { SightStory } from '../../_sight-story';
 import type { OverlayHandler } from '../../_walk-overlay';
@@ -55,10 +55,10 @@ export function ArrivalDetails({
       </Row>
       <Row gap="md">
         <SightStory stationId={record.toStationId} />
-        <ArrivalPhoto
+        <PhotoThumbnail
           record={record}
           size={isShort ? sizes.touchTarget : PHOTO_SIZE}
-          onOpen={onOpen}
+          onPress={() => onOpen({ name: 'photo' })}
         />
       </Row>
       {isLargeText && <WalkTotals walk={walk} />}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '@/core/theme/use-theme';
+import { useTheme } from '../theme/use-theme';
 
 export function Divider(): ReactNode {
   const { colors } = useTheme();
