@@ -1,13 +1,18 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { FieldRow } from '@/core/components/field-row';
 import { Row } from '@/core/components/flex';
 import { splitDuration } from '@/core/format/durations';
+import { TextScaleContext } from '@/core/theme/text-scale';
 import { radii, sizes, spacing } from '@/core/theme/tokens';
-import { FIXED_AREA_TEXT_SCALE, textVariants } from '@/core/theme/typography';
+import {
+  FIXED_AREA_TEXT_SCALE,
+  fontFamilies,
+  textVariants,
+} from '@/core/theme/typography';
 import { useTheme } from '@/core/theme/use-theme';
 
 import {
@@ -20,7 +25,7 @@ const PARTS = [
   { name: 'minutes', unitKey: 'units.minute' },
 ] as const;
 
-const INPUT_WIDTH = 56;
+const INPUT_WIDTH = 84;
 
 interface DurationFieldProps {
   readonly label: string;
@@ -43,6 +48,14 @@ export function DurationField({
     hours: String(hours),
     minutes: String(minutes),
   };
+  const scale = Math.min(use(TextScaleContext), FIXED_AREA_TEXT_SCALE);
+  const inputStyle = {
+    width: INPUT_WIDTH * scale,
+    paddingRight: (INPUT_WIDTH * scale) / 2 + spacing.xs,
+    fontSize: textVariants.body.fontSize * scale,
+    color: colors.text,
+    backgroundColor: colors.fill,
+  };
 
   function handleChange(nextFields: DurationFields): void {
     setTypedFields(nextFields);
@@ -52,7 +65,7 @@ export function DurationField({
   return (
     <FieldRow label={label}>
       {PARTS.map(({ name, unitKey }) => (
-        <Row key={name} style={[styles.part, { backgroundColor: colors.fill }]}>
+        <Row key={name}>
           <TextInput
             aria-label={t(`corrections.${name}`)}
             accessibilityHint={label}
@@ -61,12 +74,14 @@ export function DurationField({
             inputMode="numeric"
             returnKeyType="done"
             selectTextOnFocus
-            maxFontSizeMultiplier={FIXED_AREA_TEXT_SCALE}
-            style={[styles.input, { color: colors.text }]}
+            allowFontScaling={false}
+            style={[styles.input, inputStyle]}
           />
-          <AppText aria-hidden variant="subhead" color="textSecondary">
-            {t(unitKey)}
-          </AppText>
+          <View aria-hidden style={styles.unit}>
+            <AppText variant="subhead" color="textSecondary">
+              {t(unitKey)}
+            </AppText>
+          </View>
         </Row>
       ))}
     </FieldRow>
@@ -74,15 +89,14 @@ export function DurationField({
 }
 
 const styles = StyleSheet.create({
-  part: { paddingRight: spacing.md, borderRadius: radii.control },
   input: {
-    width: INPUT_WIDTH,
     minHeight: sizes.touchTarget,
     paddingVertical: 0,
-    paddingHorizontal: spacing.xs,
+    paddingLeft: spacing.xs,
     borderRadius: radii.control,
-    fontSize: textVariants.body.fontSize,
-    fontWeight: '600',
+    fontFamily: fontFamilies.latin.semibold,
     textAlign: 'right',
   },
+  // The unit overlays the input's right half, so that a tap on it focuses the input.
+  unit: { position: 'absolute', left: '50%', pointerEvents: 'none' },
 });
