@@ -28,6 +28,22 @@ describe('a note', () => {
     expect(await readStoredNotes()).toEqual({ 'yamanote-1': 'Curry 🍛' });
   });
 
+  it('is shown on its arrival', async () => {
+    await renderApp(withNote);
+
+    expect(screen.getByText('Curry')).toBeOnTheScreen();
+  });
+
+  it('is shown in the Complete state', async () => {
+    await renderApp({ walks: [buildWalk({ legsDone: 29 })] });
+    await pressButton('Arrived');
+
+    await typeNote('Curry');
+    await pressButton('Save');
+
+    expect(screen.getByText('Curry')).toBeOnTheScreen();
+  });
+
   it('is added from the Active Walk menu', async () => {
     await renderApp({ walks: [buildWalk({ legsDone: 1 })] });
     await pressButtons('More', 'Add a note for Kanda');

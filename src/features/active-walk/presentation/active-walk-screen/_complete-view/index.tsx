@@ -10,6 +10,7 @@ import { Row } from '@/core/components/flex';
 import { ScreenBody, ScreenFooter } from '@/core/components/screen';
 import { navigateHome } from '@/core/navigation/navigate';
 import { spacing } from '@/core/theme/tokens';
+import { NoteText } from '@/features/attachments/presentation/note-text';
 import type { Walk } from '@/features/challenges/domain/walk';
 import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
 
@@ -42,9 +43,10 @@ export function CompleteView({ walk }: CompleteViewProps): ReactNode {
           onOpen={setOverlay}
         />
         <SummaryCard records={walk.records} onOpen={setOverlay} />
-        {!seal && (
+        {(!seal || record.note !== null) && (
           <Card>
-            <SightStory stationId={record.toStationId} />
+            {!seal && <SightStory stationId={record.toStationId} />}
+            {record.note !== null && <NoteText note={record.note} />}
           </Card>
         )}
       </ScreenBody>
@@ -75,6 +77,6 @@ export function CompleteView({ walk }: CompleteViewProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  body: { gap: spacing.sm, paddingTop: spacing.md },
+  body: { gap: spacing.sm, paddingTop: spacing.lg },
   action: { flex: 1 },
 });

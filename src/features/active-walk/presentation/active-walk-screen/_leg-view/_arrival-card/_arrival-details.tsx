@@ -4,11 +4,12 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Row } from '@/core/components/flex';
 import { radii, sizes, spacing } from '@/core/theme/tokens';
 import { useScreenSize } from '@/core/theme/use-screen-size';
+import { NoteText } from '@/features/attachments/presentation/note-text';
+import { PhotoThumbnail } from '@/features/attachments/presentation/photo-thumbnail';
 import { LockNotice } from '@/features/billing/presentation/lock-notice';
 import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
 import type { Walk } from '@/features/challenges/domain/walk';
 
-import { PhotoThumbnail } from '@/features/attachments/presentation/photo-thumbnail';
 import { ArrivalStampButton } from '../../_arrival-stamp-button';
 import { SightStory } from '../../_sight-story';
 import type { OverlayHandler } from '../../_walk-overlay';
@@ -27,7 +28,7 @@ export interface ArrivalDetailsProps {
   readonly onOpen: OverlayHandler;
 }
 
-/** The seal, the stamp, the figures, the story and the photo. They scroll if they overflow. */
+/** The seal, stamp, figures, story, photo and note. They scroll if they overflow. */
 export function ArrivalDetails({
   walk,
   record,
@@ -61,6 +62,7 @@ export function ArrivalDetails({
           onPress={() => onOpen({ name: 'photo' })}
         />
       </Row>
+      {record.note !== null && <NoteText note={record.note} />}
       {isLargeText && <WalkTotals walk={walk} />}
     </ScrollView>
   );
