@@ -67,8 +67,9 @@ export function WalkReminderSheet({
         {t('reminders.walk.explanation')}
       </AppText>
       <Column gap="xs">
-        <WeekdayOptions value={weekdays} onChange={setWeekdays} />
+        {/* The sheet grows upward, so an error above the options does not move them. */}
         {!hasWeekday && <FormError error={NO_WEEKDAY_ERROR} />}
+        <WeekdayOptions value={weekdays} onChange={setWeekdays} />
       </Column>
       <FieldRow label={t('reminders.walk.time')}>
         <DateTimeField
