@@ -18,7 +18,7 @@ import {
   type LineTotals,
 } from '../domain/line-totals';
 
-const MIN_PERCENT_WIDTH = 38;
+const MIN_PERCENT_WIDTH = 42;
 
 interface LineProgressProps {
   readonly totals: LineTotals;

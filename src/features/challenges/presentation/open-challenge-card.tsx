@@ -54,6 +54,17 @@ export function OpenChallengeCard({
   return (
     <Column gap="sm" style={[styles.card, { backgroundColor }]}>
       <Row gap="sm" style={styles.wrap}>
+        <AppText variant="caption" color="textSecondary">
+          {joinPhrases([
+            getDirectionName(challenge),
+            t('challenge.progress', { legsDone, count: legsTotal }),
+          ])}
+        </AppText>
+        <View style={styles.progress}>
+          <ProgressBar fraction={legsDone / legsTotal} color={line.colorHex} />
+        </View>
+      </Row>
+      <Row gap="sm" style={styles.wrap}>
         <AppPressable
           label={t('challenge.openWalk', { line: getLineName(line), station })}
           accessibilityHint={`${origin} ${station}`}
@@ -87,17 +98,6 @@ export function OpenChallengeCard({
             <ResumeButton challenge={challenge} size="small" />
           </View>
         )}
-      </Row>
-      <Row gap="sm" style={styles.wrap}>
-        <AppText variant="caption" color="textSecondary">
-          {joinPhrases([
-            getDirectionName(challenge),
-            t('challenge.progress', { legsDone, count: legsTotal }),
-          ])}
-        </AppText>
-        <View style={styles.progress}>
-          <ProgressBar fraction={legsDone / legsTotal} color={line.colorHex} />
-        </View>
       </Row>
     </Column>
   );
