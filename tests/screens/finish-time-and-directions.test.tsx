@@ -5,6 +5,27 @@ import { pressButton, pressButtons } from '../support/actions';
 import { buildWalk } from '../support/builders';
 import { renderApp } from '../support/render-app';
 
+describe('the estimate', () => {
+  it('of a route is in hours and minutes', async () => {
+    await renderApp({
+      path: '/walk/yamanote',
+      walks: [buildWalk({ status: 'ready' })],
+    });
+
+    expect(screen.getByLabelText('At 5 km/h: 6 h 54 m')).toBeOnTheScreen();
+  });
+
+  it('of a branch leg names the via station', async () => {
+    await renderApp({
+      walks: [buildWalk({ lineId: 'marunouchi', startIndex: 4 })],
+    });
+
+    expect(
+      screen.getByText('4.3 km southwest · about 52 min via Nakano-sakaue')
+    ).toBeOnTheScreen();
+  });
+});
+
 describe('the finish time', () => {
   it('assumes 5 km/h before the first leg', async () => {
     await renderApp({ walks: [buildWalk({ legAgeSec: 0 })] });
@@ -66,7 +87,7 @@ describe('Directions', () => {
     );
   });
 
-  it('can lead to where the walker stopped while paused', async () => {
+  it('can lead to the start of the leg while paused', async () => {
     await renderApp({ walks: [buildWalk()] });
 
     await pressButtons('Pause', 'Directions', /^Directions to Tokyo/);

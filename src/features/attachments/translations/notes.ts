@@ -7,7 +7,7 @@ export const en = {
   placeholder: 'What did you see on the way?',
   tooLong: 'A note can have up to {{max}} characters.',
   discardTitle: 'Discard your changes?',
-  discardMessage: 'What you typed hasn’t been saved.',
+  discardMessage: 'What you typed won’t be saved.',
   discard: 'Discard',
   keepEditing: 'Keep editing',
 };
@@ -21,7 +21,7 @@ export const ja: typeof en = {
   placeholder: '道中で見つけたものは？',
   tooLong: 'メモは{{max}}文字までです。',
   discardTitle: '変更を破棄しますか？',
-  discardMessage: '入力した内容はまだ保存されていません。',
+  discardMessage: '入力した内容は保存されません。',
   discard: '破棄する',
   keepEditing: '編集を続ける',
 };

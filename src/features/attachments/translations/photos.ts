@@ -48,7 +48,7 @@ export const ja: typeof en = {
   share: '共有',
   remove: '削除',
   removeTitle: '写真を削除しますか？',
-  removeMessage: '元には戻せません。到着の記録とスタンプは残ります。',
+  removeMessage: '元には戻せません。\n到着の記録とスタンプは残ります。',
   removeConfirm: '写真を削除',
   missingTitle: '写真が見つかりません',
   missingMessage:

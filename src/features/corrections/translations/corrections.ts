@@ -15,7 +15,7 @@ export const en = {
   whatHappened: 'What happened?',
   stillWalking: 'Still walking?',
   timerSummary:
-    'The timer shows {{duration}}. {{from}} to {{to}} takes about {{minutes}} min.',
+    'The timer shows {{duration}}. {{from}} to {{to}} takes about {{minutes}}\u00a0min.',
   answers: {
     leaving: 'I’m leaving {{station}} now',
     stopped: 'I stopped at {{station}}',
@@ -33,7 +33,7 @@ export const en = {
   pauseFromNow: 'Pause from now',
   howLongWalked: 'Time walked so far',
   breakMessage:
-    'Leave out your breaks. The whole leg takes about {{minutes}} min.',
+    'Leave out your breaks.\nThe whole leg takes about {{minutes}}\u00a0min.',
   setTimer: 'Set the timer',
   whereArrived: 'Where did you get to?',
   now: 'Now',
@@ -81,7 +81,7 @@ export const ja: typeof en = {
   whatHappened: 'どうしましたか？',
   stillWalking: 'まだ歩いていますか？',
   timerSummary:
-    'タイマーは{{duration}}になっています。{{from}}から{{to}}までの目安は約{{minutes}}分です。',
+    'タイマーは{{duration}}になっています。\n{{from}}〜{{to}}の目安は約{{minutes}}分です。',
   answers: {
     leaving: '今から{{station}}を出発する',
     stopped: '{{station}}で歩き終えた',
@@ -99,7 +99,7 @@ export const ja: typeof en = {
   pauseFromNow: '今から一時停止',
   howLongWalked: 'ここまで歩いた時間',
   breakMessage:
-    '休憩を除いた時間を入力してください。この区間の目安は約{{minutes}}分です。',
+    '休憩を除いた時間を入力してください。\nこの区間の目安は約{{minutes}}分です。',
   setTimer: 'タイマーを合わせる',
   whereArrived: 'どの駅に着きましたか？',
   now: 'たった今',

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '@/core/theme/tokens';
 import { Divider } from '@/core/components/divider';
 import { Column } from '@/core/components/flex';
+import { spacing } from '@/core/theme/tokens';
 import { useSettingsStore } from '@/features/stored-settings/presentation/settings-store';
 
 import { PermissionNotice } from './permission-notice';

@@ -50,7 +50,7 @@ export const en = {
 
 export const ja: typeof en = {
   title: 'リマインダー',
-  permissionMissing: 'リマインダーを受け取るには通知の許可が必要です。',
+  permissionMissing: 'リマインダーを受け取るには\n通知の許可が必要です。',
   permissionAction: {
     denied: '端末の設定を開く',
     undetermined: '通知を許可する',
@@ -65,7 +65,7 @@ export const ja: typeof en = {
   offer: {
     title: '次から通知しますか？',
     message:
-      'タイマーが区間の目安を大きく超えたら、通知でお知らせします。設定からいつでも変更できます。',
+      'タイマーが区間の目安を\n大きく超えたら通知します。\n設定からいつでも変更できます。',
     accept: '通知を受け取る',
     decline: '今はしない',
   },
@@ -77,7 +77,7 @@ export const ja: typeof en = {
     mondayToFriday: '月〜金',
     daySeparator: '・',
     explanation:
-      '選んだ曜日に、次の区間をお知らせします。すでに歩いた日には届きません。',
+      '選んだ曜日に、次の区間を通知します。\nすでに歩いた日には届きません。',
     days: '曜日',
     time: '時刻（日本時間）',
     turnOn: '通知をオンにする',

@@ -31,7 +31,7 @@ export function ArrivalStampButton({
       label={t('activeWalk.stampLabel', { station })}
       onPress={() => onOpen({ name: 'station', stop })}
     >
-      <Glow color={stop.line.colorHex} size={size}>
+      <Glow color={stop.line.colorHex} blurRadius={size / 8}>
         <ArrivalStamp record={record} size={size} isAnimated />
       </Glow>
     </AppPressable>

@@ -43,7 +43,7 @@ export function EditTimesButton({
       onPress={() => onOpen({ name: 'editTimes' })}
       style={[styles.button, isInline && styles.inline]}
     >
-      <Row style={styles.time}>
+      <Row style={[styles.time, mark && styles.markedTime]}>
         <AppText variant="subhead" weight="semibold">
           {timeText}
         </AppText>
@@ -75,4 +75,5 @@ const styles = StyleSheet.create({
     marginVertical: 0,
   },
   time: { flexShrink: 1, flexWrap: 'wrap', columnGap: spacing.xs },
+  markedTime: { rowGap: spacing.xxs, marginVertical: spacing.xxs },
 });

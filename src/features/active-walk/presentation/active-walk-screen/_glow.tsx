@@ -7,13 +7,12 @@ import { opacities, radii } from '@/core/theme/tokens';
 interface GlowProps {
   /** A `#RRGGBB` colour. */
   readonly color: string;
-  /** The diameter of `children`. */
-  readonly size: number;
+  readonly blurRadius: number;
   readonly children: ReactNode;
 }
 
 /** A blurred disc of `color` behind a stamp or a seal. */
-export function Glow({ color, size, children }: GlowProps): ReactNode {
+export function Glow({ color, blurRadius, children }: GlowProps): ReactNode {
   const tint = applyOpacity(color, opacities.tint);
 
   return (
@@ -21,7 +20,7 @@ export function Glow({ color, size, children }: GlowProps): ReactNode {
       style={{
         borderRadius: radii.pill,
         backgroundColor: tint,
-        boxShadow: `0 0 ${size / 4}px ${size / 8}px ${tint}`,
+        boxShadow: `0 0 ${blurRadius}px ${blurRadius / 2}px ${tint}`,
       }}
     >
       {children}

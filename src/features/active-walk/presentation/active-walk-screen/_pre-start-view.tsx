@@ -1,3 +1,4 @@
+import { minutesToSeconds } from 'date-fns/minutesToSeconds';
 import NavigationIcon from 'lucide-static/icons/navigation.svg';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { Button } from '@/core/components/button';
 import { Card } from '@/core/components/card';
 import { ScreenBody, ScreenFooter } from '@/core/components/screen';
 import { StatRow } from '@/core/components/stat-row';
+import { listDurationQuantities } from '@/core/format/durations';
 import { spacing } from '@/core/theme/tokens';
 import { LockNotice } from '@/features/billing/presentation/lock-notice';
 import { startFirstLeg } from '@/features/challenges/domain/commands/timer-commands';
@@ -42,17 +44,17 @@ export function PreStartView({ walk }: PreStartViewProps): ReactNode {
   const { challenge } = walk;
   const startStop = getStopAfter(challenge, 0);
   const distanceKm = sumLegKm(listLegs(challenge));
+  const estimateSec = minutesToSeconds(estimateMinutes(distanceKm));
   const stats = [
     buildCountStat(
       t('stats.legCount', { count: challenge.legsTotal }),
       challenge.legsTotal
     ),
     buildDistanceStat(t('activeWalk.trackDistance'), distanceKm, t),
-    buildCountStat(
-      t('activeWalk.atWalkingSpeed'),
-      estimateMinutes(distanceKm),
-      t('units.minute')
-    ),
+    {
+      label: t('activeWalk.atWalkingSpeed'),
+      quantities: listDurationQuantities(estimateSec, t),
+    },
   ];
 
   return (

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { Button } from '@/core/components/button';
+import { Divider } from '@/core/components/divider';
 import { Row } from '@/core/components/flex';
 import { FormError } from '@/core/components/form-error';
 import { PillLabel } from '@/core/components/pill-label';
@@ -111,6 +112,7 @@ export function MissedArrivalSheet({
           onSelect={setLegCount}
         />
       </BottomSheetScrollView>
+      <Divider />
       <ScreenFooter>
         <ArrivalForm walk={walk} legCount={legCount} onSubmit={onSubmit} />
       </ScreenFooter>

@@ -6,6 +6,7 @@ import { AppText } from '@/core/components/app-text';
 import { Column, Row } from '@/core/components/flex';
 import { spacing } from '@/core/theme/tokens';
 import { useScreenSize } from '@/core/theme/use-screen-size';
+import { PhotoThumbnail } from '@/features/attachments/presentation/photo-thumbnail';
 import {
   countUnwalkedStations,
   getLineTotals,
@@ -24,7 +25,6 @@ import { GoalAcknowledgement } from '@/features/weekly-goal/presentation/goal-ac
 
 import type { WalkSeal } from '../../../domain/walk-seal';
 import { AnimatedSeal } from '../_animated-seal';
-import { PhotoThumbnail } from '@/features/attachments/presentation/photo-thumbnail';
 import { ArrivalStampButton } from '../_arrival-stamp-button';
 import { Glow } from '../_glow';
 import type { OverlayHandler } from '../_walk-overlay';
@@ -74,7 +74,7 @@ export function CompleteHero({
     >
       <Row gap="xs">
         {seal ? (
-          <Glow color={line.colorHex} size={size.seal}>
+          <Glow color={line.colorHex} blurRadius={size.seal / 4}>
             <AnimatedSeal seal={seal} size={size.seal} />
           </Glow>
         ) : (

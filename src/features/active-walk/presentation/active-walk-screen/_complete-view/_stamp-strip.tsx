@@ -5,7 +5,7 @@ import { AppPressable } from '@/core/components/app-pressable';
 import { AppText } from '@/core/components/app-text';
 import { Row } from '@/core/components/flex';
 import { formatStampDate } from '@/core/format/dates';
-import { sizes } from '@/core/theme/tokens';
+import { sizes, spacing } from '@/core/theme/tokens';
 import { FIXED_AREA_TEXT_SCALE } from '@/core/theme/typography';
 import { useScreenSize } from '@/core/theme/use-screen-size';
 import type { Visit } from '@/features/challenges/domain/visits';
@@ -61,6 +61,7 @@ export function StampStrip({
           weight="semibold"
           color="textSecondary"
           maxScale={FIXED_AREA_TEXT_SCALE}
+          style={{ marginLeft: spacing.xs }}
         >
           {`+${hiddenCount}`}
         </AppText>

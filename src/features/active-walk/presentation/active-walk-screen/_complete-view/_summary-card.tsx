@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { getItem } from '@/core/collections/get-item';
 import { Card } from '@/core/components/card';
+import { Divider } from '@/core/components/divider';
 import { Column } from '@/core/components/flex';
 import { StatRow } from '@/core/components/stat-row';
 import { formatClockTime } from '@/core/format/dates';
@@ -15,7 +16,6 @@ import type { SegmentRecord } from '@/features/challenges/domain/segment-record'
 import { summarizeTiming } from '@/features/challenges/domain/walk-timing';
 import { buildSummaryStats } from '@/features/challenges/presentation/stats';
 
-import { Divider } from '@/core/components/divider';
 import { EditTimesButton } from '../_edit-times-button';
 import type { OverlayHandler } from '../_walk-overlay';
 

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Column } from '@/core/components/flex';
 import { ScreenBody } from '@/core/components/screen';
+import { useScreenSize } from '@/core/theme/use-screen-size';
 import { LockNotice } from '@/features/billing/presentation/lock-notice';
 import { StationSign } from '@/features/rail/presentation/station-sign';
 
@@ -15,12 +16,13 @@ export function CurrentLeg({
   onOpen,
 }: LegDetailsProps): ReactNode {
   const { challenge } = walk;
+  const { isShort } = useScreenSize();
   // The details follow the first render, so that they do not delay the sign.
   const isFirstRender = useDeferredValue(false, true);
 
   return (
     <ScreenBody hasFooter style={styles.body}>
-      <Column gap="xs">
+      <Column gap={isShort ? 'xs' : 'sm'}>
         <LockNotice lineId={challenge.lineId} />
         <StationSign route={challenge} legCount={challenge.legsDone + 1} />
       </Column>

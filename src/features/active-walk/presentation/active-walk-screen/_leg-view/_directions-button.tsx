@@ -16,7 +16,7 @@ interface DirectionsButtonProps {
   readonly challenge: Challenge;
 }
 
-/** While paused, it also offers the station where the walker stopped. */
+/** While paused, it also offers the station at which the leg starts. */
 export function DirectionsButton({
   challenge,
 }: DirectionsButtonProps): ReactNode {
@@ -26,7 +26,7 @@ export function DirectionsButton({
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { from, to } = getLeg(challenge, challenge.legsDone);
   const destinations = [
-    { station: from.station, icon: PinIcon, hint: t('activeWalk.stoppedHere') },
+    { station: from.station, icon: PinIcon, hint: t('activeWalk.legStart') },
     { station: to.station, icon: NavigationIcon, hint: t('rail.nextStation') },
   ];
 

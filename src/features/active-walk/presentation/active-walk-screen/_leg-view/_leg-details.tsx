@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/core/components/card';
+import { Divider } from '@/core/components/divider';
 import { Column, Row } from '@/core/components/flex';
 import { spacing } from '@/core/theme/tokens';
 import { useScreenSize } from '@/core/theme/use-screen-size';
@@ -11,7 +12,6 @@ import type { Walk } from '@/features/challenges/domain/walk';
 import { RouteDiagram } from '@/features/rail/presentation/diagram/route-diagram';
 
 import type { TimerFixFlow } from '../../use-timer-fix';
-import { Divider } from '@/core/components/divider';
 import type { OverlayHandler } from '../_walk-overlay';
 import { DirectionsButton } from './_directions-button';
 import { FinishEstimate } from './_finish-estimate';
@@ -86,5 +86,10 @@ const styles = StyleSheet.create({
   diagram: { flex: 1, maxHeight: MAX_DIAGRAM_HEIGHT },
   stackedDiagram: { height: MAX_DIAGRAM_HEIGHT },
   card: { gap: spacing.sm, paddingTop: spacing.sm },
-  shortCard: { gap: 0, paddingTop: 0, paddingBottom: spacing.sm },
+  shortCard: {
+    gap: 0,
+    paddingHorizontal: spacing.md,
+    paddingTop: 0,
+    paddingBottom: spacing.sm,
+  },
 });

@@ -18,7 +18,7 @@ import { useMovingSec } from '../../use-walk-clock';
 import { PauseStatus } from './_pause-status';
 import { TimerButton } from './_timer-button';
 import { TimerDigits } from './_timer-digits';
-import { useLegEstimateText } from './_use-leg-texts';
+import { useLegEstimateLines } from './_use-leg-texts';
 
 interface LegProgressProps {
   readonly challenge: Challenge;
@@ -43,7 +43,7 @@ function LegProgress({ challenge }: LegProgressProps): ReactNode {
 export function LegTimer({ challenge, timerFix }: LegTimerProps): ReactNode {
   const { t } = useTranslation();
   const { isShort } = useScreenSize();
-  const estimateText = useLegEstimateText(challenge);
+  const estimateLines = useLegEstimateLines(challenge);
   const variant = isShort ? 'footnote' : 'subhead';
 
   return (
@@ -69,7 +69,7 @@ export function LegTimer({ challenge, timerFix }: LegTimerProps): ReactNode {
         </Row>
       ) : (
         <AppText variant={variant} color="textSecondary">
-          {estimateText}
+          {estimateLines.join('\n')}
         </AppText>
       )}
     </TimerButton>

@@ -98,10 +98,9 @@ const styles = StyleSheet.create({
   shortCard: {
     gap: 0,
     paddingHorizontal: spacing.md,
-    paddingTop: 0,
-    paddingBottom: spacing.sm,
+    paddingVertical: spacing.xs,
   },
-  singleRow: { paddingTop: spacing.xs, paddingBottom: spacing.xs },
+  singleRow: { paddingVertical: spacing.xs },
   timer: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,

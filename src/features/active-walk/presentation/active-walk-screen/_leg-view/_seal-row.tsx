@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ChevronRow } from '@/core/components/chevron-row';
 import { AppText } from '@/core/components/app-text';
+import { ChevronRow } from '@/core/components/chevron-row';
 import { radii, sizes, spacing } from '@/core/theme/tokens';
 import { useScreenSize } from '@/core/theme/use-screen-size';
 import { useTheme } from '@/core/theme/use-theme';

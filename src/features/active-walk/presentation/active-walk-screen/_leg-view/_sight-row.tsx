@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChevronRow } from '@/core/components/chevron-row';
 import { AppText } from '@/core/components/app-text';
+import { ChevronRow } from '@/core/components/chevron-row';
 import { Icon } from '@/core/components/icon';
 import { joinPhrases } from '@/core/format/join-phrases';
 import { useScreenSize } from '@/core/theme/use-screen-size';

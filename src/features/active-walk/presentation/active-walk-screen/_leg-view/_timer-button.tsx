@@ -10,7 +10,7 @@ import { calculateMovingMs } from '@/features/challenges/domain/leg-timer';
 
 import type { TimerFixFlow } from '../../use-timer-fix';
 import { useWalkClock } from '../../use-walk-clock';
-import { useBreakText, useLegEstimateText } from './_use-leg-texts';
+import { useBreakText, useLegEstimateLines } from './_use-leg-texts';
 
 interface TimerButtonProps {
   readonly challenge: Challenge;
@@ -27,7 +27,7 @@ export function TimerButton({
   children,
 }: TimerButtonProps): ReactNode {
   const { t } = useTranslation();
-  const estimateText = useLegEstimateText(challenge);
+  const estimateLines = useLegEstimateLines(challenge);
   const breakText = useBreakText(challenge);
   // Whole minutes, so that a screen reader does not repeat the label every second.
   const minutes = useWalkClock(challenge, (now) =>
@@ -37,7 +37,7 @@ export function TimerButton({
     t('activeWalk.timerLabel', { count: minutes }),
     challenge.status === 'paused' && t('challenge.status.paused'),
     breakText,
-    estimateText,
+    ...estimateLines,
     timerFix.isOverdue && t('activeWalk.overdue'),
   ]);
 

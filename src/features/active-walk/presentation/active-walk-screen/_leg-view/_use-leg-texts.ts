@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '@/core/format/dates';
 import { formatDuration } from '@/core/format/durations';
-import { joinPhrases } from '@/core/format/join-phrases';
 import { formatKm } from '@/core/format/numbers';
 import { useLanguage } from '@/core/i18n/use-language';
 import type { Challenge } from '@/features/challenges/domain/challenge';
@@ -18,21 +17,21 @@ import { usePauseClock } from '../../use-walk-clock';
 /** A longer pause is shown by its start date. */
 const MAX_BREAK_MINUTES = 12 * 60;
 
-/** Returns, for example, `1.8 km west · about 22 min`. */
-export function useLegEstimateText(challenge: Challenge): string {
+/** Returns, for example, `1.8 km west · about 22 min`, and a second line for a via station. */
+export function useLegEstimateLines(challenge: Challenge): string[] {
   const { t } = useTranslation();
   const { getStationName } = useRailNames();
   const { from, to, via, distanceKm } = getLeg(challenge, challenge.legsDone);
   const compassPoint = calculateCompassPoint(from.station, to.station);
+  const estimate = t('activeWalk.legEstimate', {
+    km: formatKm(distanceKm),
+    direction: t(`rail.compass.${compassPoint}`),
+    minutes: estimateMinutes(distanceKm),
+  });
 
-  return joinPhrases([
-    t('activeWalk.legEstimate', {
-      km: formatKm(distanceKm),
-      direction: t(`rail.compass.${compassPoint}`),
-      minutes: estimateMinutes(distanceKm),
-    }),
-    via && t('rail.via', { station: getStationName(via.id) }),
-  ]);
+  return via
+    ? [estimate, t('rail.via', { station: getStationName(via.id) })]
+    : [estimate];
 }
 
 /**

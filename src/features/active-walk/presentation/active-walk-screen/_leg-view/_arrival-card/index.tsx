@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
   },
   shortCard: { marginVertical: 0 },
   buttons: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  shortButtons: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
+  shortButtons: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
 });
