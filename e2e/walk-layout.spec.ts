@@ -8,6 +8,7 @@ import { buildHistory } from '../dev/samples/sample-history';
 import { buildSampleWalk } from '../dev/samples/sample-walk';
 import { getButton, pressButton } from './support/actions';
 import { openApp } from './support/open-app';
+import { TIMER } from './support/walk-scenes';
 
 const LONGEST_STORY_IDS = ['urawa', 'kokubunji', 'nishi-ogikubo', 'hibiya'];
 const LONGEST_SIGHT_IDS = ['minami-sunamachi', 'kita-senju', 'sakuragicho'];
@@ -37,7 +38,7 @@ async function openWalkTo(page, stationId, language) {
 async function expectLegInViewport(page, t) {
   const locators = [
     page.getByRole('group', { name: t('rail.nextStation') }),
-    getButton(page, /^(Leg time|この区間の歩行時間)/),
+    getButton(page, TIMER),
     page.getByRole('group', { name: `${t('stats.distance')}:` }),
     page.getByRole('group', { name: `${t('activeWalk.toGo')}:` }),
     getButton(page, t('activeWalk.arrived')),

@@ -1,6 +1,5 @@
 import { LINES } from '@/features/rail/domain/line';
 
-import { buildHistory } from '../../dev/samples/sample-history';
 import {
   buildPacedWalk,
   buildTypicalHistory,
@@ -12,23 +11,11 @@ import {
   setElapsedSec,
 } from '../support/actions';
 import { addPhotos } from '../support/photos';
+import { buildCurrentWalk } from '../support/walk-scenes';
 
 const typical = buildTypicalHistory();
 
 const walking = buildTypicalHistory({ status: 'walking' });
-
-function buildCurrentWalk(options, earlierWalks = []) {
-  const walk = buildPacedWalk({
-    id: 'current',
-    status: 'walking',
-    startedAt: '2027-01-09T11:15+09:00',
-    ...options,
-  });
-  return {
-    path: '/walk/current',
-    history: buildHistory([...earlierWalks, walk]),
-  };
-}
 
 function buildEarlierWalk(lineId, legsDone) {
   return buildPacedWalk({
@@ -50,6 +37,13 @@ async function reloadAfterBreak(page, t) {
   await page.reload();
 }
 
+const NOTE = 'Curry under the tracks, then coffee.';
+
+const withNote = buildCurrentWalk(
+  { legsDone: 1, startedAt: '2027-01-09T11:13+09:00' },
+  { notes: { 'current-1': NOTE } }
+);
+
 const lastGinzaLeg = {
   lineId: 'ginza',
   legsDone: 17,
@@ -65,7 +59,10 @@ export const SCENES = {
   'walk-walking': { history: walking },
   'walk-arrived': { history: walking, presses: ['activeWalk.arrived'] },
   'walk-arrived-repeat': {
-    ...buildCurrentWalk({}, [buildEarlierWalk('yamanote', 3)]),
+    ...buildCurrentWalk(
+      {},
+      { earlierWalks: [buildEarlierWalk('yamanote', 3)] }
+    ),
     presses: ['activeWalk.arrived'],
   },
   'walk-arrived-goal': {
@@ -106,6 +103,12 @@ export const SCENES = {
     presses: ['activeWalk.arrived'],
   },
   'walk-branch': buildCurrentWalk({ lineId: 'marunouchi', startIndex: 4 }),
+  'walk-long-totals': buildCurrentWalk({
+    lineId: 'keihin-tohoku',
+    legsDone: 32,
+    status: 'paused',
+    startedAt: '2027-01-08T06:00+09:00',
+  }),
   'walk-locked': {
     ...buildCurrentWalk({ lineId: 'keihin-tohoku' }),
     isUnlocked: false,
@@ -119,23 +122,16 @@ export const SCENES = {
     history: walking,
     presses: ['common.more', 'activeWalk.finishHere'],
   },
-  'walk-undo-note': {
-    history: buildHistory(
-      [
-        buildPacedWalk({
-          legsDone: 1,
-          status: 'walking',
-          startedAt: '2027-01-09T11:13+09:00',
-        }),
-      ],
-      { 'yamanote-1': 'Curry' }
-    ),
-    presses: ['activeWalk.undo'],
-  },
+  'walk-arrived-note': withNote,
+  'walk-undo-note': { ...withNote, presses: ['activeWalk.undo'] },
   'walk-line-complete': {
     ...buildCurrentWalk({ legsDone: 28, startedAt: '2027-01-09T04:15+09:00' }),
     presses: ['activeWalk.arrived'],
   },
+  'walk-closing-leg': buildCurrentWalk({
+    legsDone: 29,
+    startedAt: '2027-01-09T04:15+09:00',
+  }),
   'walk-abandoned': { path: '/walk/tozai', history: typical },
   'walk-save-failed': {
     history: walking,
@@ -150,11 +146,14 @@ export const SCENES = {
     presses: ['activeWalk.arrived'],
   },
   'complete-loop-photo': addScenePhoto(
-    buildCurrentWalk({ legsDone: 30, startedAt: '2027-01-08T07:00+09:00' }),
+    buildCurrentWalk(
+      { legsDone: 30, startedAt: '2027-01-08T07:00+09:00' },
+      { notes: { 'current-30': NOTE } }
+    ),
     'current-30'
   ),
   'complete-all-lines': {
-    ...buildCurrentWalk(lastGinzaLeg, otherLineWalks),
+    ...buildCurrentWalk(lastGinzaLeg, { earlierWalks: otherLineWalks }),
     presses: ['activeWalk.arrived'],
   },
   'complete-partial': {

@@ -1,14 +1,8 @@
 import { buildTypicalHistory } from '../../dev/samples/sample-records';
 import { pickFile, pressButton } from '../support/actions';
 import { addPhotos } from '../support/photos';
-
-const history = buildTypicalHistory();
-
-const SECOND_LEG = /^(Omote-sando to|表参道から)/;
-
-const ginzaDetail = { path: '/challenges/ginza', history };
-
-const SHEET_ANIMATION_MS = 1000;
+import { waitForSheet } from '../support/wait-for-sheet';
+import { GINZA_DETAIL, SECOND_LEG } from '../support/walk-scenes';
 
 const UENO = /^JY05/;
 const ADD_PHOTO = /^(Add a photo for Ueno|上野の写真を追加)$/;
@@ -17,45 +11,71 @@ const VIEW_PHOTO = /^(View the photo for Ueno|上野の写真を見る)$/;
 /** Ueno has one visit with a photo, and one on the Ginza Line without. */
 const uenoVisits = {
   path: '/stamps/yamanote',
-  history: addPhotos(history, ['yamanote-4']),
+  history: addPhotos(buildTypicalHistory(), ['yamanote-4']),
+  presses: [UENO],
 };
-const photoSource = { ...uenoVisits, presses: [UENO, ADD_PHOTO] };
-const photoViewer = { ...uenoVisits, presses: [UENO, VIEW_PHOTO] };
+
+const noteEditor = { ...GINZA_DETAIL, presses: [SECOND_LEG, 'notes.edit'] };
+
+async function pressSheetButtons(page, ...names) {
+  for (const name of names) {
+    await waitForSheet(page);
+    await pressButton(page, name);
+  }
+}
+
+const photoViewer = {
+  ...uenoVisits,
+  prepare: (page) => pressSheetButtons(page, VIEW_PHOTO),
+};
 
 export const SCENES = {
   'photo-visits': {
     ...uenoVisits,
-    presses: [UENO],
     async prepare(page) {
-      await page.waitForTimeout(SHEET_ANIMATION_MS);
+      await waitForSheet(page);
       await page.mouse.move(160, 400);
       await page.mouse.wheel(0, 1000);
     },
   },
-  'photo-source': photoSource,
+  'photo-source': {
+    ...uenoVisits,
+    prepare: (page) => pressSheetButtons(page, ADD_PHOTO),
+  },
   'photo-camera-denied': {
-    ...photoSource,
-    path: `${photoSource.path}?camera=denied`,
-    presses: [...photoSource.presses, 'photos.camera'],
+    ...uenoVisits,
+    path: `${uenoVisits.path}?camera=denied`,
+    prepare: (page, t) =>
+      pressSheetButtons(page, ADD_PHOTO, t('photos.camera')),
   },
   'photo-unreadable': {
-    ...photoSource,
-    prepare: (page, t) => pickFile(page, t('photos.library'), 'not an image'),
+    ...uenoVisits,
+    async prepare(page, t) {
+      await pressSheetButtons(page, ADD_PHOTO);
+      await waitForSheet(page);
+      await pickFile(page, t('photos.library'), 'not an image');
+    },
   },
   'photo-viewer': photoViewer,
   'photo-replace': {
-    ...photoViewer,
-    presses: [...photoViewer.presses, 'photos.replace'],
+    ...uenoVisits,
+    prepare: (page, t) =>
+      pressSheetButtons(page, VIEW_PHOTO, t('photos.replace')),
   },
   'photo-remove': {
-    ...photoViewer,
-    presses: [...photoViewer.presses, 'photos.remove'],
+    ...uenoVisits,
+    prepare: (page, t) =>
+      pressSheetButtons(page, VIEW_PHOTO, t('photos.remove')),
   },
   'photo-missing': { ...photoViewer, missingPhotoIds: ['photo-yamanote-4'] },
-  'note-editor': { ...ginzaDetail, presses: [SECOND_LEG, 'notes.edit'] },
+  'note-editor': noteEditor,
+  'note-too-long': {
+    ...noteEditor,
+    prepare: (page) =>
+      page.getByRole('textbox').fill('Ginkgo leaves. '.repeat(34)),
+  },
   'note-discard': {
-    ...ginzaDetail,
-    presses: [SECOND_LEG, 'notes.edit'],
+    ...noteEditor,
     async prepare(page, t) {
       await page.getByRole('textbox').fill('changed');
       await pressButton(page, t('common.cancel'));

@@ -1,28 +1,12 @@
-import { buildHistory } from '../../dev/samples/sample-history';
-import {
-  buildPacedWalk,
-  buildTypicalHistory,
-} from '../../dev/samples/sample-records';
 import { pressButton } from '../support/actions';
 import { waitForSheet } from '../support/wait-for-sheet';
-
-function buildCurrentWalk(options) {
-  const walk = buildPacedWalk({
-    id: 'current',
-    status: 'walking',
-    startedAt: '2027-01-09T11:15+09:00',
-    ...options,
-  });
-  return { path: '/walk/current', history: buildHistory([walk]) };
-}
-
-const history = buildTypicalHistory();
-
-const SECOND_LEG = /^(Omote-sando to|表参道から)/;
-
-const ginzaDetail = { path: '/challenges/ginza', history };
-
-const TIMER = /^(Leg time|この区間の歩行時間)/;
+import {
+  buildCurrentWalk,
+  GINZA_DETAIL,
+  SECOND_LEG,
+  STOPPED_ANSWER,
+  TIMER,
+} from '../support/walk-scenes';
 
 const overdue = buildCurrentWalk({
   legsDone: 11,
@@ -45,8 +29,13 @@ const pastWalk = {
   presses: ['lineDetail.start', 'lineDetail.alreadyWalked'],
 };
 
-async function pickValue(page, t, labelKey, value) {
+async function openPicker(page, t, labelKey) {
+  await waitForSheet(page);
   await pressButton(page, new RegExp(`^${t(labelKey)}: `));
+}
+
+async function pickValue(page, t, labelKey, value) {
+  await openPicker(page, t, labelKey);
   await page
     .getByRole('dialog', { name: t(labelKey) })
     .locator('input')
@@ -69,7 +58,8 @@ export const SCENES = {
   'fix-long-leg': longLeg,
   'fix-one-station-offer': {
     ...longLeg,
-    presses: [/^I stopped at|で歩き終えた$/],
+    settings: { hasOfferedTimerReminder: true },
+    presses: [STOPPED_ANSWER],
   },
   'edit-times-marked': { ...missedStation, presses: ['corrections.editTimes'] },
   'edit-times-neighbor': {
@@ -81,7 +71,7 @@ export const SCENES = {
     },
   },
   'edit-times-refused': {
-    ...ginzaDetail,
+    ...GINZA_DETAIL,
     presses: [SECOND_LEG, 'corrections.editTimes'],
     prepare: (page, t) =>
       pickValue(page, t, 'corrections.arrivalTime', '10:45'),
@@ -89,15 +79,23 @@ export const SCENES = {
   'past-walk-form': pastWalk,
   'past-walk-date-picker': {
     ...pastWalk,
-    presses: [...pastWalk.presses, /^(Date|歩いた日): /],
+    prepare: (page, t) => openPicker(page, t, 'corrections.date'),
   },
   'past-walk-future': {
     ...pastWalk,
     prepare: (page, t) => pickValue(page, t, 'corrections.date', '2027-01-10'),
   },
-  'challenge-time-marks': { ...missedStation, path: '/challenges/current' },
+  'challenge-time-marks': {
+    ...missedStation,
+    path: '/challenges/current',
+    prepare: (page, t) =>
+      page
+        .getByText(t('corrections.marks.check'))
+        .last()
+        .scrollIntoViewIfNeeded(),
+  },
   'challenge-remove-arrival': {
-    ...ginzaDetail,
+    ...GINZA_DETAIL,
     presses: ['common.more', 'corrections.removeArrival'],
   },
 };

@@ -1,13 +1,11 @@
-import { buildHistory } from '../../dev/samples/sample-history';
-import { buildPacedWalk } from '../../dev/samples/sample-records';
 import { setElapsedSec } from '../support/actions';
 import { waitForSheet } from '../support/wait-for-sheet';
+import { buildCurrentWalk, STOPPED_ANSWER } from '../support/walk-scenes';
 
 /** Longer than the delay after which the app schedules its reminders. */
 const SCHEDULE_WAIT_MS = 1500;
 
 const WALK_REMINDER = /^(Walk reminder|歩く日の通知)/;
-const STOPPED_ANSWER = /^I stopped at|で歩き終えた$/;
 
 const enabledSettings = {
   isTimerReminderEnabled: true,
@@ -15,20 +13,9 @@ const enabledSettings = {
   walkReminderWeekdays: [2, 4, 6],
 };
 
-function buildWalkingHistory(startedAt) {
-  return buildHistory([
-    buildPacedWalk({
-      id: 'current',
-      status: 'walking',
-      legsDone: 1,
-      startedAt,
-    }),
-  ]);
-}
-
 const combinedOffer = {
+  ...buildCurrentWalk({ legsDone: 1, startedAt: '2027-01-08T18:20+09:00' }),
   path: '/walk/current?notifications=denied',
-  history: buildWalkingHistory('2027-01-08T18:20+09:00'),
   presses: [STOPPED_ANSWER],
 };
 
@@ -69,7 +56,7 @@ export const SCENES = {
       page.getByRole('switch', { name: t('reminders.timer.label') }).click(),
   },
   'reminders-due': {
-    history: buildWalkingHistory('2027-01-09T11:05+09:00'),
+    ...buildCurrentWalk({ legsDone: 1, startedAt: '2027-01-09T11:05+09:00' }),
     settings: enabledSettings,
     async prepare(page, t) {
       await page.waitForTimeout(SCHEDULE_WAIT_MS);
