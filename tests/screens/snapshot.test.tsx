@@ -7,6 +7,7 @@ import {
   getSharedFile,
   pressButton,
   pressButtons,
+  queryButton,
   setAppState,
   typeText,
 } from '../support/actions';
@@ -81,6 +82,18 @@ it('shares the damaged text that a restore replaced', async () => {
   await pressButtons('Continue', 'Settings', 'Save the unreadable data');
 
   expect(JSON.parse(getSharedFile(app).text).segmentRecords).toBe('{"sch');
+});
+
+it('stops offering the damaged text after Erase all records', async () => {
+  const app = await renderWithSnapshot();
+  await AsyncStorage.setItem('segmentRecords', '{"sch');
+  await relaunchApp(app);
+  await pressButtons('Continue', 'Settings', 'Erase all records');
+  typeText(/ERASE/, 'erase');
+
+  await pressButton('Erase');
+
+  expect(queryButton('Save the unreadable data')).toBeNull();
 });
 
 it('restores only the settings if they are invalid', async () => {

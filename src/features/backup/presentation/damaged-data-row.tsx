@@ -12,11 +12,13 @@ export function DamagedDataRow(): ReactNode {
   const { t } = useTranslation();
   const shareDamagedText = useShareDamagedText();
   const readDamagedText = useChallengeStore((state) => state.readDamagedText);
+  const history = useChallengeStore((state) => state.history);
   const [damagedText, setDamagedText] = useState<string | null>(null);
 
+  // Erasing `history` also deletes the text.
   useEffect(() => {
-    void readDamagedText().then((text) => text && setDamagedText(text));
-  }, [readDamagedText]);
+    void readDamagedText().then(setDamagedText);
+  }, [readDamagedText, history]);
 
   if (damagedText === null) return null;
   return (
