@@ -1,5 +1,5 @@
-import { type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { formatQuantities, type Quantity } from '../format/durations';
 import { spacing } from '../theme/tokens';
@@ -8,9 +8,12 @@ import { AppText } from './app-text';
 import { Row } from './flex';
 
 const FIGURE_VARIANTS = {
-  regular: { variant: 'heading', unitVariant: 'caption' },
-  compact: { variant: 'subhead', unitVariant: 'smallUnit' },
+  narrow: { variant: 'subhead', unitVariant: 'smallUnit' },
+  regular: { variant: 'body', unitVariant: 'caption' },
+  wide: { variant: 'heading', unitVariant: 'caption' },
 } as const;
+
+type FigureSize = keyof typeof FIGURE_VARIANTS;
 
 export interface Stat {
   readonly label: string;
@@ -19,25 +22,38 @@ export interface Stat {
 
 interface StatRowProps {
   readonly stats: readonly Stat[];
-  /** Smaller figures. A narrow screen always has them. */
-  readonly isCompact?: boolean;
+  /** For a row whose width does not follow the window's. */
+  readonly figureSize?: FigureSize;
 }
 
-/** Shows figures side by side. They wrap, and form two columns at large text. */
-export function StatRow({ stats, isCompact = false }: StatRowProps): ReactNode {
-  const { isNarrow, isLargeText } = useScreenSize();
+function useWindowFigureSize(): FigureSize {
+  const { isNarrow, isWide } = useScreenSize();
+  if (isNarrow) return 'narrow';
+  return isWide ? 'wide' : 'regular';
+}
+
+/** Shows figures side by side. They form two columns if they do not fit, or at large text. */
+export function StatRow({ stats, figureSize }: StatRowProps): ReactNode {
+  const { isLargeText } = useScreenSize();
+  const windowFigureSize = useWindowFigureSize();
+  const [hasWrapped, setHasWrapped] = useState(false);
   const { variant, unitVariant } =
-    FIGURE_VARIANTS[isCompact || isNarrow ? 'compact' : 'regular'];
+    FIGURE_VARIANTS[figureSize ?? windowFigureSize];
+
+  function handleStatLayout({ nativeEvent }: LayoutChangeEvent): void {
+    if (nativeEvent.layout.y > 0) setHasWrapped(true);
+  }
 
   return (
     <View style={styles.row}>
-      {stats.map(({ label, quantities }) => (
+      {stats.map(({ label, quantities }, index) => (
         <View
           key={label}
           accessible
           role="group"
           aria-label={`${label}: ${formatQuantities(quantities)}`}
-          style={isLargeText && styles.halfWidth}
+          onLayout={index === stats.length - 1 ? handleStatLayout : undefined}
+          style={(isLargeText || hasWrapped) && styles.halfWidth}
         >
           <Row align="baseline" gap="xs">
             {quantities.map(({ value, unit }) => (
