@@ -10,15 +10,25 @@ import { Icon, type IconSource } from './icon';
 interface NoticeProps {
   readonly icon: IconSource;
   readonly message: string;
+  readonly isError?: boolean;
 }
 
-export function Notice({ icon, message }: NoticeProps): ReactNode {
+export function Notice({
+  icon,
+  message,
+  isError = false,
+}: NoticeProps): ReactNode {
   const { colors } = useTheme();
+  const backgroundColor = isError ? colors.dangerTint : colors.fill;
 
   return (
-    <Row gap="md" style={[styles.notice, { backgroundColor: colors.fill }]}>
-      <Icon source={icon} color="textSecondary" />
-      <AppText variant="footnote" style={styles.message}>
+    <Row gap="md" style={[styles.notice, { backgroundColor }]}>
+      <Icon source={icon} color={isError ? 'danger' : 'textSecondary'} />
+      <AppText
+        variant="footnote"
+        color={isError ? 'danger' : 'text'}
+        style={styles.message}
+      >
         {message}
       </AppText>
     </Row>
