@@ -8,10 +8,15 @@ import { Column } from './flex';
 
 interface ListSectionProps {
   readonly title?: string;
+  readonly footer?: string;
   readonly children: ReactNode;
 }
 
-export function ListSection({ title, children }: ListSectionProps): ReactNode {
+export function ListSection({
+  title,
+  footer,
+  children,
+}: ListSectionProps): ReactNode {
   return (
     <Column gap="xs">
       {title !== undefined && (
@@ -20,17 +25,26 @@ export function ListSection({ title, children }: ListSectionProps): ReactNode {
           variant="footnote"
           weight="semibold"
           color="textSecondary"
-          style={styles.title}
+          style={styles.caption}
         >
           {title}
         </AppText>
       )}
       <Card style={styles.card}>{children}</Card>
+      {footer !== undefined && (
+        <AppText
+          variant="footnote"
+          color="textSecondary"
+          style={styles.caption}
+        >
+          {footer}
+        </AppText>
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  title: { paddingHorizontal: spacing.lg },
+  caption: { paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
   card: { gap: 0, paddingVertical: spacing.xs },
 });

@@ -9,6 +9,7 @@ import { AppText } from './app-text';
 const TONES = {
   neutral: { background: 'fill', foreground: 'text' },
   strong: { background: 'text', foreground: 'surface' },
+  success: { background: 'primaryTint', foreground: 'accent' },
   danger: { background: 'danger', foreground: 'surface' },
 } as const;
 

@@ -9,6 +9,8 @@ import { AppText } from './app-text';
 import { Button } from './button';
 import { Icon, type IconSource } from './icon';
 
+const MIN_ACTION_WIDTH = 180;
+
 interface StatusMessageProps {
   readonly icon: IconSource;
   readonly title?: string;
@@ -65,5 +67,9 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
     borderRadius: radii.pill,
   },
-  action: { marginTop: spacing.md, paddingHorizontal: spacing.xxxl },
+  action: {
+    minWidth: MIN_ACTION_WIDTH,
+    marginTop: spacing.md,
+    paddingHorizontal: spacing.xxxl,
+  },
 });

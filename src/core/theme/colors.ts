@@ -27,7 +27,7 @@ export const darkColors: Colors = {
   ...lightColors,
   background: '#0D0E10',
   surface: '#1B1C1F',
-  surfaceRaised: '#3A3B41',
+  surfaceRaised: '#5A5B62',
   panel: '#1B1C1FE0',
   fill: '#8E8E9633',
   outline: '#8E8E9666',
