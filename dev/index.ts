@@ -1,3 +1,5 @@
+import './browser-switch.css';
+
 import { Platform } from 'react-native';
 
 import { registerApp } from '@/bootstrap/register-app';
