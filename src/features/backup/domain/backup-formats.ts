@@ -12,6 +12,7 @@ import {
   ChallengeV2Schema,
   IdV2Schema,
   RecordV2Schema,
+  TimerV2Schema,
 } from '@/features/challenges/domain/format-2';
 
 export const BACKUP_APP_ID = 'hitoeki';
@@ -66,6 +67,14 @@ export const BackupV2Schema = v.object({
       ...CHALLENGE_TIMESTAMPS,
       updatedAt: AnyTimestampSchema,
       arrivalRecordedAt: OptionalTimestampSchema,
+      previousTimer: v.nullish(
+        v.object({
+          ...TimerV2Schema.entries,
+          segmentStartedAt: AnyTimestampSchema,
+          pausedAt: OptionalTimestampSchema,
+        }),
+        null
+      ),
     })
   ),
   segmentRecords: v.array(

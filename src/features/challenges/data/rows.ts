@@ -38,6 +38,7 @@ export function encodeChallenge(
   challenge: Challenge,
   attachmentCount: number | null
 ): ChallengeRow {
+  const timer = challenge.previousTimer;
   return [
     ...encodeRoute(challengeNumber, challenge),
     challenge.legsDone,
@@ -53,6 +54,7 @@ export function encodeChallenge(
     challenge.confirmedMovingMs,
     challenge.undoableLegCount,
     challenge.arrivalRecordedAt,
+    timer && [timer.segmentStartedAt, timer.pausedAt, timer.pausedMsInSegment],
     attachmentCount,
   ];
 }
@@ -77,11 +79,16 @@ export function decodeChallenge(row: ChallengeRow): Challenge {
     confirmedMovingMs: row[16],
     undoableLegCount: row[17],
     arrivalRecordedAt: row[18],
+    previousTimer: row[19] && {
+      segmentStartedAt: row[19][0],
+      pausedAt: row[19][1],
+      pausedMsInSegment: row[19][2],
+    },
   };
 }
 
 export function getAttachmentCount(row: ChallengeRow): number | null {
-  return row[19];
+  return row[20];
 }
 
 export function encodeRecords(

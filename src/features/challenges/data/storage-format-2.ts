@@ -7,6 +7,7 @@ import {
   IdV2Schema,
   RecordV2Schema,
   TIME_SOURCES_V2,
+  TimerV2Schema,
 } from '../domain/format-2';
 
 /** The keys in write order. `challenges` commits a change. */
@@ -31,6 +32,7 @@ export const FIRST_REVISION = 1_000_000_000;
 
 const challenge = ChallengeV2Schema.entries;
 const record = RecordV2Schema.entries;
+const timer = TimerV2Schema.entries;
 
 /** Every row starts with its challenge's number, which is shorter than its id. */
 const NumberSchema = CountV2Schema;
@@ -61,6 +63,10 @@ export const ChallengeRowSchema = v.tuple([
   challenge.confirmedMovingMs,
   challenge.undoableLegCount,
   challenge.arrivalRecordedAt,
+  // `previousTimer`.
+  v.nullable(
+    v.tuple([timer.segmentStartedAt, timer.pausedAt, timer.pausedMsInSegment])
+  ),
   // The count of its attachment rows. It is null only during the migration.
   v.nullable(CountV2Schema),
 ]);

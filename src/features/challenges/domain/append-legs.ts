@@ -3,7 +3,7 @@ import { MS_PER_SECOND, toTimestamp } from '@/core/time/timestamp';
 import { type Leg, sumLegKm } from '@/features/rail/domain/route';
 
 import { type Challenge, listRemainingLegs } from './challenge';
-import { calculateMovingMs, getLegStartMs } from './leg-timer';
+import { calculateMovingMs, getLegStartMs, getLegTimer } from './leg-timer';
 import {
   createRecord,
   type SegmentRecord,
@@ -67,6 +67,7 @@ export function appendLegs(walk: Walk, arrival: Arrival): Walk {
       ...startNextLeg(advanced, arrival.arrivalMs),
       undoableLegCount: arrival.legCount,
       arrivalRecordedAt: toTimestamp(arrival.arrivalMs),
+      previousTimer: getLegTimer(walk.challenge),
     },
     records,
   };

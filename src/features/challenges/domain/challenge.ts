@@ -9,6 +9,12 @@ import {
 export type ChallengeStatus =
   'ready' | 'walking' | 'paused' | 'completed' | 'abandoned';
 
+export interface LegTimer {
+  readonly segmentStartedAt: string;
+  readonly pausedAt: string | null;
+  readonly pausedMsInSegment: number;
+}
+
 export interface Challenge extends Route {
   readonly id: string;
   readonly currentIndex: number;
@@ -29,6 +35,8 @@ export interface Challenge extends Route {
   readonly undoableLegCount: number;
   /** When the last arrival was saved, which starts the undo window. */
   readonly arrivalRecordedAt: string | null;
+  /** The timer that the last arrival replaced. Format 1 did not store it. */
+  readonly previousTimer: LegTimer | null;
 }
 
 export function isChallengeOpen({ status }: Challenge): boolean {

@@ -53,5 +53,6 @@ export function migrateChallenge(
     isOneStationAtATime: false,
     confirmedMovingMs: isLongLegConfirmed ? 6 * MS_PER_HOUR : 0,
     arrivalRecordedAt: fields.undoableLegCount > 0 ? lastArrivalAt : null,
+    previousTimer: null,
   };
 }

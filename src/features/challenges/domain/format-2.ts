@@ -10,6 +10,12 @@ export const IdV2Schema = v.pipe(v.string(), v.regex(/^[A-Za-z0-9-]{1,64}$/));
 
 export const CountV2Schema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 
+export const TimerV2Schema = v.object({
+  segmentStartedAt: TimestampSchema,
+  pausedAt: v.nullable(TimestampSchema),
+  pausedMsInSegment: CountV2Schema,
+});
+
 export const ChallengeV2Schema = v.object({
   id: IdV2Schema,
   lineId: v.picklist(LINE_IDS),
@@ -29,6 +35,7 @@ export const ChallengeV2Schema = v.object({
   confirmedMovingMs: CountV2Schema,
   undoableLegCount: CountV2Schema,
   arrivalRecordedAt: v.nullable(TimestampSchema),
+  previousTimer: v.nullable(TimerV2Schema),
 });
 
 export type ChallengeV2 = v.InferOutput<typeof ChallengeV2Schema>;

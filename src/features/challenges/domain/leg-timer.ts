@@ -1,7 +1,7 @@
-import { MS_PER_HOUR, MS_PER_SECOND } from '@/core/time/timestamp';
+import { MS_PER_HOUR, MS_PER_SECOND, toTimestamp } from '@/core/time/timestamp';
 import { getLeg } from '@/features/rail/domain/route';
 
-import { type Challenge, hasLegTimer } from './challenge';
+import { type Challenge, hasLegTimer, type LegTimer } from './challenge';
 import { calculateOverdueSec } from './pace';
 
 const ARRIVAL_GUARD_MS = 30 * MS_PER_SECOND;
@@ -13,6 +13,13 @@ export function getLegStartMs({ id, segmentStartedAt }: Challenge): number {
     throw new Error(`segmentStartedAt is null for challenge "${id}"`);
   }
   return Date.parse(segmentStartedAt);
+}
+
+/** Throws if `challenge` has no leg timer. */
+export function getLegTimer(challenge: Challenge): LegTimer {
+  const { pausedAt, pausedMsInSegment } = challenge;
+  const segmentStartedAt = toTimestamp(getLegStartMs(challenge));
+  return { segmentStartedAt, pausedAt, pausedMsInSegment };
 }
 
 /** Returns the time at which the timer was paused, or `now` while it runs. */

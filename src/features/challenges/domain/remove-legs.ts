@@ -1,12 +1,15 @@
 import { getItem } from '@/core/collections/get-item';
 import { MS_PER_SECOND } from '@/core/time/timestamp';
-import { sumLegKm } from '@/features/rail/domain/route';
 
 import { calculateMovingMs } from './leg-timer';
-import { estimateDurationSec } from './pace';
-import type { SegmentRecord } from './segment-record';
+import { getTimeMark } from './pace';
 import { sumRecords } from './totals';
-import { setLegsDone, setLegTimer } from './transitions';
+import {
+  markChallengePausedAtZero,
+  setLegsDone,
+  setLegTimer,
+} from './transitions';
+import { listLastArrivalRecords } from './undo-window';
 import type { Walk } from './walk';
 
 /** Removes the last `legCount` legs, and leaves the status and the timer unchanged. */
@@ -17,36 +20,43 @@ export function removeLegs(walk: Walk, legCount: number): Walk {
 }
 
 /**
- * Returns the timer's reading before the arrival that created `records`. A 5 km/h
- * estimate replaced that reading, and would lose its mark on the timer.
+ * Returns the moving time of the last `legCount` legs. An estimate would lose its
+ * mark on the timer, so it counts as the reading that it replaced.
  */
-export function calculateTimedMs(records: readonly SegmentRecord[]): number {
-  const movingSec = sumRecords(records).sec;
-  const movingMs = movingSec * MS_PER_SECOND;
-  const isStandardEstimate =
-    records.every(({ timeSource }) => timeSource === 'estimate') &&
-    movingSec === estimateDurationSec(sumLegKm(records));
-  if (!isStandardEstimate) return movingMs;
+function calculateTimedMs(walk: Walk, legCount: number): number {
+  const { challenge, records } = walk;
+  const lastRecord = getItem(records, records.length - 1);
+  if (getTimeMark(lastRecord) !== 'estimate') {
+    return sumRecords(records.slice(-legCount)).sec * MS_PER_SECOND;
+  }
+  if (challenge.undoableLegCount === 0 || !challenge.previousTimer) return 0;
 
-  // Only an estimate that replaced a longer reading keeps the timer's start.
-  const spanMs =
-    Date.parse(getItem(records, records.length - 1).arrivedAt) -
-    Date.parse(getItem(records, 0).startedAt);
-  return spanMs > movingMs ? spanMs : 0;
+  const readingMs = calculateMovingMs(
+    { ...challenge, ...challenge.previousTimer },
+    Date.parse(lastRecord.arrivedAt)
+  );
+  const keptRecords = listLastArrivalRecords(walk).slice(0, -legCount);
+  return Math.max(0, readingMs - sumRecords(keptRecords).sec * MS_PER_SECOND);
 }
 
-/** Removes the last `legCount` legs, and returns their timed part to the leg timer. */
+/**
+ * Removes the last `legCount` legs, and returns their timed part to the leg timer.
+ * A completed challenge reopens as paused.
+ */
 export function mergeLegsIntoTimer(
   walk: Walk,
   legCount: number,
   now: number
 ): Walk {
   const { challenge, records } = removeLegs(walk, legCount);
-  const removedRecords = walk.records.slice(-legCount);
+  const reopened =
+    challenge.status === 'completed'
+      ? markChallengePausedAtZero(challenge, now)
+      : challenge;
   const timer = {
-    startMs: Date.parse(getItem(removedRecords, 0).startedAt),
+    startMs: Date.parse(getItem(walk.records, records.length).startedAt),
     movingMs:
-      calculateTimedMs(removedRecords) + calculateMovingMs(challenge, now),
+      calculateTimedMs(walk, legCount) + calculateMovingMs(reopened, now),
   };
-  return { challenge: setLegTimer(challenge, timer, now), records };
+  return { challenge: setLegTimer(reopened, timer, now), records };
 }

@@ -32,6 +32,7 @@ export function createChallenge(
     isOneStationAtATime: false,
     undoableLegCount: 0,
     arrivalRecordedAt: null,
+    previousTimer: null,
   };
 }
 

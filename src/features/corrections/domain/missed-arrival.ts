@@ -19,6 +19,7 @@ import {
 import {
   calculateMovingMs,
   getLegStartMs,
+  getLegTimer,
   getTimerEndMs,
   isLegOverdue,
 } from '@/features/challenges/domain/leg-timer';
@@ -95,7 +96,7 @@ export function planMissedArrival(
       estimateDurationSec(distanceKm) * MS_PER_SECOND,
       previous ? arrivalMs - Date.parse(previous.arrivedAt) : Infinity
     );
-    // An overdue timer keeps its start, from which Undo restores its reading.
+    // An overdue leg keeps its start, so the rest of its time is a pause.
     const startMs =
       timerMs > movingMs ? getLegStartMs(challenge) : arrivalMs - movingMs;
     return { legCount, startMs, arrivalMs, movingMs, timeSource: 'estimate' };
@@ -109,11 +110,10 @@ function pauseIfStopped(
   now: number
 ): Challenge {
   if (arrived.status === 'completed') return arrived;
-  // Undo restarts a timer that is paused at a past arrival, so this pause is at `now`.
-  if (previousStatus === 'paused')
-    return markChallengePausedAtZero(arrived, now);
 
-  return arrived.isOneStationAtATime || isLegOverdue(arrived, now)
+  return previousStatus === 'paused' ||
+    arrived.isOneStationAtATime ||
+    isLegOverdue(arrived, now)
     ? markChallengePausedAtZero(arrived, getLegStartMs(arrived))
     : arrived;
 }
@@ -135,6 +135,7 @@ function applyPlan(
   const arrived = {
     ...pauseIfStopped(appended.challenge, challenge.status, now),
     arrivalRecordedAt: toTimestamp(now),
+    previousTimer: getLegTimer(challenge),
   };
   return fitCreatedAt(
     { challenge: arrived, records: appended.records },

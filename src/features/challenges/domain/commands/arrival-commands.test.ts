@@ -117,6 +117,18 @@ describe('undoArrival', () => {
     expect(getTimerSec(next, 350)).toBe(310);
   });
 
+  it('uses the record of a format 1 arrival, which has no previousTimer', () => {
+    const { challenge, records } = buildWalk({ legsDone: 1, legAgeSec: 10 });
+    const migrated = {
+      challenge: { ...challenge, previousTimer: null },
+      records,
+    };
+
+    const next = applyCommands(buildHistory([migrated]), [0, undo]);
+
+    expect(getTimerSec(next, 0)).toBe(610);
+  });
+
   it.each([
     ['after 60 s', 360],
     ['when the clock is set back', 299],

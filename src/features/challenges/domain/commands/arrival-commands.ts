@@ -1,13 +1,10 @@
 import { ok } from 'neverthrow';
 
-import { getItem } from '@/core/collections/get-item';
-
 import { appendLegs } from '../append-legs';
-import type { Challenge } from '../challenge';
+import type { Challenge, LegTimer } from '../challenge';
 import { calculateGuardRemainingSec, isLongLegUnconfirmed } from '../leg-timer';
-import { calculateTimedMs, mergeLegsIntoTimer } from '../remove-legs';
-import { markChallengePausedAtZero, startLegTimer } from '../transitions';
-import { canUndoArrival, listLastArrivalRecords } from '../undo-window';
+import { mergeLegsIntoTimer, removeLegs } from '../remove-legs';
+import { canUndoArrival } from '../undo-window';
 import { pauseIfInProgress, type Walk } from '../walk';
 import {
   type Command,
@@ -50,30 +47,33 @@ export function recordArrival(displayed: Challenge): Command {
   });
 }
 
-/** True after a completion, a one-station pause, or a pause at a past arrival. */
-function isStoppedByArrival(challenge: Challenge, arrivedAt: string): boolean {
-  const { status, pausedAt, isOneStationAtATime, arrivalRecordedAt } =
-    challenge;
-  if (status === 'completed') return true;
-  return (
-    pausedAt === arrivedAt &&
-    (isOneStationAtATime || arrivedAt !== arrivalRecordedAt)
-  );
+/** Adds the walker's pauses since the arrival, but not a pause that the arrival made. */
+function addLaterPauses(timer: LegTimer, challenge: Challenge): LegTimer {
+  const { pausedAt, arrivalRecordedAt, isOneStationAtATime } = challenge;
+  const isPausedAtPastArrival =
+    pausedAt && arrivalRecordedAt && pausedAt < arrivalRecordedAt;
+  if (timer.pausedAt || isOneStationAtATime || isPausedAtPastArrival)
+    return timer;
+
+  const pausedMsInSegment =
+    timer.pausedMsInSegment + challenge.pausedMsInSegment;
+  return { ...timer, pausedAt, pausedMsInSegment };
 }
 
-/** Runs a timer that the last arrival stopped, unless that timer had not run. */
-function restartStoppedTimer(walk: Walk, now: number): Challenge {
-  const { challenge, records } = walk;
-  const { arrivedAt } = getItem(records, records.length - 1);
-  if (!isStoppedByArrival(challenge, arrivedAt)) return challenge;
-
-  return calculateTimedMs(listLastArrivalRecords(walk)) > 0
-    ? startLegTimer(challenge, Date.parse(arrivedAt))
-    : markChallengePausedAtZero(challenge, now);
+function restoreTimer({ challenge, records }: Walk, previous: LegTimer): Walk {
+  const timer = addLaterPauses(previous, challenge);
+  const status = timer.pausedAt ? 'paused' : 'walking';
+  // A first arrival on an earlier date moves `createdAt` to the start of its leg.
+  const createdAt =
+    challenge.createdAt === records.at(-challenge.undoableLegCount)?.startedAt
+      ? timer.segmentStartedAt
+      : challenge.createdAt;
+  const reopened = { ...challenge, confirmedMovingMs: 0, completedAt: null };
+  return { challenge: { ...reopened, ...timer, status, createdAt }, records };
 }
 
 /**
- * Removes every leg that the last arrival recorded, within the undo window.
+ * Removes every leg that the last arrival recorded, and restores the timer.
  *
  * @param requestedAtMs - the time of the tap on Undo, if a confirmation followed it.
  */
@@ -82,11 +82,15 @@ export function undoArrival(
   requestedAtMs?: number
 ): Command {
   return createWalkCommand(challengeId, (walk, { now }) => {
-    const { challenge, records } = walk;
+    const { challenge } = walk;
     if (!canUndoArrival(challenge, requestedAtMs ?? now)) {
       return rejectOutdated('undoArrival', challenge);
     }
-    const openWalk = { challenge: restartStoppedTimer(walk, now), records };
-    return ok(mergeLegsIntoTimer(openWalk, challenge.undoableLegCount, now));
+    const { previousTimer, undoableLegCount } = challenge;
+    return ok(
+      previousTimer
+        ? removeLegs(restoreTimer(walk, previousTimer), undoableLegCount)
+        : mergeLegsIntoTimer(walk, undoableLegCount, now)
+    );
   });
 }

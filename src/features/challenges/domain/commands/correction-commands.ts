@@ -36,10 +36,10 @@ export function removeLastArrival(lastRecord: SegmentRecord): Command {
     }
     if (challenge.status === 'abandoned') return ok(removeLegs(walk, 1));
 
-    const resetWalk = { challenge: resetTimer(challenge, now), records };
-    if (!isSameDayWalk(lastRecord, now)) return ok(removeLegs(resetWalk, 1));
-
-    const openWalk = challenge.status === 'completed' ? resetWalk : walk;
-    return ok(mergeLegsIntoTimer(openWalk, 1, now));
+    return ok(
+      isSameDayWalk(lastRecord, now)
+        ? mergeLegsIntoTimer(walk, 1, now)
+        : removeLegs({ challenge: resetTimer(challenge, now), records }, 1)
+    );
   });
 }
