@@ -1,10 +1,11 @@
+import { saveNote } from '@/features/attachments/domain/note-commands';
 import { parseBackup } from '@/features/backup/domain/parse-backup';
 import { restoreBackup } from '@/features/backup/domain/restore-backup';
 import { serializeBackup } from '@/features/backup/domain/serialize-backup';
 
 import { generateWalks } from '../../dev/samples/sample-history';
 import { buildStorageEntries } from '../../dev/samples/storage-entries';
-import { buildHistory, buildWalk } from '../support/builders';
+import { buildHistory, buildWalk, runCommand } from '../support/builders';
 import { START_TIME } from '../support/clock';
 import {
   createMemoryStorage,
@@ -42,4 +43,30 @@ it('refuses 20,000 legs and keeps what is stored', async () => {
 
   expect(result.error.code).toBe('storage_full');
   expect(await loadHistory(storage)).toEqual(history);
+});
+
+it('removes a note beside a photo from a full arrivalNotes key', async () => {
+  const { challenge, records } = buildWalk({ legsDone: 1 });
+  const buildEntries = (noteLength) => {
+    const record = {
+      ...records[0],
+      note: 'a'.repeat(noteLength),
+      photoId: 'photo-1',
+    };
+    return buildStorageEntries(
+      buildHistory([{ challenge, records: [record] }])
+    );
+  };
+  const storage = createMemoryStorage(
+    buildEntries(2_000_000 - buildEntries(0).arrivalNotes.length)
+  );
+  const { repository, outcome } = await openRepository(storage);
+
+  await repository.save(
+    runCommand(outcome.history, saveNote(records[0], '')).value
+  );
+
+  expect((await loadHistory(storage)).walks[0].records).toMatchObject([
+    { note: null, photoId: 'photo-1' },
+  ]);
 });

@@ -205,8 +205,8 @@ export function migrateNotesKey(
     .map(([challengeNumber, legIndex, id]) => [
       challengeNumber,
       legIndex,
+      'note',
       notesById.get(id),
-      null,
     ]);
   return { ...HEADER, attachments: { kept: rows, added: [], removed: [] } };
 }

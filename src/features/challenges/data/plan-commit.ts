@@ -1,4 +1,4 @@
-import { hasAttachments } from '../domain/segment-record';
+import { countAttachments } from '../domain/segment-record';
 import type { Walk } from '../domain/walk';
 import type { WalkHistory } from '../domain/walk-history';
 import { assignNumbers, getChallengeNumber } from './challenge-numbers';
@@ -115,7 +115,7 @@ export function planCommit(
       encodeChallenge(
         getNumber(walk),
         walk.challenge,
-        walk.records.filter(hasAttachments).length
+        countAttachments(walk.records)
       )
     ),
   };

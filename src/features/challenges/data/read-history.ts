@@ -8,9 +8,11 @@ import {
   type PartialHistory,
   type PartialWalk,
 } from '../domain/recovery/partial-history';
+import { countAttachments } from '../domain/segment-record';
 import { isChallengeConsistent } from '../domain/walk';
 import { readTables, type TablesReading } from './read-tables';
 import {
+  decodeAttachments,
   decodeChallenge,
   decodeRecord,
   decodeRoute,
@@ -56,11 +58,8 @@ function joinWalks({ tables, invalidKeys }: TablesReading): PartialWalk[] {
   return [...collectOwners(tables)].map(([challengeNumber, owner]) => {
     const { challenge, route, attachmentCount } = owner;
     const maxLegCount = countLegsToEnd(route);
-    const attachmentsByLegIndex = new Map(
-      attachmentRows
-        .get(challengeNumber)
-        ?.filter(([, legIndex]) => legIndex < maxLegCount)
-        .map(([, legIndex, note, photoId]) => [legIndex, { note, photoId }])
+    const attachmentsByLegIndex = decodeAttachments(
+      attachmentRows.get(challengeNumber)?.filter((row) => row[1] < maxLegCount)
     );
     const recordsByLegIndex = new Map(
       recordRows
@@ -76,7 +75,7 @@ function joinWalks({ tables, invalidKeys }: TablesReading): PartialWalk[] {
       attachmentCount === null
         ? !invalidKeys.includes('arrivalNotes') &&
           recordsByLegIndex.size >= (challenge?.legsDone ?? 0)
-        : attachmentsByLegIndex.size >= attachmentCount;
+        : countAttachments(attachmentsByLegIndex.values()) >= attachmentCount;
 
     return {
       id: route.id,
@@ -99,8 +98,9 @@ function areTablesConsistent(
     new Set(walks.map((walk) => walk.id)).size === tables.challenges.length &&
     sumBy(walks, (walk) => walk.recordsByLegIndex.size) ===
       tables.records.length &&
-    sumBy(walks, (walk) => walk.attachmentsByLegIndex.size) ===
-      tables.attachments.length
+    sumBy(walks, (walk) =>
+      countAttachments(walk.attachmentsByLegIndex.values())
+    ) === tables.attachments.length
   );
 }
 

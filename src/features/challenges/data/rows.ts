@@ -4,11 +4,7 @@ import { getStopIndexAfter, type Route } from '@/features/rail/domain/route';
 
 import type { Challenge } from '../domain/challenge';
 import { TIME_SOURCES_V2 } from '../domain/format-2';
-import {
-  type Attachments,
-  hasAttachments,
-  type SegmentRecord,
-} from '../domain/segment-record';
+import type { Attachments, SegmentRecord } from '../domain/segment-record';
 import type {
   AttachmentRow,
   ChallengeRow,
@@ -136,12 +132,22 @@ export function encodeAttachments(
   challengeNumber: number,
   records: readonly SegmentRecord[]
 ): AttachmentRow[] {
-  return [...records.entries()]
-    .filter(([, record]) => hasAttachments(record))
-    .map(([legIndex, { note, photoId }]) => [
-      challengeNumber,
-      legIndex,
-      note,
-      photoId,
-    ]);
+  const rows: AttachmentRow[] = [];
+  for (const [index, { note, photoId }] of records.entries()) {
+    if (note !== null) rows.push([challengeNumber, index, 'note', note]);
+    if (photoId) rows.push([challengeNumber, index, 'photoId', photoId]);
+  }
+  return rows;
+}
+
+/** Maps each leg index to its attachments. A later row overrides an earlier one. */
+export function decodeAttachments(
+  rows: readonly AttachmentRow[] = []
+): Map<number, Attachments> {
+  const attachments = new Map<number, Attachments>();
+  for (const [, legIndex, field, value] of rows) {
+    const earlier = attachments.get(legIndex) ?? { note: null, photoId: null };
+    attachments.set(legIndex, { ...earlier, [field]: value });
+  }
+  return attachments;
 }

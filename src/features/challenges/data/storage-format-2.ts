@@ -83,11 +83,10 @@ export const RecordRowSchema = v.tuple([
   v.picklist([...TIME_SOURCES_V2.keys()]),
 ]);
 
-export const AttachmentRowSchema = v.tuple([
-  NumberSchema,
-  LegIndexSchema,
-  record.note,
-  record.photoId,
+/** A note and a photo have a row each, so that removing one adds no row. */
+export const AttachmentRowSchema = v.union([
+  v.tuple([NumberSchema, LegIndexSchema, v.literal('note'), v.string()]),
+  v.tuple([NumberSchema, LegIndexSchema, v.literal('photoId'), IdV2Schema]),
 ]);
 
 /** Rows are validated one by one. A missing list reads as one invalid row. */

@@ -57,6 +57,13 @@ export function hasAttachments({ note, photoId }: Attachments): boolean {
   return note !== null || photoId !== null;
 }
 
+export function countAttachments(legs: Iterable<Attachments>): number {
+  let count = 0;
+  for (const { note, photoId } of legs)
+    count += Number(note !== null) + Number(photoId !== null);
+  return count;
+}
+
 /** Takes the note and the photo of `source` where `record` has none. */
 export function fillAttachments(
   record: SegmentRecord,
