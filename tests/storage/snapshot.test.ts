@@ -91,6 +91,54 @@ it.each(['snapshots/first.txt', 'snapshots/second.txt'])(
   }
 );
 
+describe.each([
+  [0, 0],
+  [0, 1],
+  [1, 0],
+  [1, 1],
+])(
+  'after a snapshot fails at write %i and the next at write %i',
+  (...writeIndexes) => {
+    async function saveTruncatedSnapshot(
+      { documents },
+      repository,
+      writeIndex
+    ) {
+      let writeCount = 0;
+      documents.writeText = async (path, text) => {
+        const isRejected = writeCount++ === writeIndex;
+        documents.files[path] = isRejected ? text.slice(0, -1) : text;
+        if (isRejected) throw new Error('disk full');
+      };
+      expect((await repository.saveSnapshot(SETTINGS)).isErr()).toBe(true);
+    }
+
+    it('keeps a valid file within one launch', async () => {
+      const { storage, repository } = await createStorageWithSnapshot();
+
+      for (const writeIndex of writeIndexes)
+        await saveTruncatedSnapshot(storage, repository, writeIndex);
+
+      expect(
+        await loadHistory(createMemoryStorage({}, storage.documents.files))
+      ).toEqual(HISTORY);
+    });
+
+    it('keeps a valid file across launches', async () => {
+      const { storage } = await createStorageWithSnapshot();
+
+      for (const writeIndex of writeIndexes) {
+        const { repository } = await openRepository(storage);
+        await saveTruncatedSnapshot(storage, repository, writeIndex);
+      }
+
+      expect(
+        await loadHistory(createMemoryStorage({}, storage.documents.files))
+      ).toEqual(HISTORY);
+    });
+  }
+);
+
 describe('a snapshot that is one change behind', () => {
   const walk = buildWalk({ legsDone: 2, legAgeSec: 40 });
   const history = buildHistory([walk], { 'yamanote-1': 'Curry' });

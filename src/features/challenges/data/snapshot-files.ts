@@ -8,7 +8,7 @@ import type { DocumentStorage } from '@/core/files/document-storage';
 import type { StoredTexts } from './storage-format-2';
 
 /** A write is not atomic, so an interrupted one must leave another file valid. */
-const SNAPSHOT_PATHS = ['snapshots/first.txt', 'snapshots/second.txt'];
+const SNAPSHOT_PATHS = ['snapshots/first.txt', 'snapshots/second.txt'] as const;
 const DAMAGED_TEXT_PATH = 'snapshots/damaged.jsonl';
 
 /** More than one, so that repeating an interrupted recovery keeps the original. */
@@ -51,11 +51,15 @@ function parseSnapshot(fileText: string): SnapshotTexts | null {
 }
 
 export function createSnapshotFiles(documents: DocumentStorage): SnapshotFiles {
+  let isLastWriteComplete = false;
+  const readFile = async (path: string): Promise<SnapshotTexts | null> =>
+    parseSnapshot((await documents.readText(path)) ?? '');
+
   async function readSnapshot(): Promise<SnapshotTexts | null> {
     let rejection: unknown;
     for (const path of SNAPSHOT_PATHS) {
       try {
-        const snapshot = parseSnapshot((await documents.readText(path)) ?? '');
+        const snapshot = await readFile(path);
         if (snapshot) return snapshot;
       } catch (error) {
         rejection = error;
@@ -65,9 +69,16 @@ export function createSnapshotFiles(documents: DocumentStorage): SnapshotFiles {
     return null;
   }
 
+  /** If only one file is valid, it is written last. */
   async function writeSnapshot(snapshot: SnapshotTexts): Promise<void> {
     const text = serializeSnapshot(snapshot);
-    for (const path of SNAPSHOT_PATHS) await documents.writeText(path, text);
+    const [first, second] = SNAPSHOT_PATHS;
+    const isSecondValid =
+      isLastWriteComplete || (await readFile(second).catch(() => null));
+    isLastWriteComplete = false;
+    for (const path of isSecondValid ? [first, second] : [second, first])
+      await documents.writeText(path, text);
+    isLastWriteComplete = true;
   }
 
   async function appendDamagedText(text: string): Promise<void> {
