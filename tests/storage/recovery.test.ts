@@ -241,6 +241,38 @@ describe.each(KEYS)('an interrupted recovery of truncated %s', (key) => {
   );
 });
 
+it.each(listFaults(3))(
+  'keeps every record of a rejoined challenge after a $type at write $writeIndex',
+  async (fault) => {
+    const walk = buildWalk({ legsDone: 5, status: 'paused' });
+    const first = buildWalk({ legsDone: 2, status: 'abandoned' });
+    const second = buildWalk({
+      id: 'split',
+      startIndex: 3,
+      legsDone: 2,
+      status: 'paused',
+    });
+    const entries = buildStorageEntries(
+      buildHistory([
+        { ...first, records: walk.records.slice(0, 2) },
+        { ...second, records: walk.records.slice(3) },
+      ])
+    );
+    const storage = createMemoryStorage({ ...entries, arrivalNotes: '' });
+    const backup = buildBackup([walk]);
+    const { repository, plan } = await openRecovery(storage, backup);
+    storage.setFault(fault);
+    await repository.save(plan.history);
+
+    const { history } = await recoverEntries(storage.values, backup);
+
+    expect(storage.hasFaulted).toBe(true);
+    expect(listRecords(history.walks)).toEqual(
+      expect.arrayContaining(walk.records)
+    );
+  }
+);
+
 it('produces a loadable history after any replaced character', () =>
   fc.assert(
     fc.asyncProperty(

@@ -176,6 +176,18 @@ describe('a snapshot that is one change behind', () => {
     );
   });
 
+  it('keeps a newer note in the damaged text if both other keys are lost', async () => {
+    const { storage, repository } = await createStorageWithSnapshot(history);
+    await repository.save(
+      runCommand(history, saveNote(walk.records[0], 'Books')).value
+    );
+    storage.values = { arrivalNotes: storage.values.arrivalNotes };
+
+    const session = await openRepository(storage);
+
+    expect(await session.repository.readDamagedText()).toContain('Books');
+  });
+
   it('estimates the newest leg if its record is lost', async () => {
     const { loadedHistory } = await loadAfterChange(
       recordArrival(walk.challenge),
