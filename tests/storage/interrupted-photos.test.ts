@@ -58,7 +58,7 @@ const OPERATIONS = [
   {
     name: 'replacing a photo',
     runOperation: (app) => attachPhoto(walk.records[1], 'file:///a.jpg', app),
-    writeCount: 4,
+    writeCount: 2,
     expectedIds: ['new'],
   },
   {
@@ -67,19 +67,19 @@ const OPERATIONS = [
       app.executeCommand(
         createRecordCommand(walk.records[1], { photoId: null })
       ),
-    writeCount: 4,
+    writeCount: 2,
     expectedIds: [],
   },
   {
     name: 'undoing an arrival',
     runOperation: (app) => app.executeCommand(undoArrival('yamanote')),
-    writeCount: 6,
+    writeCount: 3,
     expectedIds: [],
   },
   {
     name: 'deleting a challenge',
     runOperation: (app) => app.executeCommand(deleteChallenge('yamanote')),
-    writeCount: 6,
+    writeCount: 3,
     expectedIds: [],
   },
   {

@@ -3,6 +3,7 @@ import {
   recordArrival,
   undoArrival,
 } from '@/features/challenges/domain/commands/arrival-commands';
+import { deleteChallenge } from '@/features/challenges/domain/commands/challenge-commands';
 import { createDefaultSettings } from '@/features/stored-settings/domain/settings';
 
 import { buildStorageEntries } from '../../dev/samples/storage-entries';
@@ -258,6 +259,32 @@ it.each(KEYS)('does not replace %s of a newer schemaVersion', async (key) => {
 
   expect(outcome.data.cause).toBe('tooNew');
   expect(storage.writtenKeys).toEqual([]);
+});
+
+describe('the rows of a deleted challenge', () => {
+  async function deleteGinza() {
+    const { storage, repository } = await createStorageWithSnapshot();
+    await repository.save(runCommand(HISTORY, deleteChallenge('ginza')).value);
+    return { storage, repository };
+  }
+
+  it('are removed with one write per key', async () => {
+    const { storage } = await deleteGinza();
+
+    expect(storage.writtenKeys).toEqual([
+      'segmentRecords',
+      'arrivalNotes',
+      'challenges',
+    ]);
+  });
+
+  it('are purged with the next snapshot', async () => {
+    const { storage, repository } = await deleteGinza();
+
+    await repository.saveSnapshot(SETTINGS);
+
+    expect(JSON.stringify(storage.values)).not.toMatch(/ginza|quoted/);
+  });
 });
 
 describe('erase', () => {

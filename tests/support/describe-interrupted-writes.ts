@@ -19,7 +19,9 @@ export function describeInterruptedWrites({
     const { repository } = await openRepository(storage);
     const nextHistory = runCommand(history, command)._unsafeUnwrap();
     storage.setFault(fault);
-    return { storage, nextHistory, result: await repository.save(nextHistory) };
+    const result = await repository.save(nextHistory);
+    await repository.saveSnapshot({});
+    return { storage, nextHistory, result };
   }
 
   describe(name, () => {

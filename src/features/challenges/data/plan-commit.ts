@@ -80,8 +80,8 @@ export function planCommit(
     getChallengeNumber(numbering, walk.challenge.id);
 
   // Walks are immutable, so only those that are not in both lists can differ.
-  const newWalks = subtractWalks(history.walks, state.walks);
-  const oldWalks = subtractWalks(state.walks, history.walks);
+  const newWalks = subtractWalks(history.walks, state.history.walks);
+  const oldWalks = subtractWalks(state.history.walks, history.walks);
   const changedNumbers = new Set([...newWalks, ...oldWalks].map(getNumber));
 
   const routes = diffRows(
@@ -144,7 +144,7 @@ export function planCommit(
         state.outdatedKeys.includes(key)
     ),
     nextState: {
-      walks: history.walks,
+      history,
       ...numbering,
       tables: {
         ...commit,
@@ -161,11 +161,7 @@ export function planCommit(
 
 /** Returns the text of every key, each with only its committed revision. */
 export function serializeState(state: StoredState): Record<StorageKey, string> {
-  const { activeChallengeId } = state.tables;
-  const { values } = planCommit(state, {
-    walks: state.walks,
-    activeChallengeId,
-  });
+  const { values } = planCommit(state, state.history);
   return {
     segmentRecords: JSON.stringify(values.segmentRecords),
     arrivalNotes: JSON.stringify(values.arrivalNotes),

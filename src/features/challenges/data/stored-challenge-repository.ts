@@ -68,25 +68,26 @@ export function createChallengeRepository(
   }
 
   /** Only logs a failure: storage is valid without it, and the next commit repeats it. */
-  async function rewriteOutdatedKeys(history: WalkHistory): Promise<void> {
+  async function rewriteOutdatedKeys(): Promise<void> {
     if (state.outdatedKeys.length > 0)
-      (await commitHistory(history)).orTee(logError);
+      (await commitHistory(state.history)).orTee(logError);
   }
 
   async function saveHistory(history: WalkHistory): Promise<AppResult<void>> {
     if (damagedText !== null)
       await snapshotFiles.appendDamagedText(damagedText).orTee(logError);
     const result = await commitHistory(history);
-    if (result.isErr()) return result;
-
-    damagedText = null;
-    await rewriteOutdatedKeys(history);
+    if (result.isOk()) damagedText = null;
     return result;
   }
 
-  async function openHistory(history: WalkHistory): Promise<LoadOutcome> {
-    await rewriteOutdatedKeys(history);
-    return { status: 'ready', history, restoredSnapshotAt: null };
+  async function openHistory(): Promise<LoadOutcome> {
+    await rewriteOutdatedKeys();
+    return {
+      status: 'ready',
+      history: state.history,
+      restoredSnapshotAt: null,
+    };
   }
 
   /** Handles storage that is not valid. It writes nothing before the snapshot is read. */
@@ -112,7 +113,7 @@ export function createChallengeRepository(
     if (status === 'tooNew') return rejectData('tooNew');
     if (isRejected || snapshotResult.isErr()) return rejectData('readRejected');
     if (status === 'empty' && !snapshot?.history.walks.length)
-      return openHistory(createEmptyHistory());
+      return openHistory();
     if (!snapshot) return rejectData('invalid');
 
     const history = recoverHistory(partial, snapshot.history, context);
@@ -137,14 +138,9 @@ export function createChallengeRepository(
       }
 
       const history = buildCompleteHistory(partial, now);
-      state = {
-        ...collectNumbers([tables]),
-        walks: history.walks,
-        tables,
-        outdatedKeys,
-      };
+      state = { ...collectNumbers([tables]), history, tables, outdatedKeys };
       damagedText = null;
-      return openHistory(history);
+      return openHistory();
     },
 
     save: saveHistory,
@@ -152,15 +148,22 @@ export function createChallengeRepository(
     async erase() {
       damagedText = null;
       const deletion = await snapshotFiles.deleteFiles();
-      return deletion.isErr() ? deletion : saveHistory(createEmptyHistory());
+      if (deletion.isErr()) return deletion;
+
+      const result = await commitHistory(createEmptyHistory());
+      if (result.isOk()) await rewriteOutdatedKeys();
+      return result;
     },
 
-    saveSnapshot: async (settings) =>
-      snapshotFiles.writeSnapshot({
+    async saveSnapshot(settings) {
+      const result = await snapshotFiles.writeSnapshot({
         ...serializeState(state),
         savedAt: toTimestamp(createContext().now),
         settings: JSON.stringify(settings),
-      }),
+      });
+      await rewriteOutdatedKeys();
+      return result;
+    },
 
     readDamagedText: () => snapshotFiles.readDamagedText().unwrapOr(null),
   };

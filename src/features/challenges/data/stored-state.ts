@@ -1,4 +1,4 @@
-import type { Walk } from '../domain/walk';
+import { createEmptyHistory, type WalkHistory } from '../domain/walk-history';
 import { type ChallengeNumbering, collectNumbers } from './challenge-numbers';
 import {
   FIRST_REVISION,
@@ -9,7 +9,7 @@ import {
 
 /** What storage has committed. */
 export interface StoredState extends ChallengeNumbering {
-  readonly walks: readonly Walk[];
+  readonly history: WalkHistory;
   readonly tables: Tables;
   /** Keys that the next commit writes even if their rows are unchanged. */
   readonly outdatedKeys: readonly StorageKey[];
@@ -31,7 +31,7 @@ export function createReplacementState(
 
   return {
     ...collectNumbers(sources),
-    walks: [],
+    history: createEmptyHistory(),
     tables: {
       recordsRevision: revision,
       notesRevision: revision,

@@ -42,7 +42,10 @@ export interface ChallengeRepository {
   /** Deletes every copy of the records, and then stores an empty history. */
   erase(): Promise<AppResult<void>>;
 
-  /** Copies the last loaded or saved history, and `settings`, to the snapshot. */
+  /**
+   * Copies the last loaded or saved history, and `settings`, to the snapshot, and
+   * purges the rows that `save` removed. Never call it while data is unreadable.
+   */
   saveSnapshot(settings: Settings): Promise<AppResult<void>>;
 
   /** @returns the unreadable text that recoveries replaced, or `null`. */
