@@ -1,20 +1,7 @@
 import { toDayNumber } from '@/core/time/japan-time';
-import { compareTimestamps } from '@/core/time/timestamp';
 import type { Walk } from '@/features/challenges/domain/walk';
 import { getLine, type Line, LINES } from '@/features/rail/domain/line';
 import { getFullRoute, type Route } from '@/features/rail/domain/route';
-
-/** A challenge without legs counts from its creation. */
-function getLatestTimestamp({ challenge, records }: Walk): string {
-  return records.at(-1)?.arrivedAt ?? challenge.createdAt;
-}
-
-/** Sorts by the latest arrival, newest first. */
-export function sortWalksByLatestLeg(walks: readonly Walk[]): Walk[] {
-  return [...walks].sort((a, b) =>
-    compareTimestamps(getLatestTimestamp(b), getLatestTimestamp(a))
-  );
-}
 
 export function listLinesWithChallenges(walks: readonly Walk[]): Line[] {
   const lineIds = new Set(walks.map((walk) => walk.challenge.lineId));

@@ -26,24 +26,30 @@ export function hasNewStamps({ newStationIds }: Candidate): boolean {
   return newStationIds.length > 0;
 }
 
-export function findPriorityReason(
-  candidate: Candidate
-): PriorityReason | null {
-  if (!hasNewStamps(candidate)) return null;
-  if (candidate.finishesLine && candidate.isLineStarted) return 'finishesLine';
-  if (candidate.closesGap) return 'closesGap';
-  if (candidate.challengeId !== null) return 'resumesChallenge';
-  if (candidate.startsAtLastArrival && !isShortRoute(candidate)) {
-    return 'continuesLastWalk';
-  }
-  return candidate.finishesLine ? 'wholeLine' : null;
-}
-
 /** Counts the legs that start or end at an unwalked station. */
 function countNewLegs({ stationIds, newStationIds }: Candidate): number {
   const isNew = stationIds.map((id) => newStationIds.includes(id));
   return isNew.slice(1).filter((isEndNew, index) => isEndNew || isNew[index])
     .length;
+}
+
+export function findPriorityReason(
+  candidate: Candidate
+): PriorityReason | null {
+  if (!hasNewStamps(candidate)) return null;
+  if (candidate.finishesLine && candidate.isLineStarted) return 'finishesLine';
+
+  const isMostlyNew = countNewLegs(candidate) >= candidate.route.legsTotal / 2;
+  if (candidate.closesGap && isMostlyNew) return 'closesGap';
+  if (candidate.challengeId !== null) return 'resumesChallenge';
+  if (
+    candidate.startsAtLastArrival &&
+    isMostlyNew &&
+    !isShortRoute(candidate)
+  ) {
+    return 'continuesLastWalk';
+  }
+  return candidate.finishesLine ? 'wholeLine' : null;
 }
 
 /** Returns scores in order of significance. A higher score ranks first. */

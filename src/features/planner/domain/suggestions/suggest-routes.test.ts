@@ -123,6 +123,42 @@ describe('ranking', () => {
     expect(listReasons(suggestions)).not.toContain('continuesLastWalk');
   });
 
+  it('does not prioritize a route from the last arrival that mostly repeats legs', () => {
+    // The walk ended at the terminus, so the only route from there goes back.
+    const walk = buildSection({
+      lineId: 'ginza',
+      startIndex: 3,
+      legsTotal: 15,
+    });
+
+    const [first] = suggestRoutes([walk], {
+      ...QUERY,
+      availableSec: 2.6 * HOUR_SEC,
+      startStationId: 'asakusa',
+    });
+
+    expect(first).toMatchObject({
+      reason: 'mostStamps',
+      newStationIds: ['gaiemmae', 'omote-sando'],
+    });
+  });
+
+  it('does not prioritize a route to a gap that mostly repeats legs', () => {
+    const walks = [
+      buildSection({ lineId: 'tozai', legsTotal: 5 }),
+      buildSection({ lineId: 'tozai', startIndex: 7, legsTotal: 8 }),
+    ];
+
+    const [first] = suggestRoutes(walks, {
+      ...QUERY,
+      availableSec: 2 * HOUR_SEC,
+      startStationId: 'ochiai',
+    }).filter(({ route }) => route.direction === 'forward');
+
+    expect(first.closesGap).toBe(true);
+    expect(first.reason).not.toBe('closesGap');
+  });
+
   it('follows two short routes with one that uses the time', () => {
     const almostComplete = ['ginza', 'hanzomon', 'namboku'].map((lineId) => {
       const route = getFullRoute(getLine(lineId), 'forward');
@@ -194,6 +230,18 @@ it('estimates the duration at the measured pace', () => {
   );
 
   const [first] = suggestRoutes([walk], QUERY);
+
+  expect(first).toMatchObject({ distanceKm: 0.8, durationSec: 800 });
+});
+
+it('measures the pace over the latest 50 challenges only', () => {
+  const route = { lineId: 'ginza', legsTotal: 17 };
+  const oldWalk = buildSection(route, { ageDays: 400, secPerKm: 1500 });
+  const latestWalks = Array.from({ length: 50 }, (_, index) =>
+    buildSection(route, { ageDays: index + 1, secPerKm: 1000 })
+  );
+
+  const [first] = suggestRoutes([...latestWalks, oldWalk], QUERY);
 
   expect(first).toMatchObject({ distanceKm: 0.8, durationSec: 800 });
 });

@@ -8,10 +8,14 @@ import {
 } from '@/features/challenges/domain/challenge';
 import { calculatePace, type Pace } from '@/features/challenges/domain/pace';
 import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
+import { sortWalksByLatestLeg } from '@/features/challenges/domain/sort-walks';
 import { listVisits } from '@/features/challenges/domain/visits';
 import { listRecords, type Walk } from '@/features/challenges/domain/walk';
 import { type Line, LINES } from '@/features/rail/domain/line';
 import type { StationId } from '@/features/rail/domain/station';
+
+/** The pace is that of this many latest challenges, so it follows the walker's fitness. */
+const PACE_WALK_COUNT = 50;
 
 export interface LineProfile {
   readonly line: Line;
@@ -82,15 +86,15 @@ function buildLineProfile(line: Line, walks: readonly Walk[]): LineProfile {
 export const buildWalkerProfile = memoizeByReference(
   (walks: readonly Walk[]): WalkerProfile => {
     const walksByLineId = groupBy(walks, (walk) => walk.challenge.lineId);
+    const latestWalks = sortWalksByLatestLeg(
+      walks.filter((walk) => walk.records.length > 0)
+    ).slice(0, PACE_WALK_COUNT);
     return {
-      pace: calculatePace(listRecords(walks)),
+      pace: calculatePace(listRecords(latestWalks)),
       lines: LINES.map((line) =>
         buildLineProfile(line, walksByLineId.get(line.id) ?? [])
       ),
-      lastRecord: walks
-        .flatMap((walk) => walk.records.slice(-1))
-        .sort((a, b) => compareTimestamps(a.arrivedAt, b.arrivedAt))
-        .at(-1),
+      lastRecord: latestWalks[0]?.records.at(-1),
     };
   }
 );

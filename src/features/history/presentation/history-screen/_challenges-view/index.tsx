@@ -2,13 +2,11 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 
 import { useBottomPadding } from '@/core/theme/use-bottom-padding';
+import { sortWalksByLatestLeg } from '@/features/challenges/domain/sort-walks';
 import type { Walk } from '@/features/challenges/domain/walk';
 import type { Line } from '@/features/rail/domain/line';
 
-import {
-  listLinesWithChallenges,
-  sortWalksByLatestLeg,
-} from '../../../domain/challenge-list';
+import { listLinesWithChallenges } from '../../../domain/challenge-list';
 import { DeleteChallengeDialog } from '../../delete-challenge-dialog';
 import { HistoryRow } from './_history-row';
 import { LineFilter } from './_line-filter';
