@@ -1,7 +1,11 @@
 import { sumBy } from '@/core/collections/sum-by';
 import { compareTimestamps } from '@/core/time/timestamp';
 
-import { isChallengeInProgress, isChallengeOpen } from './challenge';
+import {
+  isBeforeFirstLeg,
+  isChallengeInProgress,
+  isChallengeOpen,
+} from './challenge';
 import { markChallengePaused, markChallengeUpdated } from './transitions';
 import { type Walk } from './walk';
 
@@ -58,7 +62,10 @@ export function activateChallenge(
   return { ...history, walks, activeChallengeId: challengeId };
 }
 
-/** If no open challenge is active, activates the most recently paused one. */
+/**
+ * If no open challenge is active, activates the most recently paused one. A
+ * challenge that has begun takes precedence over one that has not.
+ */
 export function ensureActiveChallenge(history: WalkHistory): WalkHistory {
   const activeWalk = findActiveWalk(history);
   if (activeWalk && isChallengeOpen(activeWalk.challenge)) return history;
@@ -66,7 +73,11 @@ export function ensureActiveChallenge(history: WalkHistory): WalkHistory {
   const lastPaused = history.walks
     .map((walk) => walk.challenge)
     .filter(isChallengeOpen)
-    .sort((a, b) => compareTimestamps(a.pausedAt ?? '', b.pausedAt ?? ''))
+    .sort(
+      (a, b) =>
+        Number(isBeforeFirstLeg(b)) - Number(isBeforeFirstLeg(a)) ||
+        compareTimestamps(a.pausedAt ?? '', b.pausedAt ?? '')
+    )
     .at(-1);
   return { ...history, activeChallengeId: lastPaused?.id ?? null };
 }
