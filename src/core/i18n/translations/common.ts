@@ -9,7 +9,7 @@ export const en = {
   retry: 'Try again',
   goHome: 'Go to Home',
   notFoundTitle: 'Nothing here',
-  notFoundMessage: 'This page doesn’t exist, or its challenge was deleted.',
+  notFoundMessage: 'This page doesn’t exist,\nor its challenge was deleted.',
 };
 
 export const ja: typeof en = {
@@ -23,5 +23,5 @@ export const ja: typeof en = {
   retry: 'もう一度試す',
   goHome: 'ホームへ',
   notFoundTitle: 'ページが見つかりません',
-  notFoundMessage: 'ページが存在しないか、チャレンジが削除されています。',
+  notFoundMessage: 'ページが存在しないか、\nチャレンジが削除されています。',
 };

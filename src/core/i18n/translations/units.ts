@@ -21,7 +21,7 @@ export const ja: typeof en = {
   minute: '分',
   second: '秒',
   distance: '{{km}} km',
-  kcalEstimate: '推定{{kcal}}kcal',
+  kcalEstimate: '推定{{kcal}} kcal',
   legs_one: '{{count, number}}区間',
   legs_other: '{{count, number}}区間',
   stations_one: '{{count}}駅',

@@ -1,5 +1,5 @@
 export const en = {
-  estimate: 'About {{minutes}} min\n({{duration}}) at 5 km/h',
+  estimate: 'About {{minutes}} min ({{duration}}) at\u00a05\u00a0km/h',
   runs_one: 'Run',
   runs_other: 'Runs',
   notStarted: 'Not started',
@@ -15,6 +15,7 @@ export const en = {
   unlock: 'Unlock to start',
   direction: 'Direction',
   toward: 'Toward',
+  terminus: '{{station}}',
   section: 'Section',
   to: 'To {{station}}',
   fullLoop: 'To {{station}} (full loop)',
@@ -26,7 +27,7 @@ export const en = {
 };
 
 export const ja: typeof en = {
-  estimate: '時速5 kmで\n約{{minutes}}分（{{duration}}）',
+  estimate: '約{{minutes}}分（{{duration}}）\n時速5 kmで歩いた場合',
   runs_one: '達成',
   runs_other: '達成',
   notStarted: 'まだ歩いていません',
@@ -36,11 +37,12 @@ export const ja: typeof en = {
   backTo: '{{station}}へ戻る',
   notWalked: '未到達',
   transfers: '乗り換え：{{lines}}',
-  sharedTrack: '和光市〜小竹向原の共用区間は、有楽町線として歩きます。',
+  sharedTrack: '和光市〜小竹向原の共用区間は、\n有楽町線として歩きます。',
   start: 'チャレンジを始める',
-  unlock: 'ロックを解除して始める',
+  unlock: 'ロックを解除する',
   direction: '方向',
-  toward: '行き先',
+  toward: '歩く方向',
+  terminus: '{{station}}方面',
   section: '歩く区間',
   to: '{{station}}まで',
   fullLoop: '{{station}}まで（一周）',

@@ -18,8 +18,9 @@ import { RouteDiagram } from '@/features/rail/presentation/diagram/route-diagram
 import { LineBadge } from '@/features/rail/presentation/line-badge';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
+const NO_BREAK_SPACE = '\u00a0';
 const WIDE_DIAGRAM_HEIGHT = 140;
-const TALL_DIAGRAM_SIZE = { width: '44%', height: 224 } as const;
+const TALL_DIAGRAM_SIZE = { width: '40%', height: 224 } as const;
 
 interface LineHeroProps {
   readonly totals: LineTotals;
@@ -30,6 +31,7 @@ export function LineHero({ totals }: LineHeroProps): ReactNode {
   const { getLineName } = useRailNames();
   const { isNarrow, isLargeText } = useScreenSize();
   const line = getLine(totals.lineId);
+  const duration = formatDuration(estimateDurationSec(line.totalKm), t);
   const isStacked = isLargeText || isWideLine(line);
 
   return (
@@ -55,7 +57,7 @@ export function LineHero({ totals }: LineHeroProps): ReactNode {
           >
             {t('lineDetail.estimate', {
               minutes: estimateMinutes(line.totalKm),
-              duration: formatDuration(estimateDurationSec(line.totalKm), t),
+              duration: duration.replaceAll(' ', NO_BREAK_SPACE),
             })}
           </AppText>
         </View>
@@ -81,5 +83,5 @@ const styles = StyleSheet.create({
     marginTop: -spacing.lg,
     marginHorizontal: spacing.lg,
   },
-  tallDiagram: { ...TALL_DIAGRAM_SIZE, marginRight: spacing.xs },
+  tallDiagram: { ...TALL_DIAGRAM_SIZE, marginRight: spacing.md },
 });

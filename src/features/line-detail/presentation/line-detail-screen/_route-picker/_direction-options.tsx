@@ -51,7 +51,9 @@ export function DirectionOptions({
             : t('lineDetail.toward')}
         </AppText>
         <AppText variant={isShort ? 'footnote' : 'subhead'} weight="semibold">
-          {isLoop ? getDirectionName(option) : stationName}
+          {isLoop
+            ? getDirectionName(option)
+            : t('lineDetail.terminus', { station: stationName })}
         </AppText>
       </>
     );
