@@ -3,6 +3,7 @@ import { expect, test } from '@playwright/test';
 import { buildTypicalHistory } from '../dev/samples/sample-records';
 import { dragElement, getButton, pressButton } from './support/actions';
 import { openApp } from './support/open-app';
+import { waitForSheet } from './support/wait-for-sheet';
 
 const history = buildTypicalHistory();
 
@@ -47,6 +48,7 @@ test.describe('picker sheet', () => {
   test.beforeEach(async ({ page }) => {
     await openApp(page, { path: '/lines/keihin-tohoku' });
     await pressButton(page, 'Start challenge');
+    await waitForSheet(page);
     await getButton(page, 'Start from Omiya').click({ trial: true });
   });
 
