@@ -13,6 +13,9 @@ const FIGURE_VARIANTS = {
   wide: { variant: 'heading', unitVariant: 'caption' },
 } as const;
 
+/** A six-character Japanese label then fits half of a 320 pt screen's card. */
+const MAX_LABEL_SCALE = 1.6;
+
 type FigureSize = keyof typeof FIGURE_VARIANTS;
 
 export interface Stat {
@@ -73,7 +76,11 @@ export function StatRow({ stats, figureSize }: StatRowProps): ReactNode {
               </Row>
             ))}
           </Row>
-          <AppText variant="caption" color="textSecondary">
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            maxScale={MAX_LABEL_SCALE}
+          >
             {label}
           </AppText>
         </View>
