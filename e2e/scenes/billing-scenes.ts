@@ -4,6 +4,7 @@ import { PRODUCT_IDS } from '@/features/billing/domain/products';
 import { buildHistory } from '../../dev/samples/sample-history';
 import { buildSampleWalk } from '../../dev/samples/sample-walk';
 import { NOW } from '../support/open-app';
+import { scrollToButton } from '../support/scroll-to-button';
 
 // No scene uses the `delay` or `pending` mode, whose timers would end mid-scan.
 const PENDING_PAYMENT = {
@@ -25,14 +26,19 @@ function buildOfflineOwner(path, cacheAgeDays) {
   };
 }
 
-async function scrollToPurchases(page, t) {
-  await page
-    .getByRole('button', { name: t('unlock.restore') })
-    .evaluate((button) => button.scrollIntoView({ block: 'center' }));
+function scrollToPurchases(page, t) {
+  return scrollToButton(page, t('unlock.restore'));
 }
 
 export const SCENES = {
   'unlock-offers': buildUnlock('succeed'),
+  'unlock-subscription': {
+    ...buildUnlock('succeed'),
+    async prepare(page, t) {
+      await page.getByRole('radio', { name: /¥200/ }).click();
+      await scrollToButton(page, t('privacy.title'));
+    },
+  },
   'unlock-line': { path: '/unlock?lineId=ginza', isUnlocked: false },
   'unlock-loading': buildUnlock('no-response'),
   'unlock-purchasing': buildUnlock('sheet-open', [/¥980/]),

@@ -4,6 +4,8 @@ import ConnectIcon from 'lucide-static/icons/wifi.svg';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TextScaleLimit } from '@/core/theme/text-scale';
+import { FIXED_AREA_TEXT_SCALE } from '@/core/theme/typography';
 import { getLine } from '@/features/rail/domain/line';
 import type { LineId } from '@/features/rail/domain/line-definition';
 
@@ -22,12 +24,15 @@ export function LockNotice({ lineId }: LockNoticeProps): ReactNode {
   if (!isLocked) return null;
 
   const reason = isExpired ? 'expired' : 'locked';
+  // At a larger scale, the notice would push the timer out of view.
   return (
-    <NoticeButton
-      icon={isExpired ? ConnectIcon : LockIcon}
-      title={t(`entitlement.${reason}.title`)}
-      message={t(`entitlement.${reason}.hint`)}
-      onPress={() => router.navigate('/unlock')}
-    />
+    <TextScaleLimit max={FIXED_AREA_TEXT_SCALE}>
+      <NoticeButton
+        icon={isExpired ? ConnectIcon : LockIcon}
+        title={t(`entitlement.${reason}.title`)}
+        message={t(`entitlement.${reason}.hint`)}
+        onPress={() => router.navigate('/unlock')}
+      />
+    </TextScaleLimit>
   );
 }

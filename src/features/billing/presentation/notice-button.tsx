@@ -1,13 +1,9 @@
-import ChevronIcon from 'lucide-static/icons/chevron-right.svg';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import {
-  AppPressable,
-  type PressHandler,
-} from '@/core/components/app-pressable';
+import type { PressHandler } from '@/core/components/app-pressable';
 import { AppText } from '@/core/components/app-text';
-import { Column } from '@/core/components/flex';
+import { ChevronRow } from '@/core/components/chevron-row';
 import { Icon, type IconSource } from '@/core/components/icon';
 import { radii, spacing } from '@/core/theme/tokens';
 import { useTheme } from '@/core/theme/use-theme';
@@ -29,29 +25,20 @@ export function NoticeButton({
   const { colors } = useTheme();
 
   return (
-    <AppPressable
+    <ChevronRow
       label={`${title}, ${message}`}
+      leading={<Icon source={icon} color="textSecondary" />}
       onPress={onPress}
       style={[styles.notice, { backgroundColor: colors.fill }]}
     >
-      <Icon source={icon} color="textSecondary" />
-      <Column flex={1}>
-        <AppText variant="footnote" weight="semibold">
-          {title}
-        </AppText>
-        <AppText variant="footnote">{message}</AppText>
-      </Column>
-      <Icon source={ChevronIcon} size="sm" color="textSecondary" />
-    </AppPressable>
+      <AppText variant="footnote" weight="semibold">
+        {title}
+      </AppText>
+      <AppText variant="footnote">{message}</AppText>
+    </ChevronRow>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-    borderRadius: radii.control,
-  },
+  notice: { padding: spacing.md, borderRadius: radii.control },
 });

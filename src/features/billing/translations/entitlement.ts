@@ -9,7 +9,7 @@ export const en = {
   },
   pending: {
     title: 'Your payment is pending',
-    hint: 'The lines unlock once it goes through.',
+    hint: 'The lines unlock once it clears.',
     playDeadline:
       'Open Hitoeki within three days of paying, or Google Play refunds the payment.',
   },
@@ -17,13 +17,13 @@ export const en = {
     title: 'Go online to keep your lines',
     hint: 'One connection confirms your purchase.',
     message:
-      'Your lines stay open for 7 days without the store, and under two days are left. One connection confirms your purchase. There is nothing to buy again.',
+      'Your lines work offline for 7 days, and under two days are left.\nThere is nothing to buy again.',
   },
   expired: {
     title: 'Go online to reopen your lines',
     hint: 'One connection confirms your purchase.',
     message:
-      'Hitoeki hasn’t reached the store for 7 days. One connection confirms your purchase. There is nothing to buy again, and your records are safe.',
+      'Hitoeki hasn’t reached the store for 7 days. There is nothing to buy again, and your records are safe.',
   },
   checkNow: 'Check now',
 };
@@ -39,7 +39,7 @@ export const ja: typeof en = {
   },
   pending: {
     title: 'お支払いの完了待ちです',
-    hint: '完了するとロックが解除されます。',
+    hint: '完了すると全路線を歩けます。',
     playDeadline:
       'お支払いから3日以内にアプリを開いてください。過ぎるとGoogle Playで返金されます。',
   },
@@ -47,13 +47,13 @@ export const ja: typeof en = {
     title: 'まもなく購入の確認が必要です',
     hint: 'ネットに一度つなぐだけです。',
     message:
-      'ストアに接続せずに使えるのは7日間で、残り2日を切りました。ネットに一度つなぐと、購入を確認できます。買い直す必要はありません。',
+      '確認の期限まで2日を切りました。\nネットに一度つないでください。\n買い直す必要はありません。',
   },
   expired: {
     title: '購入の確認が必要です',
     hint: 'ネットに一度つなぐだけです。',
     message:
-      'ストアに7日間接続できていません。ネットに一度つなぐと、また全路線を歩けます。買い直す必要はなく、記録もそのままです。',
+      'ストアに7日間接続できていません。\nネットに一度つないでください。\n記録は無事で、買い直しも不要です。',
   },
   checkNow: '今すぐ確認',
 };

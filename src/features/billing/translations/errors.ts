@@ -12,7 +12,7 @@ export const en: Record<BillingErrorCode, string> = {
 
 export const ja: typeof en = {
   line_locked: 'この路線を歩くにはロックの解除が必要です。',
-  store_unavailable: 'ストアに接続できません。もう一度お試しください',
+  store_unavailable: 'ストアに接続できません。\nもう一度お試しください。',
   purchase_not_saved:
     '購入は完了していますが、端末に保存できませんでした。空き容量を確保して、アプリを開き直してください。',
   pending_payment_not_saved:

@@ -6,7 +6,7 @@ export const en = {
     '{{line}} Line: {{stamps}} stamps and sights.\nTen more lines come with it.',
   loading: 'Getting prices from the store…',
   unavailableHint:
-    'The Yamanote Line and your records work without a connection.',
+    'The Yamanote Line and your records\nwork without a connection.',
   offers: 'Ways to unlock',
   oneTime: {
     name: 'One-time purchase',
@@ -26,7 +26,7 @@ export const en = {
   sameFeatures:
     'Both unlock exactly the same features.\nNo account, no ads, no tracking.',
   renewalTerms:
-    'The subscription renews automatically at {{price}}, charged to your store account, unless you cancel in the store’s settings at least 24 hours before it renews. The Yamanote Line is always free.',
+    'The subscription renews automatically at {{price}}, charged to your store account, unless you cancel in the store’s settings at least 24\u00a0hours before it renews.\nThe Yamanote Line is always free.',
   buy: 'Unlock for {{price}}',
   subscribe: 'Subscribe for {{price}}',
   purchasing: 'Waiting for the store…',
@@ -44,13 +44,13 @@ export const en = {
 };
 
 export const ja: typeof en = {
-  title: '12路線すべてを歩こう',
+  title: '全12路線を歩こう',
   subtitle:
     '11路線と{{stamps}}個のスタンプが加わります。\nどの駅にも、見どころがひとつ。',
   lineSubtitle:
     '{{line}}{{stamps}}駅のスタンプと見どころ。\nほかの10路線も、まとめて歩けます。',
   loading: 'ストアから価格を取得しています…',
-  unavailableHint: '山手線とこれまでの記録は、オフラインでも使えます。',
+  unavailableHint: '山手線とこれまでの記録は、\nオフラインでも使えます。',
   offers: '購入方法',
   oneTime: {
     name: '買い切り',
@@ -70,19 +70,18 @@ export const ja: typeof en = {
   sameFeatures:
     'どちらも、使える機能は同じです。\n登録不要。広告やトラッキングもありません。',
   renewalTerms:
-    'サブスクリプションは{{price}}で自動更新され、ストアのアカウントに請求されます。更新の24時間前までに、ストアの設定から解約できます。山手線はずっと無料です。',
+    'サブスクリプションは{{price}}で自動更新され、\nストアのアカウントに請求されます。\n解約は更新の24時間前までに、ストアの設定から。\n山手線はずっと無料です。',
   buy: '{{price}}で購入',
-  subscribe: '{{price}}で登録',
+  subscribe: '{{price}}で始める',
   purchasing: '購入手続き中…',
   secondPayment: {
     title: 'もう一度購入しますか？',
-    message:
-      '完了待ちのお支払いがあります。そちらも完了すると、二重に請求されます。',
+    message: '完了待ちのお支払いがあります。\n二重に請求されることがあります。',
     confirm: 'それでも購入する',
   },
-  unlocked: '12路線すべてを歩けます',
-  unlockedMessage: 'ありがとうございます。好きな路線から歩き始めましょう。',
+  unlocked: '全12路線を歩けます',
+  unlockedMessage: 'ありがとうございます。\n好きな路線から歩き始めましょう。',
   restore: '購入を復元',
   restored: '購入を復元しました',
-  nothingToRestore: 'このストアアカウントに、復元できる購入はありません',
+  nothingToRestore: 'このストアアカウントに、\n復元できる購入はありません',
 };

@@ -1,12 +1,10 @@
-import CircleIcon from 'lucide-static/icons/circle.svg';
-import CheckIcon from 'lucide-static/icons/circle-check.svg';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/core/components/app-text';
 import { Column, Row } from '@/core/components/flex';
-import { Icon } from '@/core/components/icon';
 import { OptionCard } from '@/core/components/option-card';
+import { RadioIcon } from '@/core/components/radio-icon';
 import { useScreenSize } from '@/core/theme/use-screen-size';
 
 import type { Offer } from '../../domain/billing';
@@ -46,10 +44,7 @@ export function OfferOption({
       onSelect={onSelect}
     >
       <Row gap="md">
-        <Icon
-          source={isSelected ? CheckIcon : CircleIcon}
-          color={isSelected ? 'accent' : 'textSecondary'}
-        />
+        <RadioIcon isSelected={isSelected} />
         <Column flex={1}>
           <AppText weight="semibold">{name}</AppText>
           <AppText variant="footnote" color="textSecondary">

@@ -7,8 +7,6 @@ import { useScreenSize } from '@/core/theme/use-screen-size';
 import { type Line, LINES } from '@/features/rail/domain/line';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
-import { FeaturedSights } from './_featured-sights';
-
 const PAID_LINES = LINES.filter((line) => !line.freeTier);
 const PAID_STAMP_COUNT = PAID_LINES.flatMap((line) => line.stationIds).length;
 
@@ -20,7 +18,7 @@ interface UnlockHeroProps {
 /** On a short screen, the screen's header shows the title instead. */
 export function UnlockHero({ line }: UnlockHeroProps): ReactNode {
   const { t } = useTranslation();
-  const { isShort } = useScreenSize();
+  const { isShort, isNarrow } = useScreenSize();
   const { getShortLineName } = useRailNames();
   const subtitle = line
     ? t('unlock.lineSubtitle', {
@@ -30,22 +28,19 @@ export function UnlockHero({ line }: UnlockHeroProps): ReactNode {
     : t('unlock.subtitle', { stamps: PAID_STAMP_COUNT });
 
   return (
-    <Column gap="md">
-      <Column gap="xs">
-        {!isShort && (
-          <AppText role="heading" variant="title" align="center">
-            {t('unlock.title')}
-          </AppText>
-        )}
-        <AppText
-          variant={isShort ? 'footnote' : 'subhead'}
-          color="textSecondary"
-          align="center"
-        >
-          {subtitle}
+    <Column gap="xs">
+      {!isShort && (
+        <AppText role="heading" variant="title" align="center">
+          {t('unlock.title')}
         </AppText>
-      </Column>
-      <FeaturedSights line={line} />
+      )}
+      <AppText
+        variant={isShort || isNarrow ? 'footnote' : 'subhead'}
+        color="textSecondary"
+        align="center"
+      >
+        {subtitle}
+      </AppText>
     </Column>
   );
 }

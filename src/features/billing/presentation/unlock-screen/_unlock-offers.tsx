@@ -8,6 +8,7 @@ import { Card } from '@/core/components/card';
 import { Column } from '@/core/components/flex';
 import { Icon } from '@/core/components/icon';
 import { spacing } from '@/core/theme/tokens';
+import { useScreenSize } from '@/core/theme/use-screen-size';
 import { useTheme } from '@/core/theme/use-theme';
 
 import { useBillingStore } from '../billing-store';
@@ -25,6 +26,7 @@ export function UnlockOffers({
 }: UnlockOffersProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isNarrow } = useScreenSize();
   const offersState = useBillingStore((state) => state.offersState);
 
   if (offersState.status === 'loading') {
@@ -67,7 +69,7 @@ export function UnlockOffers({
         ))}
       </Column>
       {offers.length > 1 && (
-        <AppText variant="subhead" align="center">
+        <AppText variant={isNarrow ? 'footnote' : 'subhead'} align="center">
           {t('unlock.sameFeatures')}
         </AppText>
       )}
