@@ -6,6 +6,7 @@ import { getItem } from '@/core/collections/get-item';
 import { AppText } from '@/core/components/app-text';
 import { Column, Row } from '@/core/components/flex';
 import { OptionCard } from '@/core/components/option-card';
+import { RadioIcon } from '@/core/components/radio-icon';
 import { formatDate, formatDateTime } from '@/core/format/dates';
 import { joinPhrases } from '@/core/format/join-phrases';
 import { useLanguage } from '@/core/i18n/use-language';
@@ -42,6 +43,7 @@ function VersionOption({
 }: VersionOptionProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isSelected = source === selectedSource;
   const walks = conflict[source];
   const { status } = getItem(walks, walks.length - 1).challenge;
   const losses = countLosses(conflict, source);
@@ -67,13 +69,16 @@ function VersionOption({
   return (
     <OptionCard
       label={[title, summary, changed, effect].join(', ')}
-      isSelected={source === selectedSource}
+      isSelected={isSelected}
       onSelect={() => onSelect(source)}
     >
       <Row justify="space-between" style={styles.titleRow}>
-        <AppText variant="subhead" weight="bold">
-          {title}
-        </AppText>
+        <Row gap="sm">
+          <RadioIcon isSelected={isSelected} />
+          <AppText variant="subhead" weight="bold">
+            {title}
+          </AppText>
+        </Row>
         <AppText variant="subhead">{summary}</AppText>
       </Row>
       <AppText variant="footnote" color="textSecondary">
@@ -125,5 +130,9 @@ export function ConflictOptions(props: ConflictOptionsProps): ReactNode {
 
 const styles = StyleSheet.create({
   group: { paddingTop: spacing.xl },
-  titleRow: { flexWrap: 'wrap', columnGap: spacing.sm },
+  titleRow: {
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
 });
