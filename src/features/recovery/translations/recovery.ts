@@ -8,7 +8,7 @@ export const en = {
   otherOptions: 'If that doesn’t help',
   keepReadable: 'Keep what is readable',
   useSnapshot: 'Use the automatic copy',
-  confirmTitle: 'Continue with these records?',
+  confirmTitle: 'Recover these records?',
   nothingLost: 'Every leg and note is here.',
   estimatedLegs_one:
     '{{count, number}} leg gets an estimated time, which you can edit.',
@@ -24,10 +24,10 @@ export const en = {
   eraseConfirm: 'Erase',
   restoredTitle: 'Your records were restored',
   restoredMessage:
-    'The saved data was damaged or missing, so Hitoeki used its automatic copy from {{time}}.',
+    'The saved data was damaged or missing, so Hitoeki used its automatic copy from\n{{time}}.',
   continue: 'Continue',
   crashTitle: 'Something went wrong',
-  crashMessage: 'This screen couldn’t be shown. Your saved walks are safe.',
+  crashMessage: 'This screen couldn’t be shown.\nYour saved walks are safe.',
   copyIncomplete:
     'This copy is incomplete, because the phone refused to read some data. Close and reopen the app before you recover or erase anything.',
 };
@@ -42,8 +42,8 @@ export const ja: typeof en = {
   otherOptions: 'それでも開けないとき',
   keepReadable: '読める記録を残す',
   useSnapshot: '自動保存の控えを使う',
-  confirmTitle: 'この記録で続けますか？',
-  nothingLost: '区間もメモも、すべてそろっています。',
+  confirmTitle: 'この記録で復旧しますか？',
+  nothingLost: '区間もメモも、すべて無事です。',
   estimatedLegs_one:
     '{{count, number}}区間は推定の時間になります。\nあとから直せます。',
   estimatedLegs_other:
@@ -52,13 +52,13 @@ export const ja: typeof en = {
     '読めない部分があるため、チャレンジやメモ、写真が欠けているかもしれません。',
   confirm: '復旧する',
   erase: '削除してやり直す',
-  eraseTitle: '読めないデータを\n削除しますか？',
+  eraseTitle: '全記録を削除しますか？',
   eraseMessage:
-    'この端末のチャレンジ、区間、メモ、写真がすべて消え、元には戻せません。控えが必要なら、先に読めないデータを保存してください。',
+    '記録、メモ、写真がすべて消え、\n元には戻せません。\n必要なら、読めないデータを\n先に保存してください。',
   eraseConfirm: '削除する',
   restoredTitle: '記録を復元しました',
   restoredMessage:
-    '保存データを読み込めなかったため、{{time}}に自動保存した控えから戻しました。',
+    '保存データを読み込めず、\n{{time}}に\n自動保存した控えから戻しました。',
   continue: '続ける',
   crashTitle: '問題が発生しました',
   crashMessage: '画面を表示できませんでした。\n保存済みの記録は無事です。',

@@ -1,6 +1,6 @@
 import RestoreIcon from 'lucide-static/icons/download.svg';
+import DamagedIcon from 'lucide-static/icons/file-warning.svg';
 import SnapshotIcon from 'lucide-static/icons/history.svg';
-import ShareIcon from 'lucide-static/icons/share.svg';
 import TrashIcon from 'lucide-static/icons/trash-2.svg';
 import RepairIcon from 'lucide-static/icons/wrench.svg';
 import { type ReactNode, useState } from 'react';
@@ -96,7 +96,7 @@ export function RecoveryOptions({ data }: RecoveryOptionsProps): ReactNode {
         </>
       )}
       <ListRow
-        icon={ShareIcon}
+        icon={DamagedIcon}
         label={t('backup.shareDamagedData')}
         onPress={handleShare}
       />

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/core/components/app-text';
 import { ConfirmDialog } from '@/core/overlays/confirm-dialog';
 import { useRequiredContext } from '@/core/state/use-required-context';
 import { PhotoServiceContext } from '@/features/attachments/presentation/photo-service-context';
@@ -71,16 +70,10 @@ export function RecoveryPlanDialog({
   return (
     <ConfirmDialog
       title={t('recovery.confirmTitle')}
-      details={
-        <>
-          <WalkCounts walks={history.walks} />
-          <AppText variant="subhead">
-            {caveats.length > 0
-              ? caveats.join('\n')
-              : t('recovery.nothingLost')}
-          </AppText>
-        </>
+      message={
+        caveats.length > 0 ? caveats.join('\n') : t('recovery.nothingLost')
       }
+      details={<WalkCounts walks={history.walks} />}
       confirmLabel={t('recovery.confirm')}
       onConfirm={handleConfirm}
       onDismiss={onDismiss}

@@ -1,3 +1,4 @@
+/** Recovery replaces the app while its records are unreadable: Try again, then the other options. */
 import AlertIcon from 'lucide-static/icons/triangle-alert.svg';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,6 @@ interface RecoveryScreenProps {
   readonly data: UnreadableData;
 }
 
-/** Replaces the app while its records are unreadable: Try again, then the other options. */
 export function RecoveryScreen({ data }: RecoveryScreenProps): ReactNode {
   const { t } = useTranslation();
   const showToast = useToastStore((state) => state.showToast);
