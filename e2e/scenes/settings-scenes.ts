@@ -1,8 +1,12 @@
+import { scrollToButton } from '../support/scroll-to-button';
+
 export const SCENES = {
   'settings-locked': { path: '/settings', isUnlocked: false },
-  'settings-unlocked': {
+  'settings-unlocked': { path: '/settings', settings: { keepAwake: true } },
+  'settings-records': {
     path: '/settings',
-    settings: { keepAwake: true, lastBackupAt: '2027-01-02T09:00:00.000Z' },
+    settings: { lastBackupAt: '2026-12-26T09:00:00.000Z' },
+    prepare: (page, t) => scrollToButton(page, t('settings.erase')),
   },
   'settings-erase': {
     path: '/settings',

@@ -1,13 +1,10 @@
 import BackupIcon from 'lucide-static/icons/upload.svg';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/core/components/app-text';
 import { ListRow } from '@/core/components/list-row';
 import { formatDate } from '@/core/format/dates';
 import { useLanguage } from '@/core/i18n/use-language';
-import { iconSizes, spacing } from '@/core/theme/tokens';
 import { useToastStore } from '@/core/toast/toast-store';
 import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
 import { useSettingsStore } from '@/features/stored-settings/presentation/settings-store';
@@ -44,21 +41,7 @@ export function SaveBackupRow(): ReactNode {
         }
         onPress={handlePress}
       />
-      <AppText
-        variant="footnote"
-        color="textSecondary"
-        style={styles.photoHint}
-      >
-        {t('backup.photoHint')}
-      </AppText>
       <ProgressDialog title={t('backup.saving')} task={task} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  photoHint: {
-    paddingLeft: iconSizes.md + spacing.md,
-    paddingBottom: spacing.xs,
-  },
-});

@@ -46,7 +46,7 @@ export const en = {
   saving: 'Saving the backup',
   checking: 'Checking the backup',
   restoring: 'Restoring your records',
-  keepOpen: 'Keep Hitoeki open until this finishes.',
+  keepOpen: 'Keep Hitoeki open until it’s done.',
   working: 'One moment…',
   photoProgress: 'Photos: {{doneCount, number}} of {{totalCount, number}}',
   savedWithMissingPhotos:
@@ -59,13 +59,13 @@ export const en = {
 export const ja: typeof en = {
   save: 'バックアップを保存',
   neverSaved: 'まだ保存していません',
-  lastSaved: '前回の書き出し：{{date}}',
+  lastSaved: '前回：{{date}}',
   restore: 'バックアップから復元',
   exportCsv: 'CSVで書き出す',
   nothingToExport: '書き出す記録がまだありません',
   confirmTitle: '記録を復元しますか？',
   confirmMessage:
-    '{{date}}のバックアップから、次の記録を追加します。この端末の記録は消えません。',
+    '{{date}}に保存した、\n次の記録を追加します。\nこの端末の記録は消えません。',
   challenges: 'チャレンジ',
   legs: '区間',
   notes: 'メモ',
@@ -100,12 +100,12 @@ export const ja: typeof en = {
   confirm: '復元する',
   restored: 'バックアップを復元しました',
   photoHint:
-    '写真も一緒に保存します。端末の自動バックアップには、写真が含まれないことがあります。',
+    'バックアップには写真も保存されます。\n端末の自動バックアップには、\n写真が含まれないことがあります。',
   saving: 'バックアップを作成中',
   checking: 'バックアップを確認中',
   restoring: '記録を復元中',
   keepOpen: 'この画面のままお待ちください。',
-  working: '準備しています…',
+  working: '準備中…',
   photoProgress: '写真 {{doneCount, number}} / {{totalCount, number}}枚',
   savedWithMissingPhotos:
     '記録はすべて書き出しました。この端末に見つからない写真は含まれていません。',

@@ -33,7 +33,7 @@ export const en: Record<BackupErrorCode, string> = {
 export const ja: typeof en = {
   backup_too_large: 'ZIP以外で20 MBを超えるファイルは復元できません。',
   backup_truncated:
-    'バックアップが途中で切れているか、壊れています。コピーし直すか、別のファイルを選んでください。',
+    'ファイルが壊れています。\nコピーし直すか、\n別のものを選んでください。',
   backup_is_csv:
     'CSVファイルからは復元できません。末尾が .json か .zip のバックアップを選んでください。',
   backup_unrecognized:

@@ -11,6 +11,8 @@ const SECTION_KEYS = {
   privacy: [
     'privacy.collection',
     'privacy.storage',
+    'privacy.photos',
+    'privacy.reminders',
     'privacy.sharing',
     'privacy.directions',
     'privacy.purchases',

@@ -16,12 +16,10 @@ export const en = {
 export const ja: typeof en = {
   version: 'バージョン {{version}}',
   independence:
-    'ひと駅は非公式のアプリです。JR東日本、東京メトロその他の鉄道事業者とは関係がなく、承認も受けていません。',
+    'ひと駅は非公式のアプリです。\nJR東日本、東京メトロその他の鉄道事業者とは関係がなく、承認も受けていません。',
   dataTitle: '駅のデータ',
-  dataCreditJa:
-    '「国土数値情報（鉄道データ）」（国土交通省）(https://nlftp.mlit.go.jp/ksj/) を加工して作成',
-  dataCreditEn:
-    'Station positions adapted from National Land Numerical Information (Railway Data), MLIT Japan, CC BY 4.0 (https://creativecommons.org/licenses/by/4.0/).',
+  dataCreditJa: en.dataCreditJa,
+  dataCreditEn: en.dataCreditEn,
   sightsTitle: '見どころの紹介',
   sightsNote:
     '紹介文は、公開されている情報をもとにAIが書いたもので、誤りを含むことがあります。街は変わり、移転や閉鎖もあります。お目当ての場所は、お出かけ前にご確認ください。',

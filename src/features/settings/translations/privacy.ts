@@ -6,7 +6,15 @@ export const en = {
   },
   storage: {
     title: 'What stays on your phone',
-    body: 'Your challenges, legs, notes, photos and settings are stored on this phone. If you use the phone’s own backup, they are included in it, except that Google backup leaves out the photos. Hitoeki receives only the photos that you take or choose, and saves them without their location or other metadata. Reminders are off until you turn them on. They are scheduled on this phone, with no push service, and can show station names on the lock screen.',
+    body: 'Your challenges, legs, notes, photos and settings are stored on this phone. If you use the phone’s own backup, they are included in it, except that Google backup leaves out the photos.',
+  },
+  photos: {
+    title: 'Photos',
+    body: 'Hitoeki receives only the photos that you take or choose, and saves them without their location or other metadata.',
+  },
+  reminders: {
+    title: 'Reminders',
+    body: 'Reminders are off until you turn them on. They are scheduled on this phone, with no push service, and can show station names on the lock screen.',
   },
   sharing: {
     title: 'What you share',
@@ -34,7 +42,15 @@ export const ja: typeof en = {
   },
   storage: {
     title: '端末に保存されるもの',
-    body: 'チャレンジ、区間の記録、メモ、写真、設定はこの端末に保存されます。端末のバックアップを使っている場合はその対象になりますが、Googleのバックアップに写真は含まれません。アプリが受け取る写真は撮影または選択したものだけで、位置情報などの付帯情報を除いて保存します。リマインダーはオンにした場合だけ端末内で予約され、プッシュ通知サービスは使いません。通知の駅名は、ロック画面に表示されることがあります。',
+    body: 'チャレンジ、区間の記録、メモ、写真、設定はこの端末に保存されます。端末のバックアップを使っている場合はその対象になりますが、Googleのバックアップに写真は含まれません。',
+  },
+  photos: {
+    title: '写真',
+    body: 'アプリが受け取る写真は撮影または選択したものだけで、位置情報などの付帯情報を除いて保存します。',
+  },
+  reminders: {
+    title: 'リマインダー',
+    body: 'リマインダーはオンにした場合だけ端末内で予約され、プッシュ通知サービスは使いません。通知の駅名は、ロック画面に表示されることがあります。',
   },
   sharing: {
     title: '共有するもの',

@@ -42,12 +42,12 @@ export const ja: typeof en = {
   erase: 'すべての記録を削除',
   eraseTitle: '全記録を削除しますか？',
   eraseMessage:
-    'チャレンジ、区間、スタンプ、メモ、写真がすべて消え、元には戻せません。設定と購入は残ります。',
+    'チャレンジ、区間、スタンプ、\nメモ、写真がすべて消えます。\n元には戻せません。\n設定と購入は残ります。',
   eraseField: '確認のため「削除」と入力',
-  eraseMismatch: '一致しません。「削除」と入力してください。',
+  eraseMismatch: '「削除」と入力してください。',
   eraseConfirm: '削除する',
   erased: 'すべての記録を削除しました',
-  about: 'このアプリについて',
-  estimates: '推定値の計算方法',
+  about: 'アプリ情報',
+  estimates: '目安の計算方法',
   credits: '規約・クレジットなど',
 };

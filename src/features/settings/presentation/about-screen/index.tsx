@@ -34,10 +34,7 @@ export function AboutScreen(): ReactNode {
             {t('about.version', { version: Constants.expoConfig?.version })}
           </AppText>
         </Column>
-        <AppText variant="subhead" align="center">
-          {t('about.independence')}
-        </AppText>
-        <ListSection>
+        <ListSection footer={t('about.independence')}>
           <ListRow
             icon={ShieldIcon}
             label={t('privacy.title')}

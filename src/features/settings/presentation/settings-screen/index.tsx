@@ -36,7 +36,10 @@ export function SettingsScreen(): ReactNode {
         <GeneralSection />
         <RemindersSection />
         <PurchasesSection />
-        <ListSection title={t('settings.records')}>
+        <ListSection
+          title={t('settings.records')}
+          footer={t('backup.photoHint')}
+        >
           <SaveBackupRow />
           <RestoreRow />
           <ExportCsvRow />
