@@ -1,5 +1,3 @@
-import './browser-switch.css';
-
 import { Platform } from 'react-native';
 
 import { registerApp } from '@/bootstrap/register-app';
