@@ -63,7 +63,7 @@ it('explains the estimates on the last card', async () => {
 
   await pressButtons('Next', 'Next', 'Next');
 
-  expect(screen.getByText(/Times assume 5 km\/h/)).toBeOnTheScreen();
+  expect(screen.getByText(/Estimates assume 5 km\/h/)).toBeOnTheScreen();
 });
 
 it('returns to Settings after a replay', async () => {

@@ -21,7 +21,6 @@ export const en = {
   walked: 'Walked',
   fromTag: 'From',
   toTag: 'To',
-  legEstimate: '{{km}} km · about {{minutes}} min',
   diagramLabel:
     'Route diagram of the {{line}}: {{walked}} of {{total}} legs walked',
 };
@@ -49,7 +48,6 @@ export const ja: typeof en = {
   walked: '到達済み',
   fromTag: '出発',
   toTag: '到着',
-  legEstimate: '{{km}} km・約{{minutes}}分',
   diagramLabel:
     '{{line}}の路線図。{{total}}区間のうち{{walked}}区間を歩きました',
 };

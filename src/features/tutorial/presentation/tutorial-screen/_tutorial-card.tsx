@@ -42,7 +42,6 @@ export function TutorialCard({ stepIndex }: TutorialCardProps): ReactNode {
   return (
     <>
       <Animated.View
-        key={name}
         aria-hidden
         entering={FadeIn.duration(durationsMs.standard)}
         style={styles.illustration}
@@ -79,6 +78,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxxl,
     paddingVertical: spacing.lg,
   },
-  text: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.sm },
+  text: { gap: spacing.sm, paddingTop: spacing.xl, paddingBottom: spacing.sm },
   tallText: { minHeight: MIN_TEXT_HEIGHT },
 });

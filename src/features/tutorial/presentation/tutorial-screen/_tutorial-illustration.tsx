@@ -1,7 +1,7 @@
 import FootprintsIcon from 'lucide-static/icons/footprints.svg';
 import ArrivalIcon from 'lucide-static/icons/map-pin-check.svg';
 import MoonIcon from 'lucide-static/icons/moon.svg';
-import SwitchIcon from 'lucide-static/icons/toggle-right.svg';
+import PlayIcon from 'lucide-static/icons/play.svg';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,12 +9,11 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/core/components/app-text';
 import { Card } from '@/core/components/card';
 import { Column, Row } from '@/core/components/flex';
-import { Icon } from '@/core/components/icon';
+import { Icon, type IconSource } from '@/core/components/icon';
 import { formatStampDate } from '@/core/format/dates';
 import { formatKm } from '@/core/format/numbers';
 import { radii, spacing } from '@/core/theme/tokens';
 import { useScreenSize } from '@/core/theme/use-screen-size';
-import { useTheme } from '@/core/theme/use-theme';
 import { getDayStartMs } from '@/core/time/japan-time';
 import { useToday } from '@/core/time/use-today';
 import { estimateMinutes } from '@/features/rail/domain/estimates';
@@ -27,7 +26,23 @@ import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
 const EXAMPLE_ROUTE = getFullRoute(getLine('yamanote'), 'forward');
 const EXAMPLE_LEG = getLeg(EXAMPLE_ROUTE, 0);
-const STAMP_SIZES = { regular: 176, short: 104 };
+const STAMP_SIZES = { regular: 200, short: 104 };
+
+interface PillProps {
+  readonly icon: IconSource;
+  readonly label: string;
+  readonly isTiltedLeft?: boolean;
+}
+
+/** Has no green fill, so that it is not mistaken for the screen's button. */
+function Pill({ icon, label, isTiltedLeft = false }: PillProps): ReactNode {
+  return (
+    <Card style={[styles.pill, isTiltedLeft && styles.tiltedLeft]}>
+      <Icon source={icon} color="accent" />
+      <AppText weight="semibold">{label}</AppText>
+    </Card>
+  );
+}
 
 export function LineIllustration(): ReactNode {
   const { t } = useTranslation();
@@ -53,18 +68,13 @@ export function LineIllustration(): ReactNode {
 
 export function StartIllustration(): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
 
   return (
     <>
       <Column style={styles.tiltedLeft}>
         <StationSign route={EXAMPLE_ROUTE} legCount={0} />
       </Column>
-      <Card style={[styles.pill, { backgroundColor: colors.primary }]}>
-        <AppText weight="bold" color="onPrimary">
-          {t('activeWalk.atStart')}
-        </AppText>
-      </Card>
+      <Pill icon={PlayIcon} label={t('activeWalk.atStart')} />
     </>
   );
 }
@@ -80,27 +90,21 @@ export function WalkIllustration(): ReactNode {
         <StationSign route={EXAMPLE_ROUTE} legCount={1} />
       </Column>
       {!isShort && (
-        <Card style={styles.pill}>
-          <Icon source={FootprintsIcon} />
-          <AppText weight="semibold">
-            {t('rail.legEstimate', {
-              km: formatKm(distanceKm),
-              minutes: estimateMinutes(distanceKm),
-            })}
-          </AppText>
-        </Card>
+        <Pill
+          icon={FootprintsIcon}
+          label={t('tutorial.legEstimate', {
+            km: formatKm(distanceKm),
+            minutes: estimateMinutes(distanceKm),
+          })}
+        />
       )}
-      <Card style={[styles.pill, styles.tiltedLeft]}>
-        <Icon source={MoonIcon} />
-        <AppText weight="semibold">{t('activeWalk.stopForToday')}</AppText>
-      </Card>
+      <Pill icon={MoonIcon} label={t('activeWalk.stopForToday')} isTiltedLeft />
     </>
   );
 }
 
 export function ArrivalIllustration(): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { isShort } = useScreenSize();
   const dateLabel = formatStampDate(getDayStartMs(useToday()));
   const Layout = isShort ? Row : Column;
@@ -112,18 +116,7 @@ export function ArrivalIllustration(): ReactNode {
         dateLabel={dateLabel}
         size={STAMP_SIZES[isShort ? 'short' : 'regular']}
       />
-      <Card style={[styles.pill, { backgroundColor: colors.primary }]}>
-        <Icon source={ArrivalIcon} color="onPrimary" />
-        <AppText variant="heading" color="onPrimary">
-          {t('activeWalk.arrived')}
-        </AppText>
-      </Card>
-      {!isShort && (
-        <Card style={[styles.pill, styles.tiltedLeft]}>
-          <AppText weight="semibold">{t('challenge.oneStation')}</AppText>
-          <Icon source={SwitchIcon} size="lg" color="accent" />
-        </Card>
-      )}
+      <Pill icon={ArrivalIcon} label={t('activeWalk.arrived')} />
     </Layout>
   );
 }

@@ -10,7 +10,9 @@ import { Screen, ScreenFooter } from '@/core/components/screen';
 import { announceText } from '@/core/device/announce-text';
 import { useAndroidBack } from '@/core/device/use-android-back';
 import { navigateBack } from '@/core/navigation/navigate';
+import { TextScaleLimit } from '@/core/theme/text-scale';
 import { spacing } from '@/core/theme/tokens';
+import { FIXED_AREA_TEXT_SCALE } from '@/core/theme/typography';
 import { useTheme } from '@/core/theme/use-theme';
 import { useSettingsStore } from '@/features/stored-settings/presentation/settings-store';
 import { useUpdateSettings } from '@/features/stored-settings/presentation/use-update-settings';
@@ -55,14 +57,21 @@ export function TutorialScreen(): ReactNode {
 
   return (
     <Screen tintColor={colors.primary}>
-      <Button
-        label={t('tutorial.skip')}
-        variant="secondary"
-        size="small"
-        onPress={finishTutorial}
-        style={styles.skip}
-      />
-      <ScrollView bounces={false} contentContainerStyle={styles.fill}>
+      <TextScaleLimit max={FIXED_AREA_TEXT_SCALE}>
+        <Button
+          label={t('tutorial.skip')}
+          variant="secondary"
+          size="small"
+          onPress={finishTutorial}
+          style={styles.skip}
+        />
+      </TextScaleLimit>
+      {/* The key starts each step at the top. */}
+      <ScrollView
+        key={stepIndex}
+        bounces={false}
+        contentContainerStyle={styles.fill}
+      >
         <GestureDetector gesture={swipeGesture}>
           <View collapsable={false} style={styles.fill}>
             <TutorialCard stepIndex={stepIndex} />
