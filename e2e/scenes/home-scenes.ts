@@ -1,3 +1,5 @@
+import { LINES } from '@/features/rail/domain/line';
+
 import { buildHistory } from '../../dev/samples/sample-history';
 import {
   buildPacedWalk,
@@ -8,6 +10,17 @@ import { TEN_YEAR_HISTORY } from '../support/ten-year-history';
 const typical = buildTypicalHistory();
 
 const walking = buildTypicalHistory({ status: 'walking' });
+
+const allLines = buildHistory(
+  LINES.map(({ id, segmentKm }) =>
+    buildPacedWalk({
+      id,
+      lineId: id,
+      legsDone: segmentKm.length,
+      startedAt: '2026-12-05T06:00+09:00',
+    })
+  )
+);
 
 function buildCurrentWalk(options) {
   const walk = buildPacedWalk({
@@ -23,6 +36,7 @@ export const SCENES = {
   'home-first': { isUnlocked: false },
   'home-active': { history: typical },
   'home-walking': { history: walking, presses: ['common.back'] },
+  'home-all-lines': { history: allLines },
   'home-ten-years': { history: TEN_YEAR_HISTORY },
   'home-seals': {
     history: TEN_YEAR_HISTORY,

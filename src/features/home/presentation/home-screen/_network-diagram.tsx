@@ -6,6 +6,7 @@ import Svg, { G } from 'react-native-svg';
 
 import { applyOpacity } from '@/core/theme/colors';
 import { spacing } from '@/core/theme/tokens';
+import { useScreenSize } from '@/core/theme/use-screen-size';
 import { useTheme } from '@/core/theme/use-theme';
 import {
   countWalkedStops,
@@ -28,23 +29,28 @@ import { fitProjection } from '@/features/rail/presentation/diagram/projection';
 const TOP_OVERFLOW = 52;
 const BOTTOM_OVERFLOW = 200;
 
-const UNWALKED_STROKE_WIDTH = 2;
-const WALKED_STROKE_WIDTH = 6;
+const REGULAR_LAYOUT = { height: 210, strokeWidth: 2, walkedStrokeWidth: 6 };
+const COMPACT_LAYOUT = {
+  height: 150,
+  strokeWidth: 1.5,
+  walkedStrokeWidth: 4.5,
+};
 
 interface NetworkDiagramProps {
   readonly lineTotals: readonly LineTotals[];
   readonly markedStop: Stop | undefined;
-  readonly height: number;
 }
 
 export function NetworkDiagram({
   lineTotals,
   markedStop,
-  height,
 }: NetworkDiagramProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
+  const { isShort, isLargeText } = useScreenSize();
+  const { height, strokeWidth, walkedStrokeWidth } =
+    isShort || isLargeText ? COMPACT_LAYOUT : REGULAR_LAYOUT;
   const project = fitProjection(
     getLine('yamanote'),
     { width, height },
@@ -70,7 +76,7 @@ export function NetworkDiagram({
                 key={line.id}
                 line={line}
                 project={project}
-                strokeWidth={UNWALKED_STROKE_WIDTH}
+                strokeWidth={strokeWidth}
                 isFaint={false}
               />
             ))}
@@ -79,7 +85,7 @@ export function NetworkDiagram({
                 key={lineId}
                 line={getLine(lineId)}
                 project={project}
-                strokeWidth={WALKED_STROKE_WIDTH}
+                strokeWidth={walkedStrokeWidth}
                 segmentIndices={walkedSegmentIndices}
               />
             ))}

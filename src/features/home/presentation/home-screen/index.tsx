@@ -11,7 +11,6 @@ import { Screen } from '@/core/components/screen';
 import { SheetPage } from '@/core/components/sheet-page';
 import { StatRow } from '@/core/components/stat-row';
 import { spacing } from '@/core/theme/tokens';
-import { useScreenSize } from '@/core/theme/use-screen-size';
 import { EntitlementNotice } from '@/features/billing/presentation/entitlement-notice';
 import { getTargetStop } from '@/features/challenges/domain/challenge';
 import {
@@ -37,9 +36,6 @@ import { LineRow } from './_line-row';
 import { LinesHeading } from './_lines-heading';
 import { NetworkDiagram } from './_network-diagram';
 
-const DIAGRAM_HEIGHT = 210;
-const SHORT_SCREEN_DIAGRAM_HEIGHT = 150;
-
 interface HomeContentProps {
   readonly history: WalkHistory;
 }
@@ -48,7 +44,6 @@ const HomeContent = memo(function HomeContent({
   history,
 }: HomeContentProps): ReactNode {
   const { t } = useTranslation();
-  const { isShort } = useScreenSize();
   const activeChallenge = findActiveWalk(history)?.challenge;
   const lineTotals = listLineTotals(history.walks);
   const completeLineCount = lineTotals.filter(isLineComplete).length;
@@ -68,7 +63,6 @@ const HomeContent = memo(function HomeContent({
       <NetworkDiagram
         lineTotals={lineTotals}
         markedStop={activeChallenge && getTargetStop(activeChallenge)}
-        height={isShort ? SHORT_SCREEN_DIAGRAM_HEIGHT : DIAGRAM_HEIGHT}
       />
       <View style={styles.totals}>
         <BlurPanel>
@@ -80,7 +74,8 @@ const HomeContent = memo(function HomeContent({
 
   return (
     <Screen>
-      <SheetPage hero={hero}>
+      {/* The key resets the scroll offset, so that a new challenge's card is in view. */}
+      <SheetPage key={history.activeChallengeId} hero={hero}>
         <EntitlementNotice />
         {activeChallenge && <OpenChallengeCard challenge={activeChallenge} />}
         {hasWalked && <WeekRow walks={history.walks} />}
