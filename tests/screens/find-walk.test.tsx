@@ -114,7 +114,19 @@ describe('suggestions', () => {
 
     await renderApp({ path: '/find', walks });
 
-    expect(countRoutes(/Last here on 7 Jan 2027/)).toBe(3);
+    expect(countRoutes(/Last here 7 Jan 2027/)).toBe(3);
+  });
+
+  it('omit the stamp count of a route without new stamps', async () => {
+    await renderApp({ path: '/find', walks: [almostCompleteGinza] });
+
+    await selectStart('Gaiemmae');
+
+    expect(
+      getButton(
+        'Gaiemmae → Shibuya, Ginza Line, Last here 7 Jan 2027, 1.9 km · 23 min, Hachiko Statue and 2 more'
+      )
+    ).toBeOnTheScreen();
   });
 });
 

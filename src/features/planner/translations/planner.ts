@@ -29,20 +29,18 @@ export const en = {
     mostStamps: 'Most new stamps',
     unstartedLine: 'A line you haven’t started',
     mostStampsOnLine: 'Most new stamps on this line',
-    allStationsNew: 'A new stamp at every station',
+    allStationsNew: 'Every stamp is new',
     newStamps: 'Adds to your stamp book',
-    revisit: 'Last here on {{date}}',
-    longer: 'Longer than you planned',
+    revisit: 'Last here {{date}}',
+    longer: 'Longer than planned',
   },
   newStamps_one: '{{count}} new stamp',
   newStamps_other: '{{count}} new stamps',
-  noNewStamps: 'No new stamps',
-  sights: '{{sight}} and {{count}} more',
+  sights: '{{sight}} and\u00A0{{count}}\u00A0more',
   longerNotice: 'No new station fits this time, so here is one longer leg.',
-  allWalkedNotice:
-    'You have every stamp. These are the routes you walked longest ago.',
-  measuredPace: 'Times are at your own pace of {{speed}} km/h, without breaks.',
-  standardPace: 'Times are at {{speed}} km/h until you have timed a leg.',
+  allWalkedNotice: 'These are the routes you walked longest ago.',
+  measuredPace: 'At your pace of {{speed}} km/h, without breaks',
+  standardPace: 'At 5 km/h, until you have a pace of your own',
 };
 
 export const ja: typeof en = {
@@ -55,8 +53,7 @@ export const ja: typeof en = {
   clearSearch: '入力を消す',
   moreMatches: 'ほかに{{count}}駅。続けて入力すると絞り込めます',
   noMatchTitle: '駅が見つかりません',
-  noMatchMessage:
-    '「渋谷」「しぶや」「JY20」のように、12路線の駅名か駅番号を入力してください。',
+  noMatchMessage: '12路線の駅名か駅番号で探せます。\n例：渋谷、しぶや、JY20',
   startFrom: '{{station}}から出発',
   aboutStation: '{{station}}の駅情報',
   clearStart: '出発駅の指定をやめる',
@@ -70,7 +67,7 @@ export const ja: typeof en = {
   reason: {
     finishesLine: 'このコースで完歩',
     closesGap: '歩き残した区間をつなぐ',
-    resumesChallenge: 'チャレンジの続きを再開',
+    resumesChallenge: 'チャレンジの続き',
     continuesLastWalk: '前回の続きから',
     wholeLine: '端から端まで一気に完歩',
     mostStamps: '新スタンプが最多',
@@ -79,16 +76,14 @@ export const ja: typeof en = {
     allStationsNew: 'どの駅も新スタンプ',
     newStamps: 'スタンプが増える',
     revisit: '前回は{{date}}',
-    longer: '予定より長めの1区間',
+    longer: '予定より長め',
   },
   newStamps_one: '新スタンプ{{count}}個',
   newStamps_other: '新スタンプ{{count}}個',
-  noNewStamps: 'スタンプ獲得済み',
   sights: '{{sight}} ほか{{count}}か所',
   longerNotice:
-    'この時間で行ける新しい駅がないため、長めの1区間をご案内します。',
-  allWalkedNotice:
-    'スタンプはすべて集まりました。しばらく歩いていない順にご案内します。',
-  measuredPace: 'いつものペース（時速{{speed}}km）で計算・休憩は別',
-  standardPace: '記録ができるまでは時速{{speed}}kmで計算します。',
+    '時間内に行ける新しい駅がないため、\n長めの1区間をご案内します。',
+  allWalkedNotice: 'しばらく歩いていないコースです。',
+  measuredPace: 'いつもの時速{{speed}} kmで計算（休憩を除く）',
+  standardPace: 'ペースが分かるまでは時速5 kmで計算',
 };

@@ -10,7 +10,7 @@ import { useBottomPadding } from '@/core/theme/use-bottom-padding';
 import type { StationId } from '@/features/rail/domain/station';
 
 import { searchStations } from '../../domain/search/search-stations';
-import { ResultRow } from './_result-row';
+import { StationMatchRow } from './_station-match-row';
 
 /** About as many rows as fit above the keyboard. */
 const MAX_ROW_COUNT = 6;
@@ -38,7 +38,7 @@ export function StationMatchList({
       contentContainerStyle={[styles.list, { paddingBottom }]}
     >
       {stationIds.slice(0, MAX_ROW_COUNT).map((stationId) => (
-        <ResultRow
+        <StationMatchRow
           key={stationId}
           stationId={stationId}
           onSelect={() => onSelect(stationId)}

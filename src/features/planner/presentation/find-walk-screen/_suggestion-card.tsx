@@ -22,7 +22,6 @@ import { getLine } from '@/features/rail/domain/line';
 import { SectionDiagram } from '@/features/rail/presentation/diagram/section-diagram';
 import { LineBadge } from '@/features/rail/presentation/line-badge';
 
-import { hasNewStamps } from '../../domain/suggestions/ranking';
 import type { Suggestion } from '../../domain/suggestions/suggest-routes';
 import { useSuggestionTexts } from './_use-suggestion-texts';
 
@@ -72,17 +71,16 @@ export function SuggestionCard({
             </Row>
             <Row style={styles.names}>
               <AppText weight="bold">{texts.from}</AppText>
+              <AppText weight="bold">→</AppText>
               <AppText weight="bold">{texts.to}</AppText>
             </Row>
             <Row style={styles.figures}>
               <AppText variant="footnote">{texts.figures}</AppText>
-              <AppText
-                variant="footnote"
-                weight="semibold"
-                color={hasNewStamps(suggestion) ? 'accent' : 'textSecondary'}
-              >
-                {texts.stamps}
-              </AppText>
+              {texts.stamps !== null && (
+                <AppText variant="footnote" weight="semibold" color="accent">
+                  {texts.stamps}
+                </AppText>
+              )}
             </Row>
           </Column>
           {!isLargeText && (

@@ -60,9 +60,9 @@ export const SuggestionList = memo(function SuggestionList({
         </ChallengeActivator>
       ))}
       <AppText variant="caption" color="textSecondary" align="center">
-        {t(isMeasured ? 'planner.measuredPace' : 'planner.standardPace', {
-          speed,
-        })}
+        {isMeasured
+          ? t('planner.measuredPace', { speed })
+          : t('planner.standardPace')}
       </AppText>
     </Column>
   );

@@ -21,7 +21,8 @@ interface SuggestionTexts {
   readonly lineName: string;
   readonly reason: string;
   readonly figures: string;
-  readonly stamps: string;
+  /** `null` if the route earns no stamp. */
+  readonly stamps: string | null;
   readonly sights: string;
   readonly sightIcon: IconSource;
   /** The whole card, for a screen reader. */
@@ -38,7 +39,7 @@ export function useSuggestionTexts(suggestion: Suggestion): SuggestionTexts {
   const roundedSec =
     Math.ceil(suggestion.durationSec / secondsInMinute) * secondsInMinute;
 
-  const from = `${getStationName(getItem(stationIds, 0))} →`;
+  const from = getStationName(getItem(stationIds, 0));
   const to = getStationName(endStop.station.id);
   const lineName = getLineName(endStop.line);
   const reason = t(`planner.reason.${suggestion.reason}`, {
@@ -54,13 +55,20 @@ export function useSuggestionTexts(suggestion: Suggestion): SuggestionTexts {
   const stamps =
     newStationIds.length > 0
       ? t('planner.newStamps', { count: newStationIds.length })
-      : t('planner.noNewStamps');
+      : null;
   const sights = t('planner.sights', {
     sight: sight.name,
     count: stationIds.length - 1,
   });
 
-  const phrases = [`${from} ${to}`, lineName, reason, figures, stamps, sights];
+  const phrases = [
+    `${from} → ${to}`,
+    lineName,
+    reason,
+    figures,
+    stamps,
+    sights,
+  ];
   if (suggestion.isLocked) phrases.push(t('challenge.locked'));
 
   return {
@@ -72,6 +80,6 @@ export function useSuggestionTexts(suggestion: Suggestion): SuggestionTexts {
     stamps,
     sights,
     sightIcon: sight.icon,
-    label: phrases.join(', '),
+    label: phrases.filter(Boolean).join(', '),
   };
 }

@@ -14,17 +14,17 @@ import type { StationId } from '@/features/rail/domain/station';
 import { LineBadge } from '@/features/rail/presentation/line-badge';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
-interface ResultRowProps {
+interface StationMatchRowProps {
   readonly stationId: StationId;
   readonly onSelect: () => void;
   readonly onOpen: () => void;
 }
 
-export function ResultRow({
+export function StationMatchRow({
   stationId,
   onSelect,
   onOpen,
-}: ResultRowProps): ReactNode {
+}: StationMatchRowProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { getStationName, getSecondaryName } = useRailNames();
