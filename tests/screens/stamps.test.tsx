@@ -167,7 +167,7 @@ describe('a line’s page', () => {
       walks: [buildWalk({ legsDone: 1 })],
     });
 
-    expect(screen.getByText('28 more for the line’s seal')).toBeOnTheScreen();
+    expect(screen.getByText('28 more for the seal')).toBeOnTheScreen();
   });
 
   it('dates the seal of a completed line', async () => {

@@ -74,7 +74,7 @@ describe('the stamps', () => {
   it('are counted across the station’s lines', async () => {
     await openSheet();
 
-    expect(screen.getByText('1 of 4 stamps earned')).toBeOnTheScreen();
+    expect(screen.getByText('Stamped on 1 of 4 lines')).toBeOnTheScreen();
   });
 
   it('explain an unearned stamp on a parallel line', async () => {
@@ -136,7 +136,7 @@ describe('the visits', () => {
     await openSheet({ walks: [] });
 
     expect(
-      screen.getByText('Walk to this station to earn its stamp.')
+      screen.getByText('Walk to or from this station to earn its stamp.')
     ).toBeOnTheScreen();
   });
 });

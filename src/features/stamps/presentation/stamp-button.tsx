@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppPressable } from '@/core/components/app-pressable';
 import { AppText } from '@/core/components/app-text';
@@ -42,6 +43,7 @@ export function StampButton({
           color={firstVisit ? 'text' : 'textSecondary'}
           align="center"
           maxScale={GRID_TEXT_SCALE}
+          style={styles.caption}
         >
           {name}
         </AppText>
@@ -49,3 +51,8 @@ export function StampButton({
     </AppPressable>
   );
 }
+
+const styles = StyleSheet.create({
+  // Extends into the column gap, so that 高輪ゲートウェイ fits a 320 pt screen.
+  caption: { marginHorizontal: -spacing.md / 2 },
+});

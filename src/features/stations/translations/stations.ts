@@ -4,14 +4,14 @@ export const en = {
   unearnedLabel: '{{name}}, not earned yet',
   stampEarned: 'Stamp earned',
   stampUnearned: 'No stamp yet',
-  stampCount: '{{earned}} of {{total}} stamps earned',
+  stampCount: 'Stamped on {{earned}} of {{total}} lines',
   otherLineHint:
-    'Each line has its own stamp. You came here on another line, so walk here on the {{line}} to earn this one.',
+    'Each line has its own stamp. Walk here on the {{line}} to earn this one.',
   sightTitle: 'Nearby',
   findSight: 'Find in Maps',
   findSightLabel: 'Find in Maps: {{sight}}',
   visits: 'Visits',
-  noVisits: 'Walk to this station to earn its stamp.',
+  noVisits: 'Walk to or from this station to earn its stamp.',
   visitTime: {
     start: 'Set off at {{time}}',
     arrival: 'Arrived at {{time}}',
@@ -31,12 +31,12 @@ export const ja: typeof en = {
   stampUnearned: 'スタンプは未獲得',
   stampCount: '{{total}}路線中{{earned}}路線で獲得',
   otherLineHint:
-    'スタンプは路線ごとに集めます。この駅には別の路線で来たので、{{line}}でも歩くと、このスタンプが押されます。',
+    'スタンプは路線ごとに集めます。\n{{line}}でも歩くと押されます。',
   sightTitle: '近くの見どころ',
   findSight: '地図アプリで探す',
   findSightLabel: '{{sight}}を地図アプリで探す',
   visits: '訪れた日',
-  noVisits: 'この駅まで歩くと、スタンプが押されます。',
+  noVisits: 'この駅を含む区間を歩くと、\nスタンプが押されます。',
   visitTime: {
     start: '{{time}} 出発',
     arrival: '{{time}} 到着',

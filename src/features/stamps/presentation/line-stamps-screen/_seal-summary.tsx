@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
-import { Column, Row } from '@/core/components/flex';
 import { formatDate } from '@/core/format/dates';
 import { useLanguage } from '@/core/i18n/use-language';
 import { spacing } from '@/core/theme/tokens';
@@ -14,6 +13,7 @@ import {
   type LineTotals,
 } from '@/features/challenges/domain/line-totals';
 import { getLine } from '@/features/rail/domain/line';
+import { ArtworkRow } from '@/features/stations/presentation/artwork-row';
 
 import { SealSlot } from '../seal-slot';
 
@@ -27,41 +27,35 @@ interface SealSummaryProps {
 export function SealSummary({ totals }: SealSummaryProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { isNarrow, isLargeText } = useScreenSize();
+  const { isNarrow } = useScreenSize();
   const sealVisit = findSealVisit([totals]);
+  const size = sealVisit ? EARNED_SIZE : UNEARNED_SIZE;
 
   return (
-    <Row
+    <ArtworkRow
       accessible
-      gap="lg"
-      style={[styles.summary, isLargeText && styles.stacked]}
+      artwork={<SealSlot totals={totals} size={size} />}
+      style={styles.summary}
     >
-      <SealSlot
-        totals={totals}
-        size={sealVisit ? EARNED_SIZE : UNEARNED_SIZE}
-      />
-      <Column flex={isLargeText ? undefined : 1} gap="xxs">
-        <AppText variant={isNarrow ? 'body' : 'heading'} weight="bold">
-          {t('stamps.progress', {
-            earned: totals.walkedStationIds.length,
-            total: getLine(totals.lineId).stationIds.length,
-          })}
-        </AppText>
-        <AppText variant="subhead">
-          {sealVisit
-            ? t('stamps.sealEarned', {
-                date: formatDate(sealVisit.visitedAt, language),
-              })
-            : t('stamps.sealRemaining', {
-                remaining: countUnwalkedStations(totals),
-              })}
-        </AppText>
-      </Column>
-    </Row>
+      <AppText variant={isNarrow ? 'body' : 'heading'} weight="bold">
+        {t('stamps.progress', {
+          earned: totals.walkedStationIds.length,
+          total: getLine(totals.lineId).stationIds.length,
+        })}
+      </AppText>
+      <AppText variant="subhead">
+        {sealVisit
+          ? t('stamps.sealEarned', {
+              date: formatDate(sealVisit.visitedAt, language),
+            })
+          : t('stamps.sealRemaining', {
+              remaining: countUnwalkedStations(totals),
+            })}
+      </AppText>
+    </ArtworkRow>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { padding: spacing.lg, paddingTop: spacing.sm },
-  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
 });

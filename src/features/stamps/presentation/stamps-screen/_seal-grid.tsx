@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppPressable } from '@/core/components/app-pressable';
 import { AppText } from '@/core/components/app-text';
-import { useDeferredItems } from '@/core/state/use-deferred-items';
 import { spacing } from '@/core/theme/tokens';
 import { findSealVisit } from '@/features/challenges/domain/earned-stamps';
 import type { LineTotals } from '@/features/challenges/domain/line-totals';
@@ -21,8 +20,6 @@ import {
 import { SealSlot } from '../seal-slot';
 
 const SEAL_SIZE = 86;
-/** The seals of the first frame. The others follow while the screen slides in. */
-const INITIAL_SEAL_COUNT = 6;
 
 interface SealButtonProps {
   readonly totals: LineTotals;
@@ -77,11 +74,10 @@ export const SealGrid = memo(function SealGrid({
   lineTotals,
 }: SealGridProps): ReactNode {
   const width = useColumnWidth(useColumnCount(), 0);
-  const deferredTotals = useDeferredItems(lineTotals, INITIAL_SEAL_COUNT);
 
   return (
     <View style={styles.grid}>
-      {deferredTotals.map((totals) => (
+      {lineTotals.map((totals) => (
         <SealButton key={totals.lineId} totals={totals} width={width} />
       ))}
     </View>

@@ -12,6 +12,7 @@ import { SheetPage } from '@/core/components/sheet-page';
 import { StatusMessage } from '@/core/components/status-message';
 import { joinPhrases } from '@/core/format/join-phrases';
 import { navigateHome } from '@/core/navigation/navigate';
+import { useDeferredItems } from '@/core/state/use-deferred-items';
 import { findSealVisit } from '@/features/challenges/domain/earned-stamps';
 import {
   countWalkedStops,
@@ -25,11 +26,16 @@ import { FinalSealRow } from './_final-seal-row';
 import { LatestStamps } from './_latest-stamps';
 import { SealGrid } from './_seal-grid';
 
+/** The seals of the first frame. The others follow while the screen slides in. */
+const INITIAL_SEAL_COUNT = 6;
+
 export function StampsScreen(): ReactNode {
   const { t } = useTranslation();
   const lineTotals = listLineTotals(useDeferredHistory().walks);
   const stampCount = countWalkedStops(lineTotals);
   const finalSealVisit = findSealVisit(lineTotals);
+  const deferredTotals = useDeferredItems(lineTotals, INITIAL_SEAL_COUNT);
+  const isGridComplete = deferredTotals.length === lineTotals.length;
 
   const subtitle = joinPhrases([
     t('stamps.progress', { earned: stampCount, total: TOTAL_STOP_COUNT }),
@@ -55,8 +61,8 @@ export function StampsScreen(): ReactNode {
       <ScreenHeader title={t('stamps.title')} subtitle={subtitle} />
       <SheetPage hero={hero}>
         {finalSealVisit && <FinalSealRow sealVisit={finalSealVisit} />}
-        <SealGrid lineTotals={lineTotals} />
-        {!finalSealVisit && <FinalSealRow />}
+        <SealGrid lineTotals={deferredTotals} />
+        {!finalSealVisit && isGridComplete && <FinalSealRow />}
       </SheetPage>
     </Screen>
   );

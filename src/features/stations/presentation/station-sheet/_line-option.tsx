@@ -14,6 +14,7 @@ import { useEarnedLabel } from '../use-earned-label';
 
 const CHECK_SIZE = 10;
 const CHECK_STROKE_WIDTH = 4;
+const CHECK_BORDER_WIDTH = 1.5;
 const INDICATOR_HEIGHT = 3;
 
 interface LineOptionProps {
@@ -83,7 +84,7 @@ const styles = StyleSheet.create({
     top: 0,
     right: 0,
     padding: spacing.xxs,
-    borderWidth: 1.5,
+    borderWidth: CHECK_BORDER_WIDTH,
     borderRadius: radii.pill,
   },
 });

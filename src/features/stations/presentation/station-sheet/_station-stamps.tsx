@@ -13,6 +13,7 @@ import { listStopsAtStation, type Stop } from '@/features/rail/domain/line';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
 import { getStopStamp } from '../../domain/stop-stamp';
+import { ArtworkRow } from '../artwork-row';
 import { StampSlot } from '../stamp-slot';
 import { LineOption } from './_line-option';
 
@@ -41,6 +42,7 @@ export function StationStamps({
     getStopStamp(walks, stop)
   );
   const earnedCount = stamps.filter((stamp) => stamp.firstVisit).length;
+  const size = isNarrow ? NARROW_STAMP_SIZE : STAMP_SIZE;
 
   function formatEarnedCount(): string {
     if (earnedCount === 0) return t('stations.stampUnearned');
@@ -53,44 +55,38 @@ export function StationStamps({
 
   return (
     <Column gap="md" style={styles.section}>
-      <Row gap={isNarrow ? 'md' : 'lg'}>
-        <StampSlot
-          stamp={selectedStamp}
-          size={isNarrow ? NARROW_STAMP_SIZE : STAMP_SIZE}
-        />
-        <Column flex={1} gap="xs">
-          <Row style={styles.names}>
-            <AppText variant="footnote" weight="semibold" color="textSecondary">
-              {getSecondaryName(station.id)}
-            </AppText>
-            <AppText variant="footnote" color="textSecondary">
-              {station.nameKana}
-            </AppText>
-          </Row>
-          <Row
-            role="radiogroup"
-            aria-label={t('stations.lines')}
-            style={styles.options}
-          >
-            {stamps.map((stamp) => (
-              <LineOption
-                key={stamp.stop.code}
-                stamp={stamp}
-                isSelected={stamp.stop.line.id === line.id}
-                onSelect={onSelect}
-              />
-            ))}
-          </Row>
-          <Column>
-            <AppText variant="subhead" weight="semibold">
-              {getLineName(line)}
-            </AppText>
-            <AppText variant="footnote" color="textSecondary">
-              {formatEarnedCount()}
-            </AppText>
-          </Column>
+      <ArtworkRow artwork={<StampSlot stamp={selectedStamp} size={size} />}>
+        <Row style={styles.names}>
+          <AppText variant="footnote" weight="semibold" color="textSecondary">
+            {getSecondaryName(station.id)}
+          </AppText>
+          <AppText variant="footnote" color="textSecondary">
+            {station.nameKana}
+          </AppText>
+        </Row>
+        <Row
+          role="radiogroup"
+          aria-label={t('stations.lines')}
+          style={styles.options}
+        >
+          {stamps.map((stamp) => (
+            <LineOption
+              key={stamp.stop.code}
+              stamp={stamp}
+              isSelected={stamp.stop.line.id === line.id}
+              onSelect={onSelect}
+            />
+          ))}
+        </Row>
+        <Column>
+          <AppText variant="subhead" weight="semibold">
+            {getLineName(line)}
+          </AppText>
+          <AppText variant="footnote" color="textSecondary">
+            {formatEarnedCount()}
+          </AppText>
         </Column>
-      </Row>
+      </ArtworkRow>
       {earnedCount > 0 && !selectedStamp.firstVisit && (
         <Notice
           icon={InfoIcon}
