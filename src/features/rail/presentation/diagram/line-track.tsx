@@ -8,6 +8,10 @@ import type { Line, Stop } from '../../domain/line';
 import type { Projection } from './projection';
 import { buildDotsPath, buildSegmentPaths } from './track-paths';
 
+const MARKER_RADIUS = 6;
+const MARKER_HALO_RADIUS = 12;
+const MARKER_STROKE_WIDTH = 3.5;
+
 interface LineTrackProps {
   readonly line: Line;
   readonly project: Projection;
@@ -88,14 +92,20 @@ export function StopMarker({ stop, project }: StopMarkerProps): ReactNode {
 
   return (
     <G>
-      <Circle cx={x} cy={y} r={12} fill={colorHex} opacity={opacities.faint} />
       <Circle
         cx={x}
         cy={y}
-        r={6}
+        r={MARKER_HALO_RADIUS}
+        fill={colorHex}
+        opacity={opacities.faint}
+      />
+      <Circle
+        cx={x}
+        cy={y}
+        r={MARKER_RADIUS}
         fill={colors.badge}
         stroke={colorHex}
-        strokeWidth={3.5}
+        strokeWidth={MARKER_STROKE_WIDTH}
       />
     </G>
   );

@@ -29,7 +29,8 @@ interface RouteDiagramProps {
 
 /** Thins the track of a crowded diagram, so that its dots stay apart. */
 function calculateStrokeWidth(line: Line, size: Size): number {
-  const lengthPerStop = size.height / line.stationIds.length;
+  const lengthPerStop =
+    Math.min(size.width, size.height) / line.stationIds.length;
   return clampValue(lengthPerStop, MIN_STROKE_WIDTH, MAX_STROKE_WIDTH);
 }
 

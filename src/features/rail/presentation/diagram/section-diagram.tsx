@@ -4,10 +4,12 @@ import Svg from 'react-native-svg';
 
 import { getLine } from '../../domain/line';
 import { getSegmentIndex, listLegs, type Route } from '../../domain/route';
+import { clampValue } from './clamp-value';
 import { WalkedTrack } from './line-track';
 import { fitProjection } from './projection';
 
-const STROKE_WIDTH = 6;
+const MIN_STROKE_WIDTH = 3;
+const MAX_STROKE_WIDTH = 6;
 
 interface SectionDiagramProps {
   readonly route: Route;
@@ -34,7 +36,13 @@ export function SectionDiagram({
   const project = fitProjection(
     { stationIds },
     { width: size, height: size },
-    STROKE_WIDTH
+    MAX_STROKE_WIDTH
+  );
+  // A long route has a thinner track, so that its dots stay apart.
+  const strokeWidth = clampValue(
+    size / legs.length,
+    MIN_STROKE_WIDTH,
+    MAX_STROKE_WIDTH
   );
 
   return (
@@ -43,7 +51,7 @@ export function SectionDiagram({
         <WalkedTrack
           line={getLine(route.lineId)}
           project={project}
-          strokeWidth={STROKE_WIDTH}
+          strokeWidth={strokeWidth}
           segmentIndices={segmentIndices}
         />
       </Svg>

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Circle } from 'react-native-svg';
 
 import { useTheme } from '@/core/theme/use-theme';
@@ -20,10 +19,7 @@ export function EmptyStamp({ size, children }: EmptyStampProps): ReactElement {
   const { colors } = useTheme();
 
   return (
-    <StampCanvas
-      size={size}
-      overlay={<View style={styles.content}>{children}</View>}
-    >
+    <StampCanvas size={size} overlay={children}>
       <Circle
         r={RADIUS}
         fill="none"
@@ -35,7 +31,3 @@ export function EmptyStamp({ size, children }: EmptyStampProps): ReactElement {
     </StampCanvas>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { width: '84%', alignItems: 'center' },
-});

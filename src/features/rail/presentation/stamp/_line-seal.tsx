@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
+import { formatKm } from '@/core/format/numbers';
 import { useTheme } from '@/core/theme/use-theme';
 
 import type { Line } from '../../domain/line';
@@ -48,7 +49,7 @@ export const LineSeal = memo(function LineSeal({
         color={inkColor}
       />
       <CenteredText
-        text={`${line.totalKm.toFixed(1)} km`}
+        text={`${formatKm(line.totalKm)} km`}
         centerY={36}
         fontSize={12.5}
         color={inkColor}
