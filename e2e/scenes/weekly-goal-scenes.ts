@@ -21,6 +21,10 @@ const history = buildDailyHistory('2027-01-04', '2027-01-05', '2027-01-09');
 export const SCENES = {
   'goal-in-progress': { history, settings: { weeklyGoalDays: 4 } },
   'goal-met': { history, settings: { weeklyGoalDays: 3 } },
+  'goal-no-walk-today': {
+    history: buildDailyHistory('2027-01-05'),
+    settings: { weeklyGoalDays: 3 },
+  },
   'goal-empty-week': { history: buildDailyHistory('2026-12-28') },
   'goal-sheet': {
     history,

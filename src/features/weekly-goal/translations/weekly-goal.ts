@@ -23,11 +23,10 @@ export const en = {
 
 export const ja: typeof en = {
   title: '週の目標',
-  explanation:
-    'ひと駅でも歩けば、1日と数えます。毎週月曜日に新しい週が始まります。',
+  explanation: 'ひと駅でも歩けば、1日と数えます。\n週は月曜日から始まります。',
   notSet: '未設定',
   save: 'この目標にする',
-  remove: '目標をなしにする',
+  remove: '目標を解除',
   met: '今週の目標達成！',
   daysPerWeek_one: '週{{count}}日',
   daysPerWeek_other: '週{{count}}日',
@@ -40,6 +39,6 @@ export const ja: typeof en = {
   daysMet_other: '今週{{count}}日・目標達成',
   today: '今日 {{km}} km・{{duration}}',
   setHint: 'タップして目標を設定',
-  walkHint: 'ひと駅でも1日に',
+  walkHint: 'ひと駅だけでも大丈夫',
   openHint: '週の目標を開きます',
 };
