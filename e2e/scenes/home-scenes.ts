@@ -6,6 +6,7 @@ import {
   buildTypicalHistory,
 } from '../../dev/samples/sample-records';
 import { TEN_YEAR_HISTORY } from '../support/ten-year-history';
+import { buildCurrentWalk } from '../support/walk-scenes';
 
 const typical = buildTypicalHistory();
 
@@ -21,16 +22,6 @@ const allLines = buildHistory(
     })
   )
 );
-
-function buildCurrentWalk(options) {
-  const walk = buildPacedWalk({
-    id: 'current',
-    status: 'walking',
-    startedAt: '2027-01-09T11:15+09:00',
-    ...options,
-  });
-  return { path: '/walk/current', history: buildHistory([walk]) };
-}
 
 export const SCENES = {
   'home-first': { isUnlocked: false },
