@@ -11,6 +11,7 @@ import { Screen } from '@/core/components/screen';
 import { SheetPage } from '@/core/components/sheet-page';
 import { StatRow } from '@/core/components/stat-row';
 import { spacing } from '@/core/theme/tokens';
+import { useScreenSize } from '@/core/theme/use-screen-size';
 import { EntitlementNotice } from '@/features/billing/presentation/entitlement-notice';
 import { getTargetStop } from '@/features/challenges/domain/challenge';
 import {
@@ -36,6 +37,9 @@ import { LineRow } from './_line-row';
 import { LinesHeading } from './_lines-heading';
 import { NetworkDiagram } from './_network-diagram';
 
+/** Beyond this distance, the totals are too long for the largest figures. */
+const MAX_WIDE_FIGURE_KM = 100;
+
 interface HomeContentProps {
   readonly history: WalkHistory;
 }
@@ -44,12 +48,15 @@ const HomeContent = memo(function HomeContent({
   history,
 }: HomeContentProps): ReactNode {
   const { t } = useTranslation();
+  const { isWide } = useScreenSize();
   const activeChallenge = findActiveWalk(history)?.challenge;
   const lineTotals = listLineTotals(history.walks);
   const completeLineCount = lineTotals.filter(isLineComplete).length;
   const hasWalked = countWalkedStops(lineTotals) > 0;
+  const overallTotals = sumTotals(lineTotals);
+  const isCrowded = isWide && overallTotals.km > MAX_WIDE_FIGURE_KM;
   const stats = [
-    ...buildTotalsStats(sumTotals(lineTotals), t),
+    ...buildTotalsStats(overallTotals, t),
     buildCountStat(
       t('home.completeLines'),
       completeLineCount,
@@ -66,7 +73,10 @@ const HomeContent = memo(function HomeContent({
       />
       <View style={styles.totals}>
         <BlurPanel>
-          <StatRow stats={stats} />
+          <StatRow
+            stats={stats}
+            figureSize={isCrowded ? 'regular' : undefined}
+          />
         </BlurPanel>
       </View>
     </>
