@@ -7,6 +7,7 @@ import { Column, Row } from '@/core/components/flex';
 import { joinPhrases } from '@/core/format/join-phrases';
 import { useLanguage } from '@/core/i18n/use-language';
 import { spacing } from '@/core/theme/tokens';
+import { FIXED_AREA_TEXT_SCALE } from '@/core/theme/typography';
 import { useScreenSize } from '@/core/theme/use-screen-size';
 
 import type { Stop } from '../../domain/line';
@@ -35,6 +36,7 @@ export function SignName({ stop }: SignNameProps): ReactNode {
         variant={isShort ? 'footnote' : 'subhead'}
         color="textSecondary"
         align="center"
+        maxScale={FIXED_AREA_TEXT_SCALE}
       >
         {joinPhrases(isJapanese ? [nameKana, nameEn] : [nameJa, nameKana])}
       </AppText>

@@ -7,6 +7,7 @@ import { AppText } from '@/core/components/app-text';
 import { Card } from '@/core/components/card';
 import { Row } from '@/core/components/flex';
 import { durationsMs, spacing } from '@/core/theme/tokens';
+import { FIXED_AREA_TEXT_SCALE } from '@/core/theme/typography';
 import { useScreenSize } from '@/core/theme/use-screen-size';
 
 import { getStopAfter, type Route } from '../../domain/route';
@@ -58,6 +59,7 @@ export function StationSign({ route, legCount }: StationSignProps): ReactNode {
           weight="semibold"
           color="textSecondary"
           align="center"
+          maxScale={FIXED_AREA_TEXT_SCALE}
         >
           {caption}
         </AppText>
