@@ -1,15 +1,17 @@
 import { expect, test } from '@playwright/test';
 
+import { buildTypicalHistory } from '../dev/samples/sample-records';
 import { getButton, pressButton } from './support/actions';
 import { openApp } from './support/open-app';
 
 test('Home scrolls to the card of a challenge started from its last row', async ({
   page,
 }) => {
-  await openApp(page);
+  await openApp(page, { history: buildTypicalHistory() });
   await pressButton(page, /^Keihin-Tohoku Line/);
   await pressButton(page, 'Start challenge');
   await pressButton(page, 'Start from Omiya');
+  await pressButton(page, 'Pause it and switch');
   await pressButton(page, 'I’m at the start');
 
   await pressButton(page, 'Stop for today');
