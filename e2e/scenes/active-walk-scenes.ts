@@ -56,6 +56,11 @@ const otherLineWalks = LINES.filter(({ id }) => id !== 'ginza').map((line) =>
 
 export const SCENES = {
   'walk-pre-start': buildCurrentWalk({ lineId: 'ginza', status: 'ready' }),
+  'walk-pre-start-section': buildCurrentWalk({
+    startIndex: 1,
+    legsTotal: 6,
+    status: 'ready',
+  }),
   'walk-walking': { history: walking },
   'walk-arrived': { history: walking, presses: ['activeWalk.arrived'] },
   'walk-arrived-repeat': {

@@ -33,6 +33,14 @@ describe('a section', () => {
     expect((await readStoredWalk()).challenge.status).toBe('completed');
   });
 
+  it('is named before its first leg', async () => {
+    await chooseGinzaSection('Gaiemmae');
+
+    await pressButton('Start from Shibuya');
+
+    expect(screen.getByText('Shibuya → Gaiemmae')).toBeOnTheScreen();
+  });
+
   it('is summarized in the picker', async () => {
     await chooseGinzaSection('Gaiemmae');
 

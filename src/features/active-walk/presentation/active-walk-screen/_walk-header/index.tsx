@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScreenHeader } from '@/core/components/screen-header';
 import { isBeforeFirstLeg } from '@/features/challenges/domain/challenge';
 import { getLine } from '@/features/rail/domain/line';
+import { countLegsToEnd, getStopAfter } from '@/features/rail/domain/route';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
 import { WalkMenu, type WalkMenuProps } from './_walk-menu';
@@ -14,9 +15,16 @@ export function WalkHeader({
   onFixTimer,
 }: WalkMenuProps): ReactNode {
   const { t } = useTranslation();
-  const { getLineName, getDirectionName } = useRailNames();
+  const { getLegName, getLineName, getDirectionName } = useRailNames();
   const { challenge } = walk;
   const direction = getDirectionName(challenge);
+  const isSection = challenge.legsTotal < countLegsToEnd(challenge);
+  const routeName = isSection
+    ? getLegName({
+        fromStationId: getStopAfter(challenge, 0).station.id,
+        toStationId: getStopAfter(challenge, challenge.legsTotal).station.id,
+      })
+    : direction;
   const legPosition = t('activeWalk.legPosition', {
     direction,
     leg: challenge.legsDone + 1,
@@ -26,7 +34,7 @@ export function WalkHeader({
   return (
     <ScreenHeader
       title={getLineName(getLine(challenge.lineId))}
-      subtitle={isBeforeFirstLeg(challenge) ? direction : legPosition}
+      subtitle={isBeforeFirstLeg(challenge) ? routeName : legPosition}
       action={<WalkMenu walk={walk} onOpen={onOpen} onFixTimer={onFixTimer} />}
     />
   );
