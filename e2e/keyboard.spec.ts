@@ -31,3 +31,13 @@ for (const name of ['edit-times-neighbor', 'fix-break', 'past-walk-form']) {
     await expect(page.getByRole('textbox').last()).toBeInViewport({ ratio: 1 });
   });
 }
+
+test('a tap on the unit of a duration focuses its field', async ({ page }) => {
+  await openScene(page, SCENES['fix-break'], 'en');
+  const unit = page.getByRole('dialog').getByText('min', { exact: true });
+  const { x, y, width, height } = await unit.boundingBox();
+
+  await page.mouse.click(x + width / 2, y + height / 2);
+
+  await expect(page.getByRole('textbox', { name: 'Minutes' })).toBeFocused();
+});
