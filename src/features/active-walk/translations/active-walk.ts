@@ -115,7 +115,7 @@ export const ja: typeof en = {
   abandonMessage:
     '記録は残りますが、再開はできません。別の日に続けるなら「今日はここまで」を選んでください。',
   abandonConfirm: 'リタイア',
-  abandonedTitle: 'リタイアしたチャレンジです',
+  abandonedTitle: 'リタイア済みです',
   abandonedMessage: '歩いた区間は合計に含まれます。',
   oneStationTitle: 'ひと駅ずつ歩きますか？',
   oneStationMessage:

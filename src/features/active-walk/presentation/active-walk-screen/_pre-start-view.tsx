@@ -9,6 +9,7 @@ import { Card } from '@/core/components/card';
 import { ScreenBody, ScreenFooter } from '@/core/components/screen';
 import { StatRow } from '@/core/components/stat-row';
 import { listDurationQuantities } from '@/core/format/durations';
+import { TextScaleLimit } from '@/core/theme/text-scale';
 import { spacing } from '@/core/theme/tokens';
 import { LockNotice } from '@/features/billing/presentation/lock-notice';
 import { startFirstLeg } from '@/features/challenges/domain/commands/timer-commands';
@@ -30,6 +31,9 @@ import { WalkHeader } from './_walk-header';
 import { type OverlayRequest, WalkOverlay } from './_walk-overlay';
 
 const MIN_DIAGRAM_HEIGHT = 116;
+
+/** Keeps the Japanese label on one line at 320 pt. */
+const MAX_START_LABEL_SCALE = 1.15;
 
 interface PreStartViewProps {
   readonly walk: Walk;
@@ -84,11 +88,13 @@ export function PreStartView({ walk }: PreStartViewProps): ReactNode {
           onPress={() => openDirections(startStop.station)}
         />
         {challenge.status === 'ready' ? (
-          <Button
-            label={t('activeWalk.atStart')}
-            size="huge"
-            onPress={() => runCommand(startFirstLeg(challenge.id))}
-          />
+          <TextScaleLimit max={MAX_START_LABEL_SCALE}>
+            <Button
+              label={t('activeWalk.atStart')}
+              size="huge"
+              onPress={() => runCommand(startFirstLeg(challenge.id))}
+            />
+          </TextScaleLimit>
         ) : (
           <ResumeButton challenge={challenge} size="huge" />
         )}

@@ -42,9 +42,9 @@ export function EditEffects({ effects, line }: EditEffectsProps): ReactNode {
             <AppText
               variant="subhead"
               color="textSecondary"
-            >{`${label} ${before} →`}</AppText>
+            >{`${label} ${before}`}</AppText>
             <AppText variant="subhead" weight="semibold">
-              {after}
+              {`→ ${after}`}
             </AppText>
           </Row>
         ))}

@@ -50,5 +50,5 @@ export function FinishEstimate({ walk }: FinishEstimateProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  text: { flex: 1, paddingLeft: spacing.xs },
+  text: { flexGrow: 1, flexShrink: 1, paddingLeft: spacing.xs },
 });

@@ -65,7 +65,7 @@ export function LegDetails({
         {!isShort && <Divider />}
         <WalkTotals walk={walk} />
       </Card>
-      <Row gap="sm">
+      <Row gap="sm" style={isLargeText && styles.stackedFinishRow}>
         <FinishEstimate walk={walk} />
         <DirectionsButton challenge={challenge} />
       </Row>
@@ -85,6 +85,11 @@ const styles = StyleSheet.create({
   diagramColumn: { flex: 1, alignSelf: 'stretch', minWidth: MIN_DIAGRAM_WIDTH },
   diagram: { flex: 1, maxHeight: MAX_DIAGRAM_HEIGHT },
   stackedDiagram: { height: MAX_DIAGRAM_HEIGHT },
+  stackedFinishRow: {
+    flexDirection: 'column',
+    alignItems: 'flex-start',
+    paddingTop: spacing.sm,
+  },
   card: { gap: spacing.sm, paddingTop: spacing.sm },
   shortCard: {
     gap: 0,

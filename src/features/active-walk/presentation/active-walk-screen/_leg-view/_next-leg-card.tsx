@@ -98,9 +98,10 @@ const styles = StyleSheet.create({
   shortCard: {
     gap: 0,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingTop: spacing.xxs,
+    paddingBottom: spacing.xs + spacing.xxs,
   },
-  singleRow: { paddingVertical: spacing.xs },
+  singleRow: { paddingTop: spacing.xs, paddingBottom: spacing.xs },
   timer: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,

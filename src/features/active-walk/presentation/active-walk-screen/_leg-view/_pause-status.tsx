@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { Row } from '@/core/components/flex';
+import { TextScaleContext } from '@/core/theme/text-scale';
 import { spacing } from '@/core/theme/tokens';
 import type { TextVariant } from '@/core/theme/typography';
 import type { Challenge } from '@/features/challenges/domain/challenge';
@@ -24,9 +24,10 @@ export function PauseStatus({
 }: PauseStatusProps): ReactNode {
   const { t } = useTranslation();
   const breakText = useBreakText(challenge);
+  const columnGap = spacing.xs * use(TextScaleContext);
 
   return (
-    <Row justify={justify} style={styles.status}>
+    <Row justify={justify} style={{ flexWrap: 'wrap', columnGap }}>
       <AppText variant={variant} weight="bold">
         {t('challenge.status.paused')}
       </AppText>
@@ -34,7 +35,3 @@ export function PauseStatus({
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  status: { flexWrap: 'wrap', columnGap: spacing.xs },
-});

@@ -13,7 +13,7 @@ import type { WalkSeal } from '../../../domain/walk-seal';
 import { AnimatedSeal } from '../_animated-seal';
 import type { OverlayHandler } from '../_walk-overlay';
 
-const SEAL_SIZE = 64;
+const SEAL_SIZE = 60;
 
 interface SealRowProps {
   readonly seal: WalkSeal;
@@ -23,7 +23,8 @@ interface SealRowProps {
 /** A seal earned before the challenge ends. It opens the certificate. */
 export function SealRow({ seal, onOpen }: SealRowProps): ReactNode {
   const { t } = useTranslation();
-  const { isShort } = useScreenSize();
+  const { isShort, isNarrow } = useScreenSize();
+  const isCompact = isShort || isNarrow;
   const line = useRailNames().getLineName(seal.line);
   const title = t(`activeWalk.sealTitle.${seal.kind}`, { line });
   const sealSize = isShort ? sizes.touchTarget : SEAL_SIZE;
@@ -36,11 +37,11 @@ export function SealRow({ seal, onOpen }: SealRowProps): ReactNode {
       leading={<AnimatedSeal seal={seal} size={sealSize} />}
       style={[styles.row, { backgroundColor, borderColor: seal.line.colorHex }]}
     >
-      <AppText variant={isShort ? 'footnote' : 'body'} weight="bold">
+      <AppText variant={isCompact ? 'footnote' : 'body'} weight="bold">
         {title}
       </AppText>
       <AppText
-        variant={isShort ? 'footnote' : 'subhead'}
+        variant={isCompact ? 'footnote' : 'subhead'}
         weight="semibold"
         color="accent"
       >
@@ -55,7 +56,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     marginVertical: spacing.xs,
     paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xxs,
+    paddingVertical: spacing.xs,
     borderRadius: radii.button,
     borderWidth: spacing.xxs,
   },
