@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/core/components/app-text';
-import { radii, spacing } from '@/core/theme/tokens';
-import { useTheme } from '@/core/theme/use-theme';
+import { Column } from '@/core/components/flex';
+import { PillLabel } from '@/core/components/pill-label';
 import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
 import type { Walk } from '@/features/challenges/domain/walk';
 import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
@@ -20,7 +18,6 @@ interface OutcomeLabelProps {
 /** The stamp count after a new stamp, or the visit count after a repeat visit. */
 export function OutcomeLabel({ walk, record }: OutcomeLabelProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const walks = useChallengeStore((state) => state.history.walks);
   const outcome = classifyArrival(walks, walk, record);
   const isRepeat = outcome.kind === 'repeatVisit';
@@ -32,28 +29,8 @@ export function OutcomeLabel({ walk, record }: OutcomeLabelProps): ReactNode {
       });
 
   return (
-    <View
-      style={[
-        styles.label,
-        { backgroundColor: isRepeat ? colors.fill : colors.primaryTint },
-      ]}
-    >
-      <AppText
-        variant="caption"
-        weight="semibold"
-        color={isRepeat ? 'text' : 'accent'}
-      >
-        {text}
-      </AppText>
-    </View>
+    <Column align="flex-start">
+      <PillLabel text={text} tone={isRepeat ? 'neutral' : 'success'} />
+    </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  label: {
-    alignSelf: 'flex-start',
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xxs,
-    borderRadius: radii.control,
-  },
-});
