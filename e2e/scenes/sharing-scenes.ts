@@ -73,6 +73,8 @@ export const SCENES = {
   }),
   'share-photos': buildScene(fullLoop, 'photos'),
   'share-photos-1-leg': buildScene(oneLeg, 'photos'),
+  'share-photos-3-legs': buildScene(buildCompletedWalk('ginza', 3), 'photos'),
+  'share-photos-9-legs': buildScene(estimated, 'photos'),
   'share-photos-46-legs': buildScene(longestLine, 'photos'),
   'share-photos-30-days': buildScene(thirtyDays, 'photos'),
 };

@@ -86,6 +86,22 @@ describe('the certificate', () => {
   });
 });
 
+describe('the walking record', () => {
+  it('shows the total time of a walk with a break', async () => {
+    await openShareSheet();
+
+    expect(getCard().getByLabelText('In all: 1 h 10 m')).toBeOnTheScreen();
+  });
+
+  it('shows the calories of a walk without breaks', async () => {
+    await openShareSheet({
+      walks: [buildWalk({ legsTotal: 2, legsDone: 2, startedAt })],
+    });
+
+    expect(getCard().getByLabelText(/: 84 kcal$/)).toBeOnTheScreen();
+  });
+});
+
 describe('the timetable', () => {
   it('lists the departure, arrivals and breaks in order', async () => {
     await openShareSheet();

@@ -5,7 +5,10 @@ import { listDurationQuantities } from '@/core/format/durations';
 import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
 import { sumRecords } from '@/features/challenges/domain/totals';
 import { summarizeTiming } from '@/features/challenges/domain/walk-timing';
-import { buildDistanceStat } from '@/features/challenges/presentation/stats';
+import {
+  buildCountStat,
+  buildDistanceStat,
+} from '@/features/challenges/presentation/stats';
 
 import { hasEstimatedTime } from '../domain/shared-records';
 
@@ -14,23 +17,23 @@ export function markEstimate(text: string, isEstimated: boolean): string {
   return isEstimated ? `${text}*` : text;
 }
 
-/** Returns the distance, the moving time and the total time. */
-export function buildTimingStats(
+export function buildCardStats(
   records: readonly SegmentRecord[],
   t: TFunction
-): Stat[] {
-  const { km, sec } = sumRecords(records);
+): Record<'distance' | 'calories' | 'movingTime' | 'totalTime', Stat> {
+  const { km, kcal, sec } = sumRecords(records);
   const isEstimated = records.some(hasEstimatedTime);
 
-  return [
-    buildDistanceStat(t('stats.distance'), km, t),
-    {
+  return {
+    distance: buildDistanceStat(t('stats.distance'), km, t),
+    calories: buildCountStat(t('stats.estimate'), kcal, t('units.kcal')),
+    movingTime: {
       label: markEstimate(t('stats.moving'), isEstimated),
       quantities: listDurationQuantities(sec, t),
     },
-    {
+    totalTime: {
       label: markEstimate(t('sharing.total'), isEstimated),
       quantities: listDurationQuantities(summarizeTiming(records).totalSec, t),
     },
-  ];
+  };
 }

@@ -13,7 +13,7 @@ import type { Line } from '@/features/rail/domain/line';
 import { LineBadge } from '@/features/rail/presentation/line-badge';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
-import { buildTimingStats } from '../format-times';
+import { buildCardStats } from '../format-times';
 import { CardNotes } from './_card-notes';
 import { EstimateLegend } from './_estimate-legend';
 import { CARD_PADDING, RULE_WIDTH } from './card-layout';
@@ -41,6 +41,7 @@ export function CardFrame({
   const { colors } = useTheme();
   const { getLineName } = useRailNames();
   const { section, dates } = useWalkCaption(records);
+  const { distance, movingTime, totalTime } = buildCardStats(records, t);
 
   return (
     <>
@@ -66,7 +67,7 @@ export function CardFrame({
         {children}
         <CardNotes records={records} />
         <Column gap="sm" style={[styles.footer, { borderColor: colors.fill }]}>
-          <StatRow stats={buildTimingStats(records, t)} />
+          <StatRow stats={[distance, movingTime, totalTime]} />
           <Row>
             <Column flex={1}>
               <EstimateLegend records={records} />

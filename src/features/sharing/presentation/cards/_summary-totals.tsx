@@ -15,7 +15,7 @@ import { summarizeTiming } from '@/features/challenges/domain/walk-timing';
 
 import { hasEstimatedTime, isSingleDay } from '../../domain/shared-records';
 import { MIN_LISTED_BREAK_SEC } from '../../domain/timetable';
-import { buildTimingStats, markEstimate } from '../format-times';
+import { buildCardStats, markEstimate } from '../format-times';
 import { RULE_WIDTH } from './card-layout';
 
 interface SummaryTotalsProps {
@@ -32,18 +32,21 @@ export function SummaryTotals({ records }: SummaryTotalsProps): ReactNode {
     duration: formatDuration(breakSec, t),
   });
   const isEstimated = records.some(hasEstimatedTime);
+  const hasBreaks = breakSec >= MIN_LISTED_BREAK_SEC;
+  const stats = buildCardStats(records, t);
+  // Without breaks, the total time would repeat the moving time.
+  const lastStat = hasBreaks ? stats.totalTime : stats.calories;
 
   return (
     <Column gap="sm">
       <Column style={[styles.stats, { borderColor: colors.fill }]}>
-        <StatRow stats={buildTimingStats(records, t)} />
+        <StatRow stats={[stats.distance, stats.movingTime, lastStat]} />
       </Column>
       <AppText variant="caption" color="textSecondary" align="center">
         {joinPhrases([
           t('units.legs', { count: records.length }),
           isSingleDay(records) && markEstimate(clockRange, isEstimated),
-          breakSec >= MIN_LISTED_BREAK_SEC &&
-            markEstimate(breakTotal, isEstimated),
+          hasBreaks && markEstimate(breakTotal, isEstimated),
         ])}
       </AppText>
     </Column>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
@@ -32,8 +32,11 @@ function countColumns(tileCount: number): number {
   return tileCount <= 18 ? 3 : 4;
 }
 
-/** A grid of the arrivals, each with its photo or else its stamp. */
-export function PhotoCard({
+/**
+ * A grid of the arrivals, each with its photo or else its stamp. It is memoized,
+ * because each `onPhotoDisplay` call renders the parent again.
+ */
+export const PhotoCard = memo(function PhotoCard({
   line,
   records,
   showsStamps,
@@ -93,7 +96,7 @@ export function PhotoCard({
       <View style={styles.grid}>{records.map(renderArrival)}</View>
     </CardFrame>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: {
@@ -109,5 +112,9 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xs,
     borderRadius: TILE_RADIUS,
   },
-  denseCaption: { lineHeight: DENSE_LINE_HEIGHT },
+  // The longest Japanese name is as wide as the smallest tile.
+  denseCaption: {
+    lineHeight: DENSE_LINE_HEIGHT,
+    marginHorizontal: -TILE_GAP / 2,
+  },
 });
