@@ -69,7 +69,7 @@ describe('History', () => {
 
   it.each([
     ['en', '4 Jan – 8 Jan 2027'],
-    ['ja', '2027年1月4日 – 1月8日'],
+    ['ja', '2027年1月4日〜1月8日'],
   ])(
     'states the year of a range once in %s',
     async (language, expectedDates) => {
@@ -114,6 +114,24 @@ describe('History', () => {
 
     expect(screen.getByText('Tokyo → Ueno')).toBeOnTheScreen();
   });
+
+  it.each([
+    ['line', 30, '完歩'],
+    ['section', 29, '達成'],
+  ])(
+    'has a separate Japanese status for a completed %s',
+    async (_name, legCount, expectedStatus) => {
+      const walk = buildWalk({ legsTotal: legCount, legsDone: legCount });
+
+      await renderApp({
+        ...history,
+        walks: [walk],
+        settings: { language: 'ja' },
+      });
+
+      expect(screen.getByText(expectedStatus)).toBeOnTheScreen();
+    }
+  );
 
   it('has filter chips only for lines with challenges', async () => {
     await renderApp(history);

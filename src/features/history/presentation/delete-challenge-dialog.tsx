@@ -27,6 +27,8 @@ export function DeleteChallengeDialog({
   const runCommand = useRunCommand();
   const showToast = useToastStore((state) => state.showToast);
   const { challenge, records } = walk;
+  const messageKey =
+    records.length > 0 ? 'history.deleteMessage' : 'history.deleteEmptyMessage';
 
   async function handleConfirm(): Promise<void> {
     onClose();
@@ -38,7 +40,7 @@ export function DeleteChallengeDialog({
   return (
     <ConfirmDialog
       title={t('history.deleteTitle')}
-      message={t('history.deleteMessage', {
+      message={t(messageKey, {
         line: getLineName(getLine(challenge.lineId)),
         legs: t('units.legs', { count: records.length }),
         km: formatKm(sumRecords(records).km),

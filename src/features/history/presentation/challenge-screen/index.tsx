@@ -14,7 +14,7 @@ import { getLine } from '@/features/rail/domain/line';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
 import { spansMultipleDays } from '../../domain/challenge-list';
-import { formatWalkDates } from '../format-walk-dates';
+import { formatWalkDates, formatWalkStatus } from '../format-walk';
 import { ChallengeBody } from './_challenge-body';
 import { ChallengeMenu } from './_challenge-menu';
 import { EmptyChallenge } from './_empty-challenge';
@@ -43,10 +43,9 @@ export function ChallengeScreen(): ReactNode {
   if (isDeleted) return null;
   if (!walk) return <NotFoundScreen />;
 
-  const { lineId, status } = walk.challenge;
-  const line = getLine(lineId);
+  const line = getLine(walk.challenge.lineId);
   const subtitleParts = [
-    t(`challenge.status.${status}`),
+    formatWalkStatus(walk, t),
     formatWalkDates(walk, language),
   ];
   // On one narrow row, a date range would wrap in the middle of a date.

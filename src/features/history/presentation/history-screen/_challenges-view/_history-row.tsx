@@ -23,7 +23,7 @@ import { LineBadge } from '@/features/rail/presentation/line-badge';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
 import { isSectionRoute } from '../../../domain/challenge-list';
-import { formatWalkDates } from '../../format-walk-dates';
+import { formatWalkDates, formatWalkStatus } from '../../format-walk';
 import { SwipeToDelete } from './_swipe-to-delete';
 
 interface HistoryRowProps {
@@ -34,8 +34,8 @@ interface HistoryRowProps {
 export function HistoryRow({ walk, onDelete }: HistoryRowProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { getLineName, getLegName } = useRailNames();
-  const { isLargeText } = useScreenSize();
+  const { getLineName, getShortLineName, getLegName } = useRailNames();
+  const { isNarrow, isLargeText } = useScreenSize();
   const { challenge, records } = walk;
   const line = getLine(challenge.lineId);
   const lineName = getLineName(line);
@@ -46,7 +46,7 @@ export function HistoryRow({ walk, onDelete }: HistoryRowProps): ReactNode {
         toStationId: getStopAfter(challenge, challenge.legsTotal).station.id,
       })
     : null;
-  const status = t(`challenge.status.${challenge.status}`);
+  const status = formatWalkStatus(walk, t);
   const isCompleted = challenge.status === 'completed';
   const { km, kcal } = sumRecords(records);
   const summary = joinPhrases([
@@ -70,7 +70,7 @@ export function HistoryRow({ walk, onDelete }: HistoryRowProps): ReactNode {
           onPress={() => router.navigate(`/challenges/${challenge.id}`)}
         >
           <Card style={styles.card}>
-            <LineBadge line={line} />
+            <LineBadge line={line} size={isNarrow ? 'sm' : 'md'} />
             <Column flex={1} gap="xxs">
               <Row
                 gap="xs"
@@ -79,7 +79,7 @@ export function HistoryRow({ walk, onDelete }: HistoryRowProps): ReactNode {
                 style={isLargeText && styles.wrap}
               >
                 <AppText weight="semibold" style={styles.name}>
-                  {lineName}
+                  {isNarrow ? getShortLineName(line) : lineName}
                 </AppText>
                 <View
                   style={[
@@ -109,7 +109,9 @@ export function HistoryRow({ walk, onDelete }: HistoryRowProps): ReactNode {
               <AppText variant="footnote" color="textSecondary">
                 {dates}
               </AppText>
-              <AppText variant="footnote">{summary}</AppText>
+              <AppText variant={isNarrow ? 'caption' : 'footnote'}>
+                {summary}
+              </AppText>
             </Column>
           </Card>
         </AppPressable>
@@ -119,7 +121,12 @@ export function HistoryRow({ walk, onDelete }: HistoryRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', boxShadow: 'none' },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.md,
+    boxShadow: 'none',
+  },
   wrap: { flexWrap: 'wrap' },
   name: { flexShrink: 1 },
   status: {

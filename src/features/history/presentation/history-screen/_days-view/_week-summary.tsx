@@ -55,7 +55,7 @@ export function WeekSummary({
       });
   const dayUnit =
     isCurrentWeek && goalDays !== null
-      ? `/ ${t('calendar.dayCount', { count: goalDays })}`
+      ? t('calendar.goalUnit', { count: goalDays })
       : t('calendar.dayUnit', { count: walkedDayCount });
 
   return (
