@@ -84,6 +84,7 @@ export const SCENES = {
       }),
   },
   'days-month': buildDays(dailyHistory),
+  'days-goal': { ...buildDays(dailyHistory), settings: { weeklyGoalDays: 4 } },
   'days-cards': buildDays(dailyHistory, scrollToPhotos),
   'days-selected': buildDays(dailyHistory, (page) =>
     page.getByRole('radio', { name: /km$/ }).first().click()
@@ -124,9 +125,22 @@ export const SCENES = {
     status: 'abandoned',
     getLegSec: (_leg, legIndex) => (legIndex === 2 ? 9 * 3600 : 900),
   }),
+  'challenge-table-end': {
+    ...buildDetail({
+      legsDone: 3,
+      startIndex: 23,
+      getLegSec: (_leg, legIndex) => (legIndex === 1 ? 85_000 : 900),
+    }),
+    prepare: (page, t) =>
+      page.getByText(t('challengeDetail.tableHint')).scrollIntoViewIfNeeded(),
+  },
   'challenge-menu': { ...ginzaDetail, presses: ['common.more'] },
   'challenge-delete': {
     ...ginzaDetail,
+    presses: ['common.more', 'history.deleteChallenge'],
+  },
+  'challenge-delete-no-legs': {
+    ...buildDetail({ legsDone: 0 }),
     presses: ['common.more', 'history.deleteChallenge'],
   },
   'challenge-leg-menu': { ...ginzaDetail, presses: [SECOND_LEG] },

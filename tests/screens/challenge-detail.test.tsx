@@ -1,5 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
+import { toDayNumber } from '@/core/time/japan-time';
+
+import { addPauses } from '../../dev/samples/sample-pauses';
 import { addPhotoIds } from '../../dev/samples/sample-photos';
 import { buildScheduledWalk } from '../../dev/samples/scheduled-walk';
 import {
@@ -29,6 +32,15 @@ describe('Challenge Detail', () => {
     expect(screen.getByText('Fri 8 Jan')).toBeOnTheScreen();
   });
 
+  it('includes a leg across midnight in the day of its arrival', async () => {
+    await renderApp({
+      path: `${detail.path}?day=${toDayNumber('2027-01-08T12:00+09:00')}`,
+      walks: [buildWalk({ legsDone: 3, startedAt: '2027-01-07T23:45+09:00' })],
+    });
+
+    expect(screen.getByText('Kanda → Okachimachi')).toBeOnTheScreen();
+  });
+
   it('shows Japan time in the America/Los_Angeles time zone', async () => {
     expect(new Date().getTimezoneOffset()).toBe(480);
 
@@ -38,7 +50,7 @@ describe('Challenge Detail', () => {
     });
 
     expect(screen.getByText('Sun 10 Jan')).toBeOnTheScreen();
-    expect(screen.getByText('08:00')).toBeOnTheScreen();
+    expect(getButton(/^Tokyo to Kanda/)).toHaveTextContent(/08:00$/);
   });
 
   it('highlights the row of the selected bar', async () => {
@@ -49,6 +61,14 @@ describe('Challenge Detail', () => {
     expect(screen.getByRole('button', { selected: true })).toHaveAccessibleName(
       /^Kanda to Akihabara/
     );
+  });
+
+  it('does not expand the chart when a row is pressed', async () => {
+    await renderApp(detail);
+
+    await pressButtons(/^Kanda to Akihabara/, 'Close');
+
+    expect(queryButton('Next leg')).toBeNull();
   });
 
   it('steps to the next bar', async () => {
@@ -119,8 +139,8 @@ describe('two legs with a 25 min break, and a third on the next day', () => {
   });
 });
 
-describe('a completed challenge without breaks', () => {
-  it.each(['Finish: Sat 9 Jan 11:58', 'Breaks: None'])(
+describe('a challenge completed in one day without breaks', () => {
+  it.each(['Finish: 11:58', 'Breaks: None'])(
     'has the row "%s"',
     async (label) => {
       await renderApp({
@@ -164,6 +184,30 @@ it('labels the end of an abandoned challenge as its last arrival', async () => {
   expect(screen.getByLabelText(/^Last arrival: /)).toBeOnTheScreen();
 });
 
+it.each([
+  ['2027-01-07', 'Last arrival: 18:10'],
+  ['2027-01-08', 'Finish: 18:20'],
+])(
+  'ends %s of a completed two-day challenge with "%s"',
+  async (date, expectedLabel) => {
+    const walk = addPauses(
+      buildWalk({
+        legsTotal: 2,
+        legsDone: 2,
+        startedAt: '2027-01-07T18:00+09:00',
+      }),
+      (legIndex) => legIndex * 86_400
+    );
+
+    await renderApp({
+      path: `${detail.path}?day=${toDayNumber(`${date}T12:00+09:00`)}`,
+      walks: [walk],
+    });
+
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  }
+);
+
 it('navigates to Home from an abandoned challenge without legs', async () => {
   await renderApp({ ...detail, walks: [buildWalk({ status: 'abandoned' })] });
 
@@ -190,6 +234,20 @@ describe('Delete challenge', () => {
     expect(screen.getByLabelText('Distance: 1.3 km')).toBeOnTheScreen();
     expect(screen.getAllByLabelText(/, Walked/)).toHaveLength(2);
   });
+
+  it.each([
+    [3, /^Yamanote Line: 3 legs and 3.0 km will be removed/],
+    [0, /^This Yamanote Line challenge has no legs/],
+  ])(
+    'states the effect of deleting %i legs',
+    async (legsDone, expectedMessage) => {
+      await renderApp({ ...detail, walks: [buildWalk({ legsDone })] });
+
+      await pressButtons('More', 'Delete challenge');
+
+      expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    }
+  );
 
   it('returns to Home when the active challenge was opened from its walk', async () => {
     await renderApp({ walks: [buildWalk({ legsDone: 1 })] });

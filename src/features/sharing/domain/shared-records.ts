@@ -1,5 +1,5 @@
 import { getItem } from '@/core/collections/get-item';
-import { type DayNumber, toDayNumber } from '@/core/time/japan-time';
+import { toDayNumber } from '@/core/time/japan-time';
 import {
   findSealVisit,
   hasCompletedLine,
@@ -9,15 +9,6 @@ import { getTimeMark } from '@/features/challenges/domain/pace';
 import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
 import type { Walk } from '@/features/challenges/domain/walk';
 import { summarizeTiming } from '@/features/challenges/domain/walk-timing';
-
-/** Returns the legs that arrived on `day`, or all legs if it is `undefined`. */
-export function selectRecords(
-  { records }: Walk,
-  day: DayNumber | undefined
-): readonly SegmentRecord[] {
-  if (day === undefined) return records;
-  return records.filter((record) => toDayNumber(record.arrivedAt) === day);
-}
 
 export function removeNotes(
   records: readonly SegmentRecord[]

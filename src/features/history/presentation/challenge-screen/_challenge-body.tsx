@@ -27,15 +27,12 @@ interface ChallengeBodyProps {
 
 export function ChallengeBody({ walk }: ChallengeBodyProps): ReactNode {
   const { t } = useTranslation();
-  const { records, day, scopeControl } = useDayScope(walk);
+  const { records, scopeControl } = useDayScope(walk);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const { challenge } = walk;
   const matchIndex = records.findIndex((record) => record.id === selectedId);
-  const selectionProps = {
-    records,
-    selectedIndex: matchIndex === -1 ? null : matchIndex,
-    onSelect: (index: number) => setSelectedId(getItem(records, index).id),
-  };
+  const includesFinish =
+    challenge.status === 'completed' && records.at(-1) === walk.records.at(-1);
 
   return (
     <SheetPage
@@ -44,20 +41,21 @@ export function ChallengeBody({ walk }: ChallengeBodyProps): ReactNode {
           {scopeControl && <SegmentedControl {...scopeControl} />}
           <Card>
             <StatRow stats={buildSummaryStats(records, t)} />
-            <LegChart {...selectionProps} />
+            <LegChart
+              records={records}
+              selectedIndex={matchIndex === -1 ? null : matchIndex}
+              onSelect={(index) => setSelectedId(getItem(records, index).id)}
+            />
           </Card>
         </Column>
       }
     >
-      <WalkHeading walk={walk} records={records} day={day} />
-      <TimingRows
-        records={records}
-        isFinished={day !== undefined || challenge.status === 'completed'}
-      />
+      <WalkHeading walk={walk} records={records} />
+      <TimingRows records={records} includesFinish={includesFinish} />
       {isChallengeOpen(challenge) && (
         <OpenChallengeCard challenge={challenge} />
       )}
-      <LegTable {...selectionProps} />
+      <LegTable records={records} selectedId={selectedId} />
     </SheetPage>
   );
 }

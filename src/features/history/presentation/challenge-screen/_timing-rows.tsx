@@ -11,28 +11,33 @@ import { radii, spacing } from '@/core/theme/tokens';
 import { useTheme } from '@/core/theme/use-theme';
 import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
 import { summarizeTiming } from '@/features/challenges/domain/walk-timing';
+import { isSingleDay } from '@/features/sharing/domain/shared-records';
 
 interface TimingRowsProps {
   readonly records: readonly SegmentRecord[];
   /** If false, the end is labelled as the last arrival instead of the finish. */
-  readonly isFinished: boolean;
+  readonly includesFinish: boolean;
 }
 
 export function TimingRows({
   records,
-  isFinished,
+  includesFinish,
 }: TimingRowsProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { colors } = useTheme();
   const { startMs, finishMs, totalSec, breakSec } = summarizeTiming(records);
   const formatInstant = (epochMs: number): string =>
-    `${formatDate(epochMs, language, 'weekdayDate')} ${formatClockTime(epochMs)}`;
+    isSingleDay(records)
+      ? formatClockTime(epochMs)
+      : `${formatDate(epochMs, language, 'weekdayDate')} ${formatClockTime(epochMs)}`;
   const rows = [
     { label: t('challengeDetail.start'), value: formatInstant(startMs) },
     {
       label: t(
-        isFinished ? 'challengeDetail.finish' : 'challengeDetail.lastArrival'
+        includesFinish
+          ? 'challengeDetail.finish'
+          : 'challengeDetail.lastArrival'
       ),
       value: formatInstant(finishMs),
     },

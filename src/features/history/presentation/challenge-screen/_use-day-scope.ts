@@ -5,11 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { SegmentedControl } from '@/core/components/segmented-control';
 import { formatDate } from '@/core/format/dates';
 import { useLanguage } from '@/core/i18n/use-language';
-import {
-  type DayNumber,
-  getDayStartMs,
-  toDayNumber,
-} from '@/core/time/japan-time';
+import { getDayStartMs, toDayNumber } from '@/core/time/japan-time';
 import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
 import type { Walk } from '@/features/challenges/domain/walk';
 
@@ -17,8 +13,6 @@ type ScopeName = 'day' | 'challenge';
 
 interface DayScope {
   readonly records: readonly SegmentRecord[];
-  /** Defined while `records` is limited to one day. */
-  readonly day?: DayNumber;
   /** Defined if the day and the whole challenge differ. */
   readonly scopeControl?: ComponentProps<typeof SegmentedControl<ScopeName>>;
 }
@@ -47,7 +41,5 @@ export function useDayScope({ records }: Walk): DayScope {
     value: scopeName,
     onChange: setScopeName,
   };
-  return scopeName === 'day'
-    ? { records: dayRecords, day, scopeControl }
-    : { records, scopeControl };
+  return { records: scopeName === 'day' ? dayRecords : records, scopeControl };
 }

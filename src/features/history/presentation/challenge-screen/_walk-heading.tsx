@@ -5,9 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { Button } from '@/core/components/button';
-import { Column, Row } from '@/core/components/flex';
-import { useScreenSize } from '@/core/theme/use-screen-size';
-import type { DayNumber } from '@/core/time/japan-time';
+import { Row } from '@/core/components/flex';
 import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
 import type { Walk } from '@/features/challenges/domain/walk';
 import { useWalkCaption } from '@/features/challenges/presentation/use-walk-caption';
@@ -15,25 +13,18 @@ import { ShareSheet } from '@/features/sharing/presentation/share-sheet';
 
 interface WalkHeadingProps {
   readonly walk: Walk;
-  /** The legs of `day`, or all legs of `walk` if `day` is undefined. */
+  /** All legs of `walk`, or those of one day. */
   readonly records: readonly SegmentRecord[];
-  readonly day: DayNumber | undefined;
 }
 
 /** Names the ends of `records`, beside the button that shares them. */
-export function WalkHeading({
-  walk,
-  records,
-  day,
-}: WalkHeadingProps): ReactNode {
+export function WalkHeading({ walk, records }: WalkHeadingProps): ReactNode {
   const { t } = useTranslation();
-  const { isLargeText } = useScreenSize();
   const { section } = useWalkCaption(records);
   const [isSharing, setIsSharing] = useState(false);
-  const Container = isLargeText ? Column : Row;
 
   return (
-    <Container gap="sm" justify="space-between">
+    <Row gap="sm" style={styles.heading}>
       <AppText role="heading" weight="bold" style={styles.section}>
         {section}
       </AppText>
@@ -43,14 +34,22 @@ export function WalkHeading({
         variant="secondary"
         size="small"
         onPress={() => setIsSharing(true)}
+        style={styles.button}
       />
       {isSharing && (
-        <ShareSheet walk={walk} day={day} onClose={() => setIsSharing(false)} />
+        <ShareSheet
+          walk={walk}
+          records={records}
+          onClose={() => setIsSharing(false)}
+        />
       )}
-    </Container>
+    </Row>
   );
 }
 
+// With long station names, the button wraps to a row of its own and fills it.
 const styles = StyleSheet.create({
-  section: { flexShrink: 1 },
+  heading: { flexWrap: 'wrap' },
+  section: { flexGrow: 100, flexShrink: 1 },
+  button: { flexGrow: 1 },
 });

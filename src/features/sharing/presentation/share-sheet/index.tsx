@@ -13,34 +13,35 @@ import { SegmentedControl } from '@/core/components/segmented-control';
 import { SheetFrame, SheetTitle } from '@/core/overlays/sheet-frame';
 import { sizes, spacing } from '@/core/theme/tokens';
 import { FIXED_AREA_TEXT_SCALE } from '@/core/theme/typography';
-import type { DayNumber } from '@/core/time/japan-time';
+import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
 import type { Walk } from '@/features/challenges/domain/walk';
 import { useChallengeStore } from '@/features/challenges/presentation/challenge-store';
 
 import {
   findCertificateTimestamp,
   removeNotes,
-  selectRecords,
 } from '../../domain/shared-records';
 import { type CardKind, CardPane } from './_card-pane';
 
 const SNAP_POINTS = ['100%'];
 
 interface ShareSheetProps {
-  /** Must have at least one record. */
   readonly walk: Walk;
-  /** Limits the cards to the legs of this day, which must have at least one. */
-  readonly day?: DayNumber;
+  /** Consecutive legs of `walk`, by default all of them. Must not be empty. */
+  readonly records?: readonly SegmentRecord[];
   readonly onClose: () => void;
 }
 
-export function ShareSheet({ walk, day, onClose }: ShareSheetProps): ReactNode {
+export function ShareSheet({
+  walk,
+  records = walk.records,
+  onClose,
+}: ShareSheetProps): ReactNode {
   const { t } = useTranslation();
   const walks = useChallengeStore((state) => state.history.walks);
   const [cardKind, setCardKind] = useState<CardKind>('summary');
   const [includesNotes, setIncludesNotes] = useState(false);
 
-  const records = selectRecords(walk, day);
   const isWholeWalk = records.length === walk.records.length;
   const certifiedAt = isWholeWalk
     ? findCertificateTimestamp(walks, walk)

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
-import { Row } from '@/core/components/flex';
+import { Column, Row } from '@/core/components/flex';
 import { formatDuration } from '@/core/format/durations';
 import { spacing } from '@/core/theme/tokens';
 import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
@@ -23,22 +23,25 @@ export function OutlierCaption({ records }: OutlierCaptionProps): ReactNode {
   if (outliers.length === 0) return null;
 
   return (
-    <Row style={styles.caption}>
+    <Row align="flex-start" style={styles.caption}>
       <AppText variant="caption" weight="semibold">
         {t('challengeDetail.outliers')}
       </AppText>
-      {outliers.map((record) => (
-        <AppText key={record.id} variant="caption" color="textSecondary">
-          {t('challengeDetail.outlier', {
-            station: getStationName(record.toStationId),
-            duration: formatDuration(record.elapsedSec, t),
-          })}
-        </AppText>
-      ))}
+      <Column style={styles.list}>
+        {outliers.map((record) => (
+          <AppText key={record.id} variant="caption" color="textSecondary">
+            {t('challengeDetail.outlier', {
+              station: getStationName(record.toStationId),
+              duration: formatDuration(record.elapsedSec, t),
+            })}
+          </AppText>
+        ))}
+      </Column>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   caption: { flexWrap: 'wrap', columnGap: spacing.md },
+  list: { flexShrink: 1 },
 });

@@ -43,7 +43,7 @@ export function LegChart({
   const labelledIndices = listLabelledIndices(records.length);
 
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <Row justify="space-between" style={styles.header}>
         <AppText role="heading" variant="subhead" weight="semibold">
           {t('challengeDetail.chartTitle')}

@@ -8,8 +8,7 @@ import { Row } from '@/core/components/flex';
 import { Icon } from '@/core/components/icon';
 import { formatDuration } from '@/core/format/durations';
 import { useTheme } from '@/core/theme/use-theme';
-
-const MIN_LISTED_BREAK_SEC = 60;
+import { MIN_LISTED_BREAK_SEC } from '@/features/sharing/domain/timetable';
 
 interface BreakRowProps {
   readonly breakSec: number;

@@ -24,14 +24,12 @@ type OverlayName = 'menu' | 'time' | 'note' | 'photo';
 interface EditableLegProps {
   readonly record: SegmentRecord;
   readonly isSelected: boolean;
-  readonly onSelect: () => void;
 }
 
 /** A row of the table and its photo, with the menu and the editors that it opens. */
 export function EditableLeg({
   record,
   isSelected,
-  onSelect,
 }: EditableLegProps): ReactNode {
   const { t } = useTranslation();
   const { getLegName } = useRailNames();
@@ -57,14 +55,13 @@ export function EditableLeg({
     },
   ];
 
-  function handlePress(): void {
-    onSelect();
-    setOverlay('menu');
-  }
-
   return (
     <>
-      <LegRow record={record} isSelected={isSelected} onPress={handlePress} />
+      <LegRow
+        record={record}
+        isSelected={isSelected}
+        onPress={() => setOverlay('menu')}
+      />
       {hasPhoto && (
         <Row style={styles.photo}>
           <PhotoThumbnail record={record} size={THUMBNAIL_SIZE} />

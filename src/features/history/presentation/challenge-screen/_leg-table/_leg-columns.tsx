@@ -34,7 +34,7 @@ export function LegColumns({
             variant={isHeader ? 'caption' : 'footnote'}
             weight={!isHeader && index === 0 ? 'bold' : 'regular'}
             color={isHeader ? 'textSecondary' : 'text'}
-            align="right"
+            align={isNarrow && index === 0 ? undefined : 'right'}
             isTabular
             maxScale={FIXED_AREA_TEXT_SCALE}
             style={{ flex: COLUMN_FLEX_WEIGHTS[index] }}

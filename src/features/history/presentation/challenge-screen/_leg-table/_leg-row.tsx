@@ -16,8 +16,8 @@ import { TimeMark } from '@/features/corrections/presentation/time-mark';
 import { getLine } from '@/features/rail/domain/line';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
-import { useLegLabel } from '../../use-leg-label';
 import { LegColumns } from './_leg-columns';
+import { useLegLabel } from './_use-leg-label';
 
 interface LegRowProps {
   readonly record: SegmentRecord;

@@ -19,16 +19,12 @@ const FIRST_FRAME_ROW_COUNT = 3;
 
 interface LegTableProps {
   readonly records: readonly SegmentRecord[];
-  readonly selectedIndex: number | null;
-  readonly onSelect: (index: number) => void;
+  /** The id of the record to highlight. */
+  readonly selectedId: string | null;
 }
 
 /** One row of column heads, then each day's legs and breaks. */
-export function LegTable({
-  records,
-  selectedIndex,
-  onSelect,
-}: LegTableProps): ReactNode {
+export function LegTable({ records, selectedId }: LegTableProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const visibleRecords = useDeferredItems(records, FIRST_FRAME_ROW_COUNT);
@@ -68,8 +64,7 @@ export function LegTable({
               />
               <EditableLeg
                 record={record}
-                isSelected={index === selectedIndex}
-                onSelect={() => onSelect(index)}
+                isSelected={record.id === selectedId}
               />
             </Fragment>
           ))}
