@@ -3,6 +3,7 @@ import { expect, test } from '@playwright/test';
 import { buildTypicalHistory } from '../dev/samples/sample-records';
 import { dragElement, getButton, pressButton } from './support/actions';
 import { openApp } from './support/open-app';
+import { swipeHistoryRow } from './support/swipe-history-row';
 import { waitForSheet } from './support/wait-for-sheet';
 
 const history = buildTypicalHistory();
@@ -34,7 +35,7 @@ test('swiping a History row offers Delete, with confirmation', async ({
 }) => {
   await openApp(page, { path: '/history', history });
 
-  await dragElement(page, getButton(page, /^Ginza Line/), { x: -150 });
+  await swipeHistoryRow(page, /^Ginza Line/);
   await pressButton(page, 'Delete');
   await pressButton(
     page.getByRole('dialog', { name: 'Delete this challenge?' }),

@@ -4,8 +4,9 @@ import {
   buildTypicalHistory,
 } from '../../dev/samples/sample-records';
 import { buildScheduledWalk } from '../../dev/samples/scheduled-walk';
-import { dragElement, getButton, pressButton } from '../support/actions';
+import { getButton, pressButton } from '../support/actions';
 import { addPhotos } from '../support/photos';
+import { swipeHistoryRow } from '../support/swipe-history-row';
 import { TEN_YEAR_HISTORY } from '../support/ten-year-history';
 import { waitForSheet } from '../support/wait-for-sheet';
 
@@ -78,10 +79,7 @@ export const SCENES = {
   'history-swiped': {
     path: '/history',
     history,
-    prepare: (page) =>
-      dragElement(page, getButton(page, /^(Yamanote Line|山手線),/), {
-        x: -120,
-      }),
+    prepare: (page) => swipeHistoryRow(page, /^(Yamanote Line|山手線),/),
   },
   'days-month': buildDays(dailyHistory),
   'days-goal': { ...buildDays(dailyHistory), settings: { weeklyGoalDays: 4 } },
