@@ -237,7 +237,7 @@ describe('Delete challenge', () => {
 
   it.each([
     [3, /^Yamanote Line: 3 legs and 3.0 km will be removed/],
-    [0, /^This Yamanote Line challenge has no legs/],
+    [0, /^It has no legs/],
   ])(
     'states the effect of deleting %i legs',
     async (legsDone, expectedMessage) => {

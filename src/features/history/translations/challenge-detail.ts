@@ -27,7 +27,7 @@ export const en = {
 
 export const ja: typeof en = {
   empty: 'まだ区間の記録がありません。\n到着すると、ここに並びます。',
-  emptyAbandoned: '最初の駅に着く前に\nリタイアしたチャレンジです。',
+  emptyAbandoned: 'ひと駅歩く前に\nリタイアしたチャレンジです。',
   chartTitle: '区間ごとの時間（分）',
   chartLegend: '時速5 km',
   legAgainstEstimate: '{{time}}・時速5 kmなら{{minutes}}分',

@@ -12,8 +12,7 @@ export const en = {
   deleteTitle: 'Delete this challenge?',
   deleteMessage:
     '{{line}}: {{legs}} and {{km}} km will be removed from your totals, with their notes, photos and stamps. This can’t be undone.',
-  deleteEmptyMessage:
-    'This {{line}} challenge has no legs, so your totals won’t change.',
+  deleteEmptyMessage: 'It has no legs, so your totals won’t change.',
   deleted: 'Challenge deleted',
 };
 
@@ -31,7 +30,6 @@ export const ja: typeof en = {
   deleteTitle: 'この記録を削除しますか？',
   deleteMessage:
     '{{line}}の{{legs}}・{{km}} kmが、メモ・写真・スタンプとともに記録から消えます。元には戻せません。',
-  deleteEmptyMessage:
-    'この{{line}}のチャレンジには歩いた区間がないため、合計は変わりません。',
+  deleteEmptyMessage: '歩いた区間がないため、\n削除しても合計は変わりません。',
   deleted: 'チャレンジを削除しました',
 };

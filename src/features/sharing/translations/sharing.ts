@@ -27,7 +27,7 @@ export const ja: typeof en = {
   share: '共有',
   title: '記録を共有',
   shareImage: '画像を共有',
-  shareText: 'テキストで共有',
+  shareText: 'テキスト共有',
   includeNotes: 'メモを載せる',
   cardLabel: 'カードの種類',
   cards: {

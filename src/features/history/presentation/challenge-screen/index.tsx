@@ -27,7 +27,7 @@ export function ChallengeScreen(): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { getLineName } = useRailNames();
-  const { isNarrow } = useScreenSize();
+  const { isNarrow, isLargeText } = useScreenSize();
   const navigation = useNavigation();
   const walk = useWalkFromParams();
   const [isDeleted, setIsDeleted] = useState(false);
@@ -48,8 +48,9 @@ export function ChallengeScreen(): ReactNode {
     formatWalkStatus(walk, t),
     formatWalkDates(walk, language),
   ];
-  // On one narrow row, a date range would wrap in the middle of a date.
-  const isSubtitleStacked = isNarrow && spansMultipleDays(walk);
+  // On one row, the subtitle would wrap in the middle of a date.
+  const isSubtitleStacked =
+    isNarrow && (isLargeText || spansMultipleDays(walk));
   return (
     <Screen tintColor={line.colorHex}>
       <ScreenHeader

@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.pill,
     borderWidth: StyleSheet.hairlineWidth,

@@ -20,6 +20,8 @@ const TILE_GAP = spacing.xs;
 const TILE_RADIUS = 8;
 const STAMP_SCALE = 0.88;
 const DENSE_LINE_HEIGHT = 13;
+/** The longest Japanese name is exactly as wide as the smallest tile. */
+const CAPTION_OVERFLOW = 1;
 
 interface PhotoCardProps extends CardProps {
   readonly showsStamps: boolean;
@@ -112,9 +114,8 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xs,
     borderRadius: TILE_RADIUS,
   },
-  // The longest Japanese name is as wide as the smallest tile.
   denseCaption: {
     lineHeight: DENSE_LINE_HEIGHT,
-    marginHorizontal: -TILE_GAP / 2,
+    marginHorizontal: -CAPTION_OVERFLOW,
   },
 });

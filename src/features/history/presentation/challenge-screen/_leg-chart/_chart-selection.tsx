@@ -29,7 +29,7 @@ export function ChartSelection({
   const record = getItem(records, selectedIndex);
 
   return (
-    <Row>
+    <Row align="flex-start">
       <IconButton
         icon={PreviousIcon}
         label={t('challengeDetail.previousLeg')}

@@ -17,12 +17,7 @@ export function MinutesAxis({ axisMaxMinutes }: MinutesAxisProps): ReactNode {
     <Column aria-hidden justify="space-between" style={styles.axis}>
       {listTickMinutes(axisMaxMinutes).map((minutes) => (
         <Column key={minutes} justify="center" style={styles.label}>
-          <AppText
-            variant="caption"
-            color="textSecondary"
-            align="right"
-            maxScale={1}
-          >
+          <AppText variant="caption" color="textSecondary" align="right">
             {String(minutes)}
           </AppText>
         </Column>

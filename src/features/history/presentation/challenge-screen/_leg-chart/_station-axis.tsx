@@ -41,7 +41,6 @@ export function StationAxis({
           variant={isNarrow ? 'smallUnit' : 'caption'}
           color="textSecondary"
           align={getAlignment(index)}
-          maxScale={1}
           style={styles.label}
         >
           {getStationName(getItem(records, index).toStationId)}

@@ -7,6 +7,7 @@ import { AppText } from '@/core/components/app-text';
 import { Column, Row } from '@/core/components/flex';
 import { MeasuredView } from '@/core/components/measured-view';
 import { formatDuration } from '@/core/format/durations';
+import { TextScaleLimit } from '@/core/theme/text-scale';
 import { spacing } from '@/core/theme/tokens';
 import { useTheme } from '@/core/theme/use-theme';
 import type { SegmentRecord } from '@/features/challenges/domain/segment-record';
@@ -55,44 +56,46 @@ export function LegChart({
           </AppText>
         </Row>
       </Row>
-      <Row gap="xs" align="flex-start">
-        <MinutesAxis axisMaxMinutes={axisMaxMinutes} />
-        <Column flex={1}>
-          <MeasuredView testID="leg-chart" aria-hidden style={styles.plot}>
-            {({ width }) => (
-              <ChartPlot
-                width={width}
-                axisMaxMinutes={axisMaxMinutes}
-                labelledIndices={labelledIndices}
-                records={records}
-                selectedIndex={selectedIndex}
-              />
-            )}
-          </MeasuredView>
-          <StationAxis records={records} labelledIndices={labelledIndices} />
-          <View
-            role="radiogroup"
-            aria-label={t('challengeDetail.chartTitle')}
-            style={[StyleSheet.absoluteFill, styles.targets]}
-          >
-            {records.map((record, index) => (
-              <AppPressable
-                key={record.id}
-                role="radio"
-                aria-checked={index === selectedIndex}
-                label={t('challengeDetail.barLabel', {
-                  number: index + 1,
-                  station: getStationName(record.toStationId),
-                  duration: formatDuration(record.elapsedSec, t),
-                  minutes: estimateMinutes(record.distanceKm),
-                })}
-                onPress={() => onSelect(index)}
-                style={styles.target}
-              />
-            ))}
-          </View>
-        </Column>
-      </Row>
+      <TextScaleLimit max={1}>
+        <Row gap="xs" align="flex-start">
+          <MinutesAxis axisMaxMinutes={axisMaxMinutes} />
+          <Column flex={1}>
+            <MeasuredView testID="leg-chart" aria-hidden style={styles.plot}>
+              {({ width }) => (
+                <ChartPlot
+                  width={width}
+                  axisMaxMinutes={axisMaxMinutes}
+                  labelledIndices={labelledIndices}
+                  records={records}
+                  selectedIndex={selectedIndex}
+                />
+              )}
+            </MeasuredView>
+            <StationAxis records={records} labelledIndices={labelledIndices} />
+            <View
+              role="radiogroup"
+              aria-label={t('challengeDetail.chartTitle')}
+              style={[StyleSheet.absoluteFill, styles.targets]}
+            >
+              {records.map((record, index) => (
+                <AppPressable
+                  key={record.id}
+                  role="radio"
+                  aria-checked={index === selectedIndex}
+                  label={t('challengeDetail.barLabel', {
+                    number: index + 1,
+                    station: getStationName(record.toStationId),
+                    duration: formatDuration(record.elapsedSec, t),
+                    minutes: estimateMinutes(record.distanceKm),
+                  })}
+                  onPress={() => onSelect(index)}
+                  style={styles.target}
+                />
+              ))}
+            </View>
+          </Column>
+        </Row>
+      </TextScaleLimit>
       <OutlierCaption records={records} />
       {selectedIndex !== null && (
         <ChartSelection

@@ -73,6 +73,7 @@ export function LegRow({
 
 const styles = StyleSheet.create({
   row: {
+    gap: spacing.xxs,
     marginHorizontal: -spacing.sm,
     padding: spacing.sm,
     borderRadius: radii.control,

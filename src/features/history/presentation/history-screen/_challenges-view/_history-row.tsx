@@ -70,14 +70,11 @@ export function HistoryRow({ walk, onDelete }: HistoryRowProps): ReactNode {
           onPress={() => router.navigate(`/challenges/${challenge.id}`)}
         >
           <Card style={styles.card}>
-            <LineBadge line={line} size={isNarrow ? 'sm' : 'md'} />
+            {!isLargeText && (
+              <LineBadge line={line} size={isNarrow ? 'sm' : 'md'} />
+            )}
             <Column flex={1} gap="xxs">
-              <Row
-                gap="xs"
-                justify="space-between"
-                align="flex-start"
-                style={isLargeText && styles.wrap}
-              >
+              <Row gap="xs" justify="space-between" style={styles.title}>
                 <AppText weight="semibold" style={styles.name}>
                   {isNarrow ? getShortLineName(line) : lineName}
                 </AppText>
@@ -127,7 +124,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     boxShadow: 'none',
   },
-  wrap: { flexWrap: 'wrap' },
+  title: { flexWrap: 'wrap' },
   name: { flexShrink: 1 },
   status: {
     paddingHorizontal: spacing.sm,
