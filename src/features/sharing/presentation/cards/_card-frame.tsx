@@ -67,7 +67,10 @@ export function CardFrame({
         {children}
         <CardNotes records={records} />
         <Column gap="sm" style={[styles.footer, { borderColor: colors.fill }]}>
-          <StatRow stats={[distance, movingTime, totalTime]} />
+          <StatRow
+            figureSize="wide"
+            stats={[distance, movingTime, totalTime]}
+          />
           <Row>
             <Column flex={1}>
               <EstimateLegend records={records} />

@@ -40,7 +40,10 @@ export function SummaryTotals({ records }: SummaryTotalsProps): ReactNode {
   return (
     <Column gap="sm">
       <Column style={[styles.stats, { borderColor: colors.fill }]}>
-        <StatRow stats={[stats.distance, stats.movingTime, lastStat]} />
+        <StatRow
+          figureSize="wide"
+          stats={[stats.distance, stats.movingTime, lastStat]}
+        />
       </Column>
       <AppText variant="caption" color="textSecondary" align="center">
         {joinPhrases([
