@@ -9,14 +9,11 @@ import { addPhotos } from '../support/photos';
 import { swipeHistoryRow } from '../support/swipe-history-row';
 import { TEN_YEAR_HISTORY } from '../support/ten-year-history';
 import { waitForSheet } from '../support/wait-for-sheet';
+import { GINZA_DETAIL, SECOND_LEG } from '../support/walk-scenes';
 
 const history = buildTypicalHistory();
 
-const SECOND_LEG = /^(Omote-sando to|表参道から)/;
-
 const PHOTO = /^View the photo|の写真を見る$/;
-
-const ginzaDetail = { path: '/challenges/ginza', history };
 
 function buildDetail(options) {
   const walk = buildPacedWalk({
@@ -112,7 +109,7 @@ export const SCENES = {
     status: 'abandoned',
   }),
   'challenge-completed': {
-    ...ginzaDetail,
+    ...GINZA_DETAIL,
     prepare: (page) => page.getByRole('radio').nth(3).click(),
   },
   'challenge-no-legs': buildDetail({ legsDone: 0 }),
@@ -132,14 +129,14 @@ export const SCENES = {
     prepare: (page, t) =>
       page.getByText(t('challengeDetail.tableHint')).scrollIntoViewIfNeeded(),
   },
-  'challenge-menu': { ...ginzaDetail, presses: ['common.more'] },
+  'challenge-menu': { ...GINZA_DETAIL, presses: ['common.more'] },
   'challenge-delete': {
-    ...ginzaDetail,
+    ...GINZA_DETAIL,
     presses: ['common.more', 'history.deleteChallenge'],
   },
   'challenge-delete-no-legs': {
     ...buildDetail({ legsDone: 0 }),
     presses: ['common.more', 'history.deleteChallenge'],
   },
-  'challenge-leg-menu': { ...ginzaDetail, presses: [SECOND_LEG] },
+  'challenge-leg-menu': { ...GINZA_DETAIL, presses: [SECOND_LEG] },
 };

@@ -1,19 +1,18 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppPressable } from '@/core/components/app-pressable';
 import { AppText } from '@/core/components/app-text';
 import { Card } from '@/core/components/card';
 import { Column, Row } from '@/core/components/flex';
+import { PillLabel } from '@/core/components/pill-label';
 import { joinPhrases } from '@/core/format/join-phrases';
 import { formatInteger, formatKm } from '@/core/format/numbers';
 import { useLanguage } from '@/core/i18n/use-language';
-import { radii, spacing } from '@/core/theme/tokens';
-import { FIXED_AREA_TEXT_SCALE } from '@/core/theme/typography';
+import { spacing } from '@/core/theme/tokens';
 import { useScreenSize } from '@/core/theme/use-screen-size';
-import { useTheme } from '@/core/theme/use-theme';
 import { sumRecords } from '@/features/challenges/domain/totals';
 import { countVisitedStations } from '@/features/challenges/domain/visits';
 import type { Walk } from '@/features/challenges/domain/walk';
@@ -33,7 +32,6 @@ interface HistoryRowProps {
 
 export function HistoryRow({ walk, onDelete }: HistoryRowProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { getLineName, getShortLineName, getLegName } = useRailNames();
   const { isNarrow, isLargeText } = useScreenSize();
   const { challenge, records } = walk;
@@ -78,25 +76,10 @@ export function HistoryRow({ walk, onDelete }: HistoryRowProps): ReactNode {
                 <AppText weight="semibold" style={styles.name}>
                   {isNarrow ? getShortLineName(line) : lineName}
                 </AppText>
-                <View
-                  style={[
-                    styles.status,
-                    {
-                      backgroundColor: isCompleted
-                        ? colors.primaryTint
-                        : colors.fill,
-                    },
-                  ]}
-                >
-                  <AppText
-                    variant="caption"
-                    weight="semibold"
-                    color={isCompleted ? 'accent' : 'textSecondary'}
-                    maxScale={FIXED_AREA_TEXT_SCALE}
-                  >
-                    {status}
-                  </AppText>
-                </View>
+                <PillLabel
+                  text={status}
+                  tone={isCompleted ? 'success' : 'neutral'}
+                />
               </Row>
               {section !== null && (
                 <AppText variant="subhead" weight="semibold">
@@ -126,9 +109,4 @@ const styles = StyleSheet.create({
   },
   title: { flexWrap: 'wrap' },
   name: { flexShrink: 1 },
-  status: {
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.pill,
-  },
 });
