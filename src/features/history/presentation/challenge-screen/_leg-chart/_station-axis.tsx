@@ -20,7 +20,7 @@ export function StationAxis({
   labelledIndices,
 }: StationAxisProps): ReactNode {
   const { getStationName } = useRailNames();
-  const { isNarrow } = useScreenSize();
+  const { isWide } = useScreenSize();
 
   function getAlignment(index: number): 'center' | 'right' | undefined {
     if (labelledIndices.length === records.length) return 'center';
@@ -38,7 +38,7 @@ export function StationAxis({
       {labelledIndices.map((index) => (
         <AppText
           key={index}
-          variant={isNarrow ? 'smallUnit' : 'caption'}
+          variant={isWide ? 'caption' : 'smallUnit'}
           color="textSecondary"
           align={getAlignment(index)}
           style={styles.label}

@@ -13,7 +13,7 @@ const VALUE_COLUMNS_WIDTH = 214;
 interface LegColumnsProps {
   readonly values: readonly [string, string, string, string];
   readonly isHeader?: boolean;
-  /** The first column, which moves above the others on a narrow screen. */
+  /** The first column, which is above the others unless the screen is wide. */
   readonly children: ReactNode;
 }
 
@@ -22,19 +22,19 @@ export function LegColumns({
   isHeader = false,
   children,
 }: LegColumnsProps): ReactNode {
-  const { isNarrow } = useScreenSize();
+  const { isWide } = useScreenSize();
 
   return (
-    <View style={!isNarrow && styles.row}>
-      <Column flex={isNarrow ? undefined : 1}>{children}</Column>
-      <Row aria-hidden={isHeader} style={!isNarrow && styles.values}>
+    <View style={isWide && styles.row}>
+      <Column flex={isWide ? 1 : undefined}>{children}</Column>
+      <Row aria-hidden={isHeader} style={isWide && styles.values}>
         {values.map((value, index) => (
           <AppText
             key={index}
             variant={isHeader ? 'caption' : 'footnote'}
             weight={!isHeader && index === 0 ? 'bold' : 'regular'}
             color={isHeader ? 'textSecondary' : 'text'}
-            align={isNarrow && index === 0 ? undefined : 'right'}
+            align={isWide || index > 0 ? 'right' : undefined}
             isTabular
             maxScale={FIXED_AREA_TEXT_SCALE}
             style={{ flex: COLUMN_FLEX_WEIGHTS[index] }}

@@ -32,7 +32,7 @@ export function LegRow({
 }: LegRowProps): ReactNode {
   const { t } = useTranslation();
   const { getLegName, getStationName } = useRailNames();
-  const { isNarrow } = useScreenSize();
+  const { isWide } = useScreenSize();
   const label = useLegLabel(record);
   const { note } = record;
   const highlightColor = applyOpacity(
@@ -55,14 +55,14 @@ export function LegRow({
           formatClockTime(record.arrivedAt),
         ]}
       >
-        {!isNarrow && (
+        {isWide && (
           <AppText
             variant="caption"
             color="textSecondary"
           >{`${getStationName(record.fromStationId)} →`}</AppText>
         )}
         <AppText variant="subhead" weight="semibold">
-          {isNarrow ? getLegName(record) : getStationName(record.toStationId)}
+          {isWide ? getStationName(record.toStationId) : getLegName(record)}
         </AppText>
       </LegColumns>
       <TimeMark record={record} />
@@ -73,7 +73,7 @@ export function LegRow({
 
 const styles = StyleSheet.create({
   row: {
-    gap: spacing.xxs,
+    gap: spacing.xs,
     marginHorizontal: -spacing.sm,
     padding: spacing.sm,
     borderRadius: radii.control,

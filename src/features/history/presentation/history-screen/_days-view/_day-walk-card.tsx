@@ -39,7 +39,7 @@ export function DayWalkCard({
 }: DayWalkCardProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { isNarrow, isLargeText } = useScreenSize();
+  const { isWide, isLargeText } = useScreenSize();
   const { section } = useWalkCaption(records);
   const { startMs, finishMs } = summarizeTiming(records);
   const period = joinPhrases([
@@ -69,19 +69,15 @@ export function DayWalkCard({
           <AppText variant="caption" color="textSecondary">
             {period}
           </AppText>
-          <AppText variant={isNarrow ? 'subhead' : 'body'} weight="semibold">
+          <AppText variant={isWide ? 'body' : 'subhead'} weight="semibold">
             {section}
           </AppText>
-          <AppText variant={isNarrow ? 'caption' : 'footnote'}>
-            {summary}
-          </AppText>
+          <AppText variant={isWide ? 'footnote' : 'caption'}>{summary}</AppText>
           {[...recordByMark.values()].map((record) => (
             <TimeMark key={record.id} record={record} />
           ))}
         </Column>
-        {!isNarrow && (
-          <Icon source={OpenIcon} size="sm" color="textSecondary" />
-        )}
+        {isWide && <Icon source={OpenIcon} size="sm" color="textSecondary" />}
       </AppPressable>
       {photoRecords.length > 0 && (
         <ScrollView
