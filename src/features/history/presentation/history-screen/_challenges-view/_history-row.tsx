@@ -34,6 +34,7 @@ export function HistoryRow({ walk, onDelete }: HistoryRowProps): ReactNode {
   const { t } = useTranslation();
   const { getLineName, getShortLineName, getLegName } = useRailNames();
   const { isNarrow, isLargeText } = useScreenSize();
+  const detailVariant = isNarrow ? 'caption' : 'footnote';
   const { challenge, records } = walk;
   const line = getLine(challenge.lineId);
   const lineName = getLineName(line);
@@ -47,11 +48,12 @@ export function HistoryRow({ walk, onDelete }: HistoryRowProps): ReactNode {
   const status = formatWalkStatus(walk, t);
   const isCompleted = challenge.status === 'completed';
   const { km, kcal } = sumRecords(records);
-  const summary = joinPhrases([
+  const totals = [
     t('units.stations', { count: countVisitedStations(records) }),
     t('units.distance', { km: formatKm(km) }),
     t('units.kcalEstimate', { kcal: formatInteger(kcal) }),
-  ]);
+  ];
+  const summary = joinPhrases(totals);
 
   return (
     <SwipeToDelete itemId={challenge.id} onDelete={onDelete}>
@@ -86,11 +88,11 @@ export function HistoryRow({ walk, onDelete }: HistoryRowProps): ReactNode {
                   {section}
                 </AppText>
               )}
-              <AppText variant="footnote" color="textSecondary">
+              <AppText variant={detailVariant} color="textSecondary">
                 {dates}
               </AppText>
-              <AppText variant={isNarrow ? 'caption' : 'footnote'}>
-                {summary}
+              <AppText variant={detailVariant}>
+                {isLargeText ? totals.join('\n') : summary}
               </AppText>
             </Column>
           </Card>
