@@ -16,7 +16,9 @@ test('Home scrolls to the card of a challenge started from its last row', async 
 
   await pressButton(page, 'Stop for today');
 
-  await expect(getButton(page, /^Open the Keihin-Tohoku/)).toBeInViewport();
+  await expect(getButton(page, /^Open the Keihin-Tohoku/)).toBeInViewport({
+    ratio: 1,
+  });
 });
 
 test('the next tutorial card starts at the top', async ({ page }) => {
