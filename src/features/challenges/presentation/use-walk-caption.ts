@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getItem } from '@/core/collections/get-item';
-import { formatDate } from '@/core/format/dates';
+import { formatDateRange } from '@/core/format/date-range';
 import { useLanguage } from '@/core/i18n/use-language';
 import { useRailNames } from '@/features/rail/presentation/use-rail-names';
 
@@ -21,9 +21,7 @@ export function useWalkCaption(records: readonly SegmentRecord[]): WalkCaption {
   const { getLegName, getStationName } = useRailNames();
   const first = getItem(records, 0);
   const last = getItem(records, records.length - 1);
-  const dates = new Set(
-    [first, last].map((record) => formatDate(record.arrivedAt, language))
-  );
+  const dates = formatDateRange(first.arrivedAt, last.arrivedAt, language);
 
   const section =
     first.fromStationId === last.toStationId
@@ -31,5 +29,5 @@ export function useWalkCaption(records: readonly SegmentRecord[]): WalkCaption {
           station: getStationName(first.fromStationId),
         })
       : getLegName({ ...first, toStationId: last.toStationId });
-  return { section, dates: [...dates].join(' – ') };
+  return { section, dates };
 }
