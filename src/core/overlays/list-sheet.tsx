@@ -1,7 +1,7 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ScreenFooter } from '../components/screen';
 import { TextScaleLimit } from '../theme/text-scale';
@@ -12,6 +12,12 @@ import { SheetFrame, type SheetProps, SheetTitle } from './sheet-frame';
 
 const SNAP_POINTS = ['90%'];
 const SHORT_SCREEN_SNAP_POINTS = ['100%'];
+
+/** The sheet has no height in its first frame, and an unbounded list renders every row. */
+const FIRST_FRAME_LIST_HEIGHT = 140;
+
+/** About two rows are rendered beyond the viewport. */
+const DRAW_DISTANCE = 100;
 
 type SheetListProps<Item> = Pick<
   FlashListProps<Item>,
@@ -32,15 +38,14 @@ interface ListSheetProps<Item>
 
 function SheetList<Item>(listProps: SheetListProps<Item>): ReactNode {
   const renderScrollComponent = useBottomSheetScrollableCreator();
-  // The sheet has no height at first, and an unbounded list renders every row.
-  const maxHeight = useWindowDimensions().height;
   // FlashList scrolls again if this prop changes soon after it mounts.
   const [initialScrollIndex] = useState(listProps.initialScrollIndex);
 
   return (
-    <View style={{ flex: 1, maxHeight }}>
+    <View style={styles.listArea}>
       <FlashList
         {...listProps}
+        drawDistance={DRAW_DISTANCE}
         initialScrollIndex={initialScrollIndex}
         renderScrollComponent={renderScrollComponent}
         maintainVisibleContentPosition={{ disabled: true }}
@@ -85,5 +90,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,
   },
+  listArea: { height: FIRST_FRAME_LIST_HEIGHT, flexGrow: 1, flexShrink: 1 },
   list: { paddingHorizontal: spacing.lg },
 });
