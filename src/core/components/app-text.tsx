@@ -4,6 +4,7 @@ import { Text, type TextProps } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { TextScaleContext } from '../theme/text-scale';
 import {
+  bindUnits,
   containsJapanese,
   type FontWeight,
   selectFontFamily,
@@ -71,7 +72,7 @@ export function AppText({
         style,
       ]}
     >
-      {children}
+      {isUserText ? children : bindUnits(children)}
     </Text>
   );
 }

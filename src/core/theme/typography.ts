@@ -47,6 +47,13 @@ export function containsJapanese(text: string): boolean {
   return JAPANESE_PATTERN.test(text);
 }
 
+const SPACE_BEFORE_UNIT_PATTERN = /(\d) (?=(?:km|kcal|h|min|s)\b)/g;
+
+/** Puts a no-break space between each number and its unit. */
+export function bindUnits(text: string): string {
+  return text.replace(SPACE_BEFORE_UNIT_PATTERN, '$1\u00a0');
+}
+
 /** React Native has no font stacks, so the family is selected per string. */
 export function selectFontFamily(text: string, weight: FontWeight): string {
   return fontFamilies[containsJapanese(text) ? 'japanese' : 'latin'][weight];

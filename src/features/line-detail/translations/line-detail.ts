@@ -1,5 +1,5 @@
 export const en = {
-  estimate: 'About {{minutes}} min ({{duration}}) at\u00a05\u00a0km/h',
+  estimate: 'About {{minutes}} min ({{duration}}) at\u00a05 km/h',
   runs_one: 'Run',
   runs_other: 'Runs',
   notStarted: 'Not started',
