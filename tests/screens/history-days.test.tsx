@@ -46,6 +46,14 @@ describe('the month', () => {
     ).toBeOnTheScreen();
   });
 
+  it('omits the current week under an earlier month', async () => {
+    await openDays();
+
+    await pressButton('Previous month');
+
+    expect(screen.queryByText('This week')).toBeNull();
+  });
+
   it('fills a 0.7 km day with the full primary colour', async () => {
     await openDays();
 
@@ -161,7 +169,8 @@ describe('the streak', () => {
       /^Wed 30 Dec/,
       'More',
       'Delete challenge',
-      'Delete'
+      'Delete',
+      'Next month'
     );
 
     expect(screen.getByText('1-week streak')).toBeOnTheScreen();

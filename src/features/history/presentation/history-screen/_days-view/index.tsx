@@ -36,7 +36,8 @@ export function DaysView({ walks }: DaysViewProps): ReactNode {
   const [pickedMonth, setPickedMonth] = useState<DayNumber | null>(null);
   const [pickedDay, setPickedDay] = useState<DayNumber | null>(null);
   const calendar = buildWalkingCalendar(walks);
-  const month = pickedMonth ?? getMonthStart(today);
+  const currentMonth = getMonthStart(today);
+  const month = pickedMonth ?? currentMonth;
   const walkedDays = listMonthDays(month).filter((day) => calendar.has(day));
   // An edit or a deletion can remove the picked day's legs.
   const selectedDay = walkedDays.find((day) => day === pickedDay) ?? null;
@@ -63,11 +64,13 @@ export function DaysView({ walks }: DaysViewProps): ReactNode {
           selectedDay={selectedDay}
           onSelect={setPickedDay}
         />
-        <WeekSummary
-          calendar={calendar}
-          day={selectedDay ?? today}
-          today={today}
-        />
+        {(selectedDay !== null || month === currentMonth) && (
+          <WeekSummary
+            calendar={calendar}
+            day={selectedDay ?? today}
+            today={today}
+          />
+        )}
       </Card>
       <DayWalkList
         key={month}
