@@ -23,17 +23,22 @@ async function encodeJpeg(imageUri: string): Promise<Blob> {
 
 /**
  * Keeps the photos in IndexedDB, and opens the file chooser for both sources.
- * `?camera=denied` in the URL denies the camera permission.
+ * `?camera=denied` in the URL denies the camera permission, until the settings open.
  */
 export function createBrowserPhotoService(): PhotoService {
   const store = createStore('photos', 'photos');
   const objectUrlsById = new Map<string, string>();
-  const cameraOption = new URLSearchParams(location.search).get('camera');
+  let isCameraGranted =
+    new URLSearchParams(location.search).get('camera') !== 'denied';
 
   return {
     isCameraSupported: true,
-    requestCameraPermission: async () => cameraOption !== 'denied',
+    requestCameraPermission: async () => isCameraGranted,
     getPendingImage: async () => null,
+
+    async openSystemSettings() {
+      isCameraGranted = true;
+    },
 
     async pickImage() {
       const { assets } = await getDocumentAsync({

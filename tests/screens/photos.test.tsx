@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
-import { Linking } from 'react-native';
 
 import { ImageDecodeError } from '@/features/attachments/domain/photo-service';
 
@@ -113,11 +112,10 @@ describe('adding a photo', () => {
   it('opens the system settings when the camera is denied', async () => {
     const app = await openStation();
     app.photos.requestCameraPermission.mockResolvedValue(false);
-    Linking.openSettings.mockResolvedValue();
 
     await pressButtons(ADD_PHOTO, 'Take a photo', 'Open phone settings');
 
-    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+    expect(app.photos.openSystemSettings).toHaveBeenCalledTimes(1);
   });
 
   it.each([

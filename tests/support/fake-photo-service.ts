@@ -6,6 +6,7 @@ export function createFakePhotoService(files = {}) {
     files: { ...files },
     isCameraSupported: true,
     requestCameraPermission: jest.fn(async () => true),
+    openSystemSettings: jest.fn(async () => {}),
     pickImage: jest.fn(async (source) => `file:///cache/${source}.heic`),
     getPendingImage: jest.fn(async () => null),
     importImage: jest.fn(async (imageUri, photoId) => {

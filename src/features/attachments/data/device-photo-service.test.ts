@@ -6,6 +6,7 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { Linking } from 'react-native';
 
 import { ImageDecodeError } from '../domain/photo-service';
 import { devicePhotoService as photos } from './device-photo-service';
@@ -133,6 +134,12 @@ describe('the picker', () => {
     launchCameraAsync.mockResolvedValueOnce({ canceled: true, assets: null });
 
     expect(await photos.pickImage('camera')).toBeNull();
+  });
+
+  it('opens the system settings', async () => {
+    await photos.openSystemSettings();
+
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   });
 
   it('reports a denied camera permission', async () => {

@@ -11,7 +11,7 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import {
   calculatePhotoSize,
@@ -86,6 +86,8 @@ export const devicePhotoService: PhotoService = {
   async requestCameraPermission() {
     return (await requestCameraPermissionsAsync()).granted;
   },
+
+  openSystemSettings: () => Linking.openSettings(),
 
   async pickImage(source) {
     const launchPicker =

@@ -32,6 +32,7 @@ export interface PhotoService extends PhotoFiles {
   readonly isCameraSupported: boolean;
   /** @returns whether the permission is granted. */
   requestCameraPermission(): Promise<boolean>;
+  openSystemSettings(): Promise<void>;
   /** @returns the URI of a temporary image, or `null` if cancelled. */
   pickImage(source: ImageSource): Promise<string | null>;
   /** Returns, once, the image picked while Android had destroyed the activity. */

@@ -4,7 +4,6 @@ import LibraryIcon from 'lucide-static/icons/images.svg';
 import SettingsIcon from 'lucide-static/icons/settings.svg';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { AppText } from '@/core/components/app-text';
 import { Button } from '@/core/components/button';
@@ -60,7 +59,7 @@ export function PhotoSourceSheet({
   }
 
   async function handleOpenSettings(): Promise<void> {
-    await Linking.openSettings().catch(logError);
+    await photos.openSystemSettings().catch(logError);
     setIsCameraDenied(false);
   }
 
