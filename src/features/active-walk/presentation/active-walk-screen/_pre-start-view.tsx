@@ -1,4 +1,3 @@
-import { minutesToSeconds } from 'date-fns/minutesToSeconds';
 import NavigationIcon from 'lucide-static/icons/navigation.svg';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +12,7 @@ import { TextScaleLimit } from '@/core/theme/text-scale';
 import { spacing } from '@/core/theme/tokens';
 import { LockNotice } from '@/features/billing/presentation/lock-notice';
 import { startFirstLeg } from '@/features/challenges/domain/commands/timer-commands';
+import { estimateDurationSec } from '@/features/challenges/domain/pace';
 import type { Walk } from '@/features/challenges/domain/walk';
 import { ResumeButton } from '@/features/challenges/presentation/resume-button';
 import {
@@ -20,7 +20,6 @@ import {
   buildDistanceStat,
 } from '@/features/challenges/presentation/stats';
 import { useRunCommand } from '@/features/challenges/presentation/use-run-command';
-import { estimateMinutes } from '@/features/rail/domain/estimates';
 import { getStopAfter, listLegs, sumLegKm } from '@/features/rail/domain/route';
 import { RouteDiagram } from '@/features/rail/presentation/diagram/route-diagram';
 import { StationSign } from '@/features/rail/presentation/station-sign';
@@ -48,7 +47,6 @@ export function PreStartView({ walk }: PreStartViewProps): ReactNode {
   const { challenge } = walk;
   const startStop = getStopAfter(challenge, 0);
   const distanceKm = sumLegKm(listLegs(challenge));
-  const estimateSec = minutesToSeconds(estimateMinutes(distanceKm));
   const stats = [
     buildCountStat(
       t('stats.legCount', { count: challenge.legsTotal }),
@@ -57,7 +55,7 @@ export function PreStartView({ walk }: PreStartViewProps): ReactNode {
     buildDistanceStat(t('activeWalk.trackDistance'), distanceKm, t),
     {
       label: t('activeWalk.atWalkingSpeed'),
-      quantities: listDurationQuantities(estimateSec, t),
+      quantities: listDurationQuantities(estimateDurationSec(distanceKm), t),
     },
   ];
 
