@@ -56,8 +56,8 @@ describe('the outlier caption', () => {
       .getAllByText(/ min to /)
       .map((text) => text.props.children);
     expect(texts).toEqual([
-      '2 h 30 min to Okachimachi',
-      '2 h 13 min to Akihabara',
+      '2\u00a0h 30\u00a0min to Okachimachi',
+      '2\u00a0h 13\u00a0min to Akihabara',
     ]);
   });
 
