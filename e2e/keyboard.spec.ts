@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { openScene, SCENES } from './scenes';
+import { waitForSheet } from './support/wait-for-sheet';
 
 // What a 260 pt keyboard leaves of a 320 × 568 phone, below its status bar.
 const VIEWPORT_ABOVE_KEYBOARD = { width: 320, height: 288 };
@@ -25,6 +26,7 @@ for (const name of ['settings-erase', 'note-editor']) {
 for (const name of ['edit-times-neighbor', 'fix-break', 'past-walk-form']) {
   test(`${name} keeps its field above the keyboard`, async ({ page }) => {
     await openScene(page, SCENES[name], 'en');
+    await waitForSheet(page);
 
     await page.setViewportSize(VIEWPORT_ABOVE_KEYBOARD);
 
